@@ -1,0 +1,3 @@
+export * from "./client";
+export { ApiFailure, badReply, type FailureKind } from "./failure";
+export * from "./transport";

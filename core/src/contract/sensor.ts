@@ -1,0 +1,9 @@
+import { z } from "zod";
+import { name, wholeBetween } from "./values";
+
+export const sensorSchema = z.object({
+  kind: z.enum(["hr", "speed_cadence", "power"]),
+  name,
+  wheelCircMm: wholeBetween(500, 3500),
+});
+export type Sensor = z.infer<typeof sensorSchema>;

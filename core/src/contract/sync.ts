@@ -1,0 +1,119 @@
+import { z } from "zod";
+import { errorReplySchema } from "./errors";
+import { KINDS, KIND_NAMES, type KindName } from "./kinds";
+import { trackSummarySchema } from "./ride";
+import { instant, uuid } from "./values";
+
+/** Milliseconds since 1970, by editable field. */
+export type Stamps = Record<string, number>;
+
+/** A record with its fields beside the sync marks. A deleted one has no fields. */
+export interface SyncRecord {
+  id: string;
+  updatedAt: string;
+  deleted: boolean;
+  /** When each editable field last changed, as the server settled it. */
+  stamps: Stamps;
+  [field: string]: unknown;
+}
+
+/** A record as a phone holds it, with the edits that the server has not confirmed. */
+export interface Change {
+  record: SyncRecord;
+  edits: Stamps;
+}
+
+const LAST_STAMP = Date.UTC(9999, 0);
+const stamp = z.int().min(0).max(LAST_STAMP);
+const stamps = z.record(z.string().max(40), stamp);
+
+function byKind<T>(make: (kind: KindName) => T): Record<KindName, T> {
+  const entries = KIND_NAMES.map((kind) => [kind, make(kind)]);
+  return Object.fromEntries(entries) as Record<KindName, T>;
+}
+
+export const RECORD_SCHEMAS = byKind((kind): z.ZodType<SyncRecord> => {
+  const marks = { id: KINDS[kind].id, updatedAt: instant, stamps };
+  return z.discriminatedUnion("deleted", [
+    z.object({
+      ...marks,
+      ...KINDS[kind].schema.shape,
+      deleted: z.literal(false),
+    }),
+    z.object({ ...marks, deleted: z.literal(true) }),
+  ]);
+});
+
+/** Names the latest write that a phone has seen, so that a restored server is noticed. */
+const checkpoint = z.string().regex(/^\d{1,15}-[0-9a-f-]{1,36}$/);
+export const checkpointQuerySchema = z.object({
+  checkpoint: checkpoint.optional(),
+});
+
+const history = {
+  checkpoint: checkpoint.nullable(),
+  /** The server does not know the checkpoint that was sent: it has lost writes. */
+  rewound: z.boolean(),
+};
+export interface History {
+  checkpoint: string | null;
+  rewound: boolean;
+}
+
+export const pushRequestSchema = z.object({
+  phoneId: uuid,
+  /** The phone's clock, which shows how far ahead it runs. */
+  sentAt: stamp,
+  checkpoint: checkpoint.optional(),
+  // Records are validated one by one, so that a bad one blocks no other.
+  changes: z
+    .array(
+      z.object({
+        record: z.looseObject({ id: z.string().max(64) }),
+        edits: stamps,
+      }),
+    )
+    .min(1)
+    .max(200),
+});
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+
+export const PUSH_REPLY_SCHEMAS = byKind((kind) =>
+  z.object({
+    ...history,
+    stored: z.array(
+      z.object({
+        id: z.string(),
+        /** The `updatedAt` that was sent. */
+        version: instant,
+        record: RECORD_SCHEMAS[kind],
+        /** The track that the server holds for this record. */
+        track: trackSummarySchema.nullable(),
+      }),
+    ),
+    refused: z.array(errorReplySchema.extend({ id: z.string() })),
+  }),
+);
+export type PushReply = z.infer<(typeof PUSH_REPLY_SCHEMAS)[KindName]>;
+export type Receipt = PushReply["stored"][number];
+
+export const pullQuerySchema = checkpointQuerySchema.extend({
+  cursor: z.coerce.number().int().min(0).default(0),
+});
+
+export const PULL_REPLY_SCHEMAS = byKind((kind) =>
+  z.object({
+    ...history,
+    records: z.array(RECORD_SCHEMAS[kind]),
+    cursor: z.int(),
+    more: z.boolean(),
+  }),
+);
+export type PullReply = z.infer<(typeof PULL_REPLY_SCHEMAS)[KindName]>;
+
+/** The newest cursor of each kind that has records. */
+export const headsReplySchema = z.object({
+  ...history,
+  cursors: z.record(z.string(), z.int()),
+});
+export type HeadsReply = z.infer<typeof headsReplySchema>;

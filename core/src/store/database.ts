@@ -1,0 +1,81 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface Sql {
+  /** Runs statements that take no parameters. */
+  exec(statements: string): Promise<void>;
+  run(statement: string, params?: SqlValue[]): Promise<void>;
+  all<Row>(query: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+/** One SQLite connection: expo-sqlite in the app, better-sqlite3 in Node. */
+export interface SqlDriver extends Sql {
+  close(): Promise<void>;
+}
+
+export class NewerStoreError extends Error {
+  constructor() {
+    super("This store was written by a newer version of the app.");
+  }
+}
+
+/**
+ * Gives the connection to one caller at a time, so that no query joins
+ * another's transaction. `work` must not wait for this database again.
+ */
+export class Database {
+  private lastInLine: Promise<unknown> = Promise.resolve();
+
+  private constructor(private readonly driver: SqlDriver) {}
+
+  /** Sets up durable commits and applies each missing migration in its own transaction. */
+  static async open(
+    driver: SqlDriver,
+    migrations: readonly string[],
+  ): Promise<Database> {
+    await driver.exec(`
+      PRAGMA busy_timeout = 5000;
+      PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
+      PRAGMA fullfsync = ON;
+      PRAGMA foreign_keys = ON;
+    `);
+    const database = new Database(driver);
+    const [{ user_version: applied }] = await driver.all<{
+      user_version: number;
+    }>("PRAGMA user_version");
+    if (applied > migrations.length) throw new NewerStoreError();
+    for (let version = applied + 1; version <= migrations.length; version++) {
+      await database.transaction(async (sql) => {
+        await sql.exec(migrations[version - 1]);
+        await sql.exec(`PRAGMA user_version = ${version}`);
+      });
+    }
+    return database;
+  }
+
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const result = this.lastInLine.then(() => work(this.driver));
+    this.lastInLine = result.catch(() => undefined);
+    return result;
+  }
+
+  /** All of `work` is on disk when this resolves, and none of it if `work` throws. */
+  transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    return this.read(async (sql) => {
+      try {
+        await sql.exec("BEGIN IMMEDIATE");
+        const result = await work(sql);
+        await sql.exec("COMMIT");
+        return result;
+      } catch (error) {
+        // After a full disk SQLite has rolled back already, and this one fails.
+        await sql.exec("ROLLBACK").catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.read(() => this.driver.close());
+  }
+}

@@ -1,0 +1,6 @@
+export * from "./database";
+export * from "./rideFiles";
+export * from "./rows";
+export * from "./settings";
+export * from "./store";
+export * from "./writer";

@@ -1,0 +1,4 @@
+import { records } from "./001-records";
+
+/** In order. A released migration never changes; its position is the store's version. */
+export const MIGRATIONS: readonly string[] = [records];

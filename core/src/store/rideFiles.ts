@@ -1,0 +1,33 @@
+import type { Sql } from "./database";
+
+/** A ride's encoded track, and the FIT file that it was imported from. */
+export type RideFileType = "track" | "original";
+
+export async function readRideFile(
+  sql: Sql,
+  rideId: string,
+  type: RideFileType,
+): Promise<Uint8Array | null> {
+  const [row] = await sql.all<{ bytes: Uint8Array }>(
+    "SELECT bytes FROM ride_files WHERE ride_id = ? AND type = ?",
+    [rideId, type],
+  );
+  return row?.bytes ?? null;
+}
+
+export function writeRideFile(
+  sql: Sql,
+  rideId: string,
+  type: RideFileType,
+  bytes: Uint8Array,
+): Promise<void> {
+  return sql.run("INSERT OR REPLACE INTO ride_files VALUES (?, ?, ?)", [
+    rideId,
+    type,
+    bytes,
+  ]);
+}
+
+export function deleteRideFiles(sql: Sql, rideId: string): Promise<void> {
+  return sql.run("DELETE FROM ride_files WHERE ride_id = ?", [rideId]);
+}

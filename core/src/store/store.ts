@@ -1,0 +1,89 @@
+import type { KindName } from "../contract";
+import { Database, type Sql, type SqlDriver } from "./database";
+import { MIGRATIONS } from "./migrations";
+import { readRow, selectRows, toStored, type Stored } from "./rows";
+import { Writer } from "./writer";
+
+/** What `core` cannot make for itself. */
+export interface Environment {
+  now(): number;
+  /** A random UUID. */
+  newId(): string;
+}
+
+export interface StoreChange {
+  kinds: readonly KindName[];
+  /** `rider` changes are owed to the server; `sync` ones came from it. */
+  origin: "rider" | "sync";
+}
+
+export async function getRecord<K extends KindName>(
+  sql: Sql,
+  kind: K,
+  id: string,
+): Promise<Stored<K> | null> {
+  const row = await readRow(sql, kind, id);
+  return row && !row.record.deleted ? toStored<K>(row) : null;
+}
+
+export async function listRecords<K extends KindName>(
+  sql: Sql,
+  kind: K,
+): Promise<Stored<K>[]> {
+  const rows = await selectRows(sql, "WHERE kind = ? AND NOT deleted", [kind]);
+  return rows.map((row) => toStored<K>(row));
+}
+
+/** One account's data on this phone, and the truth about what the server is owed. */
+export class Store {
+  private readonly listeners = new Set<(change: StoreChange) => void>();
+
+  private constructor(
+    readonly database: Database,
+    readonly environment: Environment,
+  ) {}
+
+  static async open(
+    driver: SqlDriver,
+    environment: Environment,
+  ): Promise<Store> {
+    return new Store(await Database.open(driver, MIGRATIONS), environment);
+  }
+
+  get<K extends KindName>(kind: K, id: string): Promise<Stored<K> | null> {
+    return this.database.read((sql) => getRecord(sql, kind, id));
+  }
+
+  list<K extends KindName>(kind: K): Promise<Stored<K>[]> {
+    return this.database.read((sql) => listRecords(sql, kind));
+  }
+
+  /** One durable transaction. Inside it, read through `writer.sql`, not through the store. */
+  async write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    let changedKinds = new Set<KindName>();
+    const result = await this.database.transaction((sql) => {
+      const writer = new Writer(sql, () => this.environment.now());
+      changedKinds = writer.changedKinds;
+      return work(writer);
+    });
+    this.announce({ kinds: [...changedKinds], origin: "rider" });
+    return result;
+  }
+
+  /** Calls `listener` after each commit that changed records. Returns the way to stop. */
+  subscribe(listener: (change: StoreChange) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  announce(change: StoreChange): void {
+    if (change.kinds.length === 0) return;
+    // Later, so that a listener's error cannot make a committed write look failed.
+    for (const listener of this.listeners)
+      void Promise.resolve(change).then(listener);
+  }
+
+  close(): Promise<void> {
+    return this.database.close();
+  }
+}

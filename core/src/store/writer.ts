@@ -1,0 +1,107 @@
+import {
+  KINDS,
+  toInstant,
+  type FieldsOf,
+  type KindName,
+  type Ride,
+  type SyncRecord,
+  type Stamps,
+  type TrackSummary,
+} from "../contract";
+import { summarizeTrack } from "../track";
+import type { Sql } from "./database";
+import { nextEditTime } from "./editClock";
+import { writeRideFile } from "./rideFiles";
+import { readRow, writeRow } from "./rows";
+
+export type NewRide = Omit<Ride, keyof TrackSummary>;
+
+/** The rider's changes inside one transaction. Each also notes that the server is owed it. */
+export class Writer {
+  readonly changedKinds = new Set<KindName>();
+
+  constructor(
+    readonly sql: Sql,
+    private readonly now: () => number,
+  ) {}
+
+  /** Does nothing if the id is taken or was deleted, so repeating it is safe. */
+  async create<K extends KindName>(
+    kind: K,
+    id: string,
+    fields: FieldsOf<K>,
+  ): Promise<boolean> {
+    if (await readRow(this.sql, kind, id)) return false;
+    const { schema, editable, id: idSchema } = KINDS[kind];
+    const record = {
+      ...schema.parse(fields),
+      id: idSchema.parse(id),
+      deleted: false,
+      stamps: {},
+    };
+    await this.owe(kind, record, {}, editable);
+    return true;
+  }
+
+  /** `track` comes from `encodeTrack`; `original` is the FIT file of an import. */
+  async createRide(
+    id: string,
+    ride: NewRide,
+    track: Uint8Array,
+    original?: Uint8Array,
+  ): Promise<boolean> {
+    if (!(await this.create("ride", id, { ...ride, ...summarizeTrack(track) })))
+      return false;
+    await writeRideFile(this.sql, id, "track", track);
+    if (original) await writeRideFile(this.sql, id, "original", original);
+    return true;
+  }
+
+  /** Changes editable fields. Returns false if there is no such record, or no longer. */
+  async update<K extends KindName>(
+    kind: K,
+    id: string,
+    patch: Partial<FieldsOf<K>>,
+  ): Promise<boolean> {
+    const row = await readRow(this.sql, kind, id);
+    if (!row || row.record.deleted) return false;
+    const { schema, editable } = KINDS[kind];
+    const next: Record<string, unknown> = schema.parse({
+      ...row.record,
+      ...patch,
+    });
+    const changed = editable.filter(
+      (field) => next[field] !== row.record[field],
+    );
+    if (changed.length === 0) return true;
+    const values = Object.fromEntries(
+      changed.map((field) => [field, next[field]]),
+    );
+    await this.owe(kind, { ...row.record, ...values }, row.edits, changed);
+    return true;
+  }
+
+  async remove(kind: KindName, id: string): Promise<void> {
+    const row = await readRow(this.sql, kind, id);
+    if (!row || row.record.deleted) return;
+    await this.owe(kind, { id, deleted: true, stamps: {} }, {}, []);
+  }
+
+  private async owe(
+    kind: KindName,
+    record: Pick<SyncRecord, "id" | "deleted" | "stamps">,
+    earlierEdits: Stamps,
+    changed: readonly string[],
+  ): Promise<void> {
+    const time = await nextEditTime(this.sql, this.now());
+    const edits = { ...earlierEdits };
+    for (const field of changed) edits[field] = time;
+    await writeRow(this.sql, kind, {
+      record: { ...record, updatedAt: toInstant(time) },
+      edits,
+      syncState: "pending",
+      refusal: null,
+    });
+    this.changedKinds.add(kind);
+  }
+}

@@ -1,0 +1,70 @@
+/** `null` means not measured. */
+export interface TrackPoint {
+  /** Milliseconds since 1970. */
+  t: number;
+  lat: number;
+  lon: number;
+  altM: number | null;
+  /** The device's own reading. */
+  speedMs: number | null;
+  hr: number | null;
+  cadence: number | null;
+  powerW: number | null;
+  /** The first point after a manual pause; the step to it is never bridged. */
+  afterPause: boolean;
+}
+
+export type Measurement = Exclude<keyof TrackPoint, "afterPause">;
+
+export interface Precision {
+  /** Stored steps per unit. */
+  scale: number;
+  min: number;
+  max: number;
+}
+
+export const PRECISION: Record<Measurement, Precision> = {
+  t: { scale: 1, min: 0, max: Date.UTC(9999, 0) },
+  lat: { scale: 1e6, min: -90, max: 90 },
+  lon: { scale: 1e6, min: -180, max: 180 },
+  altM: { scale: 10, min: -1000, max: 20_000 },
+  speedMs: { scale: 100, min: 0, max: 400 },
+  hr: { scale: 1, min: 1, max: 300 },
+  cadence: { scale: 1, min: 0, max: 400 },
+  powerW: { scale: 1, min: 0, max: 5000 },
+};
+
+function round(
+  value: number | null | undefined,
+  precision: Precision,
+): number | null {
+  if (value == null || !(value >= precision.min && value <= precision.max))
+    return null;
+  // Adding 0 turns -0, which the encoding cannot hold, into 0.
+  return Math.round(value * precision.scale) / precision.scale + 0;
+}
+
+export type RawPoint = Pick<TrackPoint, "t" | "lat" | "lon"> &
+  Partial<TrackPoint>;
+
+/**
+ * Rounds a point to what is stored. An impossible reading becomes `null`;
+ * an impossible time or coordinate gives no point at all.
+ */
+export function toTrackPoint(raw: RawPoint): TrackPoint | null {
+  const t = round(raw.t, PRECISION.t);
+  const lat = round(raw.lat, PRECISION.lat);
+  const lon = round(raw.lon, PRECISION.lon);
+  if (t === null || lat === null || lon === null) return null;
+  return {
+    t,
+    lat,
+    lon,
+    altM: round(raw.altM, PRECISION.altM),
+    speedMs: round(raw.speedMs, PRECISION.speedMs),
+    hr: round(raw.hr, PRECISION.hr),
+    cadence: round(raw.cadence, PRECISION.cadence),
+    powerW: round(raw.powerW, PRECISION.powerW),
+    afterPause: raw.afterPause ?? false,
+  };
+}
