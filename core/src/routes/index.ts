@@ -1,0 +1,2 @@
+export * from "./fromPoints";
+export * from "./list";

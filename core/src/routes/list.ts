@@ -1,0 +1,18 @@
+import type { Route } from "../contract";
+import type { Sql, SyncState } from "../store";
+
+export type RouteSummary = Pick<
+  Route,
+  "name" | "mode" | "profile" | "distanceM" | "ascentM"
+> & { id: string; syncState: SyncState };
+
+/** Newest first. SQLite picks the fields, so no geometry reaches JavaScript. */
+export function listRoutes(sql: Sql): Promise<RouteSummary[]> {
+  return sql.all<RouteSummary>(
+    `SELECT id, sync_state AS syncState, body ->> 'name' AS name,
+       body ->> 'mode' AS mode, body ->> 'profile' AS profile,
+       body ->> 'distanceM' AS distanceM, body ->> 'ascentM' AS ascentM
+     FROM records WHERE kind = 'route' AND NOT deleted
+     ORDER BY body ->> 'updatedAt' DESC, id`,
+  );
+}

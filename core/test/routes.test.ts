@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, it } from "vitest";
+import { ROUTE_MAX_POINTS, routeSchema } from "../src/contract";
+import { METERS_PER_DEGREE, simplifyLine } from "../src/geo";
+import { listRoutes, routeFromPoints } from "../src/routes";
+import { openTestStore } from "./support/stores";
+
+const at = (eastM, northM, altM = null) => ({
+  lat: northM / METERS_PER_DEGREE,
+  lon: eastM / METERS_PER_DEGREE,
+  altM,
+});
+const lineOf = (length, pointAt) =>
+  Array.from({ length }, (_, index) => pointAt(index));
+const source = { name: "Hills", ascentM: 120 };
+
+describe("simplifyLine", () => {
+  it("keeps ends and corners, and drops what lies between", () => {
+    const line = lineOf(201, (i) =>
+      at(Math.min(i, 100) * 5, Math.max(0, i - 100) * 5),
+    );
+    expect(simplifyLine(line, 2)).toEqual([line[0], line[100], line[200]]);
+  });
+
+  it("leaves an empty line and a single point as they are", () => {
+    expect(simplifyLine([], 2)).toEqual([]);
+    expect(simplifyLine([at(1, 1)], 2)).toEqual([at(1, 1)]);
+  });
+});
+
+describe("routeFromPoints", () => {
+  it("fits a long zigzag within the contract's limit", () => {
+    const zigzag = lineOf(200_000, (i) => at(i * 5, (i % 2) * (5 + (i % 97))));
+    const route = routeSchema.parse(routeFromPoints(zigzag, source));
+    expect(route.geometry.length).toBeLessThanOrEqual(ROUTE_MAX_POINTS);
+    expect(route.geometry.at(-1)[1]).toBe(zigzag.at(-1).lon);
+  });
+
+  it("knows a ride that comes back to its start as a loop", () => {
+    const square = [at(0, 0, 5), at(1000, 0), at(1000, 1000), at(0, 1000)];
+    expect(routeFromPoints(square, source)).toMatchObject({
+      mode: "p2p",
+      distanceM: 3000,
+    });
+    expect(
+      routeFromPoints([...square, at(0, 20)], { ...source, bikeType: "mtb" }),
+    ).toMatchObject({ mode: "loop", profile: "gravel", waypoints: [[0, 0]] });
+  });
+
+  it("makes no route of points that go nowhere", () => {
+    for (const points of [[], [at(0, 0)], [at(0, 0), at(0, 0)]])
+      expect(routeFromPoints(points, source)).toBeNull();
+  });
+});
+
+it("lists routes newest first, without geometry or deleted ones", async () => {
+  const store = await openTestStore();
+  const ids = [randomUUID(), randomUUID(), randomUUID()];
+  const line = [at(0, 0), at(500, 0)];
+  for (const [index, id] of ids.entries()) {
+    const route = routeFromPoints(line, { name: `${index}`, ascentM: null });
+    await store.write((writer) => writer.create("route", id, route));
+  }
+  await store.write((writer) => writer.remove("route", ids[1]));
+  expect(await store.database.read(listRoutes)).toEqual(
+    [2, 0].map((index) => ({
+      id: ids[index],
+      name: `${index}`,
+      mode: "p2p",
+      profile: "city",
+      distanceM: 500,
+      ascentM: null,
+      syncState: "pending",
+    })),
+  );
+});
