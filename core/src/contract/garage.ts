@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { between, instant, name, text, uuid, wholeBetween } from "./values";
 
+// Totals and wear are not fields: `core/garage` derives them from the rides.
+
 const kilometers = between(0, 1_000_000);
 
 export const bikeSchema = z.object({
@@ -27,6 +29,7 @@ export const componentSchema = z.object({
   kmAtInstall: kilometers,
   serviceIntervalKm: wholeBetween(1, 1_000_000),
   retiredAt: instant.nullable(),
+  /** When the rider was last told that a service is near. */
   remindedAt: instant.nullable(),
 });
 export type Component = z.infer<typeof componentSchema>;
@@ -35,7 +38,26 @@ export const maintenanceEventSchema = z.object({
   componentId: uuid,
   type: z.enum(["service", "replace"]),
   date: instant,
-  bikeKm: kilometers,
   note: text(2000),
 });
 export type MaintenanceEvent = z.infer<typeof maintenanceEventSchema>;
+
+export type BikeType = Bike["type"];
+export type ComponentKind = Component["kind"];
+export const BIKE_TYPES = bikeSchema.shape.type.options;
+export const COMPONENT_KINDS = componentSchema.shape.kind.options;
+
+export const bikeFormSchema = bikeSchema.omit({ archived: true });
+export type BikeForm = z.infer<typeof bikeFormSchema>;
+
+export const componentFormSchema = componentSchema.pick({
+  kind: true,
+  label: true,
+  kmAtInstall: true,
+  serviceIntervalKm: true,
+});
+export type ComponentForm = z.infer<typeof componentFormSchema>;
+
+export const maintenanceFormSchema = maintenanceEventSchema.pick({
+  note: true,
+});

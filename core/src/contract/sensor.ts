@@ -7,3 +7,5 @@ export const sensorSchema = z.object({
   wheelCircMm: wholeBetween(500, 3500),
 });
 export type Sensor = z.infer<typeof sensorSchema>;
+export type SensorKind = Sensor["kind"];
+export const SENSOR_KINDS = sensorSchema.shape.kind.options;
