@@ -1,0 +1,82 @@
+import { toInstant, type RideFigures, type Split } from "../contract";
+import type { TrackPoint } from "../track";
+import { averagePower, calories } from "./energy";
+import { addPoint, startMetrics, type MetricsState } from "./metrics";
+import { MEMORY_MS } from "./motion";
+import { averageOf, splitBetween, wholeSeconds } from "./totals";
+import { kmhOver } from "./units";
+
+/** For calories, when the rider's weight is not known. */
+export const DEFAULT_WEIGHT_KG = 75;
+
+/** `null` means not known. */
+export interface LiveReadings {
+  distanceM: number;
+  movingSec: number;
+  ascentM: number | null;
+  speedKmh: number | null;
+  avgKmh: number;
+  autoPaused: boolean;
+}
+
+const hundredths = (value: number): number => Math.round(value * 100) / 100;
+
+/** Give `now`, on the points' clock, for a silent receiver to read as a stop. */
+export function liveReadings(state: MetricsState, now?: number): LiveReadings {
+  const { totals, motion, endedAt } = state;
+  const silent =
+    now !== undefined && endedAt !== null && now - endedAt >= MEMORY_MS;
+  return {
+    distanceM: Math.round(totals.distanceM),
+    movingSec: wholeSeconds(totals.movingMs),
+    ascentM: state.climb.readings > 0 ? Math.round(totals.ascentM) : null,
+    speedKmh: silent ? null : motion.autoPaused ? 0 : motion.speedKmh,
+    avgKmh:
+      totals.movingMs > 0
+        ? hundredths(kmhOver(totals.distanceM, totals.movingMs))
+        : 0,
+    autoPaused: motion.autoPaused || silent,
+  };
+}
+
+function topKmh({ topSpeed, totals }: MetricsState): number {
+  return topSpeed.deviceMs > totals.movingMs / 2
+    ? topSpeed.deviceKmh
+    : Math.max(topSpeed.deviceKmh, topSpeed.derivedKmh);
+}
+
+/** `finishedSplits` are all that `addPoint` returned. Leaves `state` as it is. */
+export function rideFigures(
+  state: MetricsState,
+  finishedSplits: readonly Split[],
+  weightKg: number = DEFAULT_WEIGHT_KG,
+): RideFigures {
+  const { totals, power } = state;
+  const { distanceM, movingSec, ascentM, avgKmh } = liveReadings(state);
+  const rest = splitBetween(state.splitStart, totals, ascentM !== null);
+  const hasRest = rest.distanceM > 0 || rest.sec > 0 || Boolean(rest.ascentM);
+  return {
+    startedAt: toInstant(state.startedAt ?? 0),
+    endedAt: toInstant(state.endedAt ?? 0),
+    movingSec,
+    distanceM,
+    ascentM,
+    avgKmh,
+    maxKmh: Math.max(hundredths(topKmh(state)), avgKmh),
+    avgHr: averageOf(totals.hrSum, totals.hrMs),
+    maxHr: state.maxHr,
+    avgPowerW: averagePower(power),
+    kcal: calories(power, totals.movingMs, avgKmh, weightKg),
+    splits: hasRest ? [...finishedSplits, rest] : [...finishedSplits],
+  };
+}
+
+/** The figures of a whole track. */
+export function measureTrack(
+  points: readonly TrackPoint[],
+  weightKg?: number,
+): RideFigures {
+  const state = startMetrics();
+  const splits = points.flatMap((point) => addPoint(state, point));
+  return rideFigures(state, splits, weightKg);
+}

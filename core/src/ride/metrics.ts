@@ -1,0 +1,130 @@
+import type { Split } from "../contract";
+import type { TrackPoint } from "../track";
+import { addAltitude, startClimb, type Climb } from "./climb";
+import { addPower, type Power } from "./energy";
+import { advance, deviceKmh, startMotion, type Motion } from "./motion";
+import {
+  SPLIT_M,
+  splitBetween,
+  startTotals,
+  totalsAt,
+  type Totals,
+} from "./totals";
+import { kmhOver, SECOND_MS } from "./units";
+
+/** One sensor reading speaks for no more of a gap than this. */
+const MAX_READING_MS = 30 * SECOND_MS;
+
+interface TopSpeed {
+  deviceKmh: number;
+  /** Riding time that had a reading from the device. */
+  deviceMs: number;
+  derivedKmh: number;
+  lastStepKmh: number;
+}
+
+/** Plain JSON of bounded size. Read it through `liveReadings` and `rideFigures`. */
+export interface MetricsState {
+  startedAt: number | null;
+  endedAt: number | null;
+  motion: Motion;
+  /** The end of the last step that counted. */
+  riddenTo: number | null;
+  totals: Totals;
+  splitStart: Totals;
+  climb: Climb;
+  topSpeed: TopSpeed;
+  power: Power;
+  maxHr: number | null;
+}
+
+export function startMetrics(): MetricsState {
+  return {
+    startedAt: null,
+    endedAt: null,
+    motion: startMotion(),
+    riddenTo: null,
+    totals: startTotals(),
+    splitStart: startTotals(),
+    climb: startClimb(),
+    topSpeed: { deviceKmh: 0, deviceMs: 0, derivedKmh: 0, lastStepKmh: 0 },
+    power: { sum: 0, ms: 0, idleMs: 0 },
+    maxHr: null,
+  };
+}
+
+export function readingMs(from: TrackPoint, to: TrackPoint): number {
+  return Math.min(to.t - from.t, MAX_READING_MS);
+}
+
+function noteSpeed(
+  { topSpeed, motion }: MetricsState,
+  to: TrackPoint,
+  meters: number,
+  ms: number,
+): void {
+  const measured = deviceKmh(to);
+  const stepKmh = kmhOver(meters, ms);
+  if (measured !== null) {
+    topSpeed.deviceMs += ms;
+    if (measured > topSpeed.deviceKmh) topSpeed.deviceKmh = measured;
+  } else {
+    // A position that slips makes one step look fast, but not two and the last few seconds.
+    const held = Math.min(stepKmh, topSpeed.lastStepKmh, motion.speedKmh ?? 0);
+    if (held > topSpeed.derivedKmh) topSpeed.derivedKmh = held;
+  }
+  topSpeed.lastStepKmh = stepKmh;
+}
+
+function countStep(
+  state: MetricsState,
+  from: TrackPoint,
+  to: TrackPoint,
+  meters: number,
+  finished: Split[],
+): void {
+  const { totals, climb } = state;
+  const ms = to.t - from.t;
+  const splitEndM = state.splitStart.distanceM + SPLIT_M;
+  const before = totals.distanceM + meters >= splitEndM ? { ...totals } : null;
+
+  if (from.t !== state.riddenTo) {
+    climb.afterBreak = true;
+    if (from.altM !== null) addAltitude(climb, from.altM, ms);
+  }
+  if (to.altM !== null) addAltitude(climb, to.altM, ms);
+  state.riddenTo = to.t;
+  totals.distanceM += meters;
+  totals.movingMs += ms;
+  totals.ascentM = climb.ascentM;
+  const sensorMs = readingMs(from, to);
+  if (to.hr !== null) {
+    totals.hrSum += to.hr * sensorMs;
+    totals.hrMs += sensorMs;
+  }
+  if (to.powerW !== null) addPower(state.power, to.powerW, sensorMs);
+  noteSpeed(state, to, meters, ms);
+
+  if (!before) return;
+  for (let endM = splitEndM; endM <= totals.distanceM; endM += SPLIT_M) {
+    const end = totalsAt(before, totals, endM);
+    finished.push(splitBetween(state.splitStart, end, climb.readings > 0));
+    state.splitStart = end;
+  }
+}
+
+/**
+ * Takes the next point, later than every one before, and changes `state`.
+ * Returns the kilometer splits that it finished; keep them for `rideFigures`.
+ */
+export function addPoint(state: MetricsState, point: TrackPoint): Split[] {
+  const finished: Split[] = [];
+  state.startedAt ??= point.t;
+  state.endedAt = point.t;
+  if (point.hr !== null && point.hr > (state.maxHr ?? 0))
+    state.maxHr = point.hr;
+  advance(state.motion, point, (from, to, meters) =>
+    countStep(state, from, to, meters, finished),
+  );
+  return finished;
+}

@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+/** Kilometers per hour in one meter per second. */
+export const KMH_PER_MS = 3.6;
+
+export function kmhOver(meters: number, ms: number): number {
+  return (meters / ms) * SECOND_MS * KMH_PER_MS;
+}
