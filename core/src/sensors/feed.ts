@@ -1,4 +1,4 @@
-import type { Sensor } from "../contract";
+import type { SensorKind } from "../contract";
 import { decodePacket } from "./packets";
 import { TurnRate } from "./turnRate";
 
@@ -38,21 +38,23 @@ export class SensorFeed {
     speedMs: [],
   };
 
-  constructor(public sensor: Pick<Sensor, "kind" | "wheelCircMm">) {}
+  constructor(
+    readonly kind: SensorKind,
+    private wheelCircMm: number,
+  ) {}
+
+  resize(wheelCircMm: number): void {
+    this.wheelCircMm = wheelCircMm;
+  }
 
   /** Ignores a malformed packet. */
   receive(bytes: Uint8Array, now: number): void {
-    const { hr, powerW, wheel, crank } =
-      decodePacket(this.sensor.kind, bytes) ?? {};
+    const { hr, powerW, wheel, crank } = decodePacket(this.kind, bytes) ?? {};
     if (hr !== undefined) this.note("hr", hr, now);
     if (powerW !== undefined) this.note("powerW", powerW, now);
     if (wheel) {
       const rate = this.wheel.update(wheel, now);
-      this.note(
-        "speedMs",
-        rate && (rate * this.sensor.wheelCircMm) / 1000,
-        now,
-      );
+      this.note("speedMs", rate && (rate * this.wheelCircMm) / 1000, now);
     }
     if (crank) {
       const rate = this.crank.update(crank, now);

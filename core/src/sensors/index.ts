@@ -1,3 +1,5 @@
 export * from "./feed";
+export * from "./hub";
 export * from "./packets";
+export * from "./pairing";
 export * from "./radio";
