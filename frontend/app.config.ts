@@ -1,0 +1,77 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
+
+const config: ExpoConfig = {
+  name: "Bike Ride Tracker",
+  slug: "bike-ride-tracker",
+  scheme: "bikeridetracker",
+  version: "0.1.0",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    permissions: [
+      // Location batches arrive as persisted jobs; without this the first one crashes the app.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.POST_NOTIFICATIONS",
+    ],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single" },
+  plugins: [
+    [
+      "expo-location",
+      {
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        locationWhenInUsePermission:
+          "Your location draws your ride and measures its distance and speed.",
+        locationAlwaysAndWhenInUsePermission:
+          "This keeps a ride recording while the screen is locked.",
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "react-native-ble-plx",
+      {
+        // `isBackgroundEnabled` would only bar phones without Bluetooth LE from installing.
+        modes: ["central"],
+        bluetoothAlwaysPermission:
+          "Bluetooth connects your heart rate, speed, cadence and power sensors.",
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "A photo you choose becomes a poster's background.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-media-library",
+      {
+        savePhotosPermission: "This saves your ride posters to your photos.",
+        granularPermissions: [],
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "@maplibre/maplibre-react-native",
+    "expo-background-task",
+    "expo-font",
+    "expo-localization",
+    "expo-notifications",
+    "expo-sqlite",
+    "expo-web-browser",
+  ],
+};
+
+export default config;

@@ -1,0 +1,33 @@
+const SHIPPED_UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@react-navigation",
+  "@reduxjs",
+  "@maplibre",
+  "chroma-js",
+  "immer",
+  "react-redux",
+  "txml",
+  "fit-file-parser",
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${SHIPPED_UNTRANSPILED.join("|")})`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    project("ios", ["<rootDir>/test/**/*.test.{ts,tsx}"]),
+    project("android", ["<rootDir>/test/**/*.native.test.{ts,tsx}"]),
+  ],
+};

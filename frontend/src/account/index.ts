@@ -1,0 +1,3 @@
+export * from "./recordingHold";
+export * from "./session";
+export { earlierAccounts, type LocalAccount } from "./stores";

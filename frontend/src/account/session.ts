@@ -1,0 +1,151 @@
+import { ApiClient, type TokenVault } from "@ride-tracker/core/api";
+import type { Session } from "@ride-tracker/core/contract";
+import { transport } from "../api/client";
+import { accountWiped } from "../state/actions";
+import { reduxStore, whenRehydrated } from "../state/store";
+import { changeDeviceState, readDeviceState } from "./deviceDatabase";
+import { storageFaultOf, type StorageFault } from "./storageFault";
+import { deleteStores, openLocalAccount, type LocalAccount } from "./stores";
+import { deleteTokens, readTokens, writeTokens } from "./tokens";
+
+export interface Account extends LocalAccount {
+  api: ApiClient;
+}
+
+export type SessionState =
+  | { status: "opening" }
+  | { status: "fault"; fault: StorageFault }
+  | { status: "open"; account: Account | null; expired: boolean };
+
+let state: SessionState = { status: "opening" };
+let lastInLine: Promise<unknown> = Promise.resolve();
+const listeners = new Set<() => void>();
+
+export function sessionState(): SessionState {
+  return state;
+}
+
+export function onSessionChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function signedInAccount(): Account | null {
+  return state.status === "open" ? state.account : null;
+}
+
+/** Tells of each sign-in and sign-out, and of the stored session once it is open. */
+export function onAccountChange(
+  listener: (account: Account | null) => void,
+): () => void {
+  return onSessionChange(() => {
+    if (state.status === "open") listener(state.account);
+  });
+}
+
+function publish(next: SessionState): void {
+  state = next;
+  // Later, so that a listener's error cannot undo the change.
+  for (const listener of listeners) void Promise.resolve().then(listener);
+}
+
+/** One change at a time, so that a late refresh cannot cross a sign-out. */
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const result = lastInLine.then(work);
+  lastInLine = result.catch(() => undefined);
+  return result;
+}
+
+async function endSession(userId: string, expired: boolean): Promise<void> {
+  await changeDeviceState((device) => {
+    device.signedInId = null;
+    device.expired = expired;
+  });
+  publish({ status: "open", account: null, expired });
+  // Nothing reads them again: the next sign-in writes its own first.
+  await deleteTokens(userId).catch(console.warn);
+}
+
+/** An account for one sign-in: once that has ended, its client gets no token again. */
+function connect(local: LocalAccount): Account {
+  const userId = local.user.id;
+  const whileSignedIn = <T>(work: () => Promise<T>): Promise<T | null> =>
+    inTurn(async () => (signedInAccount() === account ? work() : null));
+  const vault: TokenVault = {
+    read: () =>
+      whileSignedIn(async () => {
+        const tokens = await readTokens(userId);
+        // A phone restored from a backup has the data but not the tokens.
+        if (!tokens) await endSession(userId, true);
+        return tokens;
+      }),
+    write: async (tokens) =>
+      void (await whileSignedIn(() => writeTokens(userId, tokens))),
+    expire: async () =>
+      void (await whileSignedIn(() => endSession(userId, true))),
+  };
+  const account: Account = { ...local, api: new ApiClient(transport, vault) };
+  return account;
+}
+
+async function openStoredSession(): Promise<void> {
+  try {
+    const { accounts, signedInId, expired } = await readDeviceState();
+    const account = signedInId
+      ? connect(await openLocalAccount(accounts[signedInId]))
+      : null;
+    publish({ status: "open", account, expired });
+  } catch (error) {
+    publish({ status: "fault", fault: storageFaultOf(error) });
+    throw error;
+  }
+}
+
+/** Needs no connection and no token. After a storage fault it rejects, and the next call tries again. */
+export function currentAccount(): Promise<Account | null> {
+  return inTurn(async () => {
+    if (state.status !== "open") await openStoredSession();
+    return signedInAccount();
+  });
+}
+
+export function signIn({ user, ...tokens }: Session): Promise<void> {
+  return inTurn(async () => {
+    await writeTokens(user.id, tokens);
+    await changeDeviceState((device) => {
+      device.accounts[user.id] ??= {
+        user,
+        generation: 0,
+        setAsideUntold: false,
+      };
+      device.accounts[user.id].user = user;
+      device.signedInId = user.id;
+      device.expired = false;
+    });
+    await openStoredSession();
+  });
+}
+
+/** The account's rides stay on the phone, and go when it returns. */
+export function signOut(): Promise<void> {
+  return inTurn(async () => {
+    const account = signedInAccount();
+    if (account) await endSession(account.user.id, false);
+  });
+}
+
+/** Removes every trace of an account that the server has deleted. */
+export function wipeAccount(userId: string): Promise<void> {
+  return inTurn(async () => {
+    const { accounts, signedInId } = await readDeviceState();
+    if (!accounts[userId]) return;
+    if (signedInId === userId) await endSession(userId, false);
+    await changeDeviceState((device) => {
+      delete device.accounts[userId];
+      if (device.recordingId === userId) device.recordingId = null;
+    });
+    await deleteStores(accounts[userId]);
+    await whenRehydrated();
+    reduxStore.dispatch(accountWiped(userId));
+  });
+}

@@ -1,0 +1,56 @@
+import { readSetting, writeSetting } from "@ride-tracker/core/store";
+import { useCallback, useEffect, useState } from "react";
+import { useAccount } from "../context/AccountContext";
+import { draftSeen, type DraftCopy } from "../state/drafts";
+import { reduxStore, useAppSelector, whenRehydrated } from "../state/store";
+
+export interface Draft<T> {
+  draft: T | undefined;
+  /** False until a draft from an earlier launch has been looked for. */
+  loaded: boolean;
+  setDraft(value: T): void;
+  clearDraft(): void;
+}
+
+/**
+ * Unsaved input that survives a kill. AsyncStorage can lose its last write and
+ * the store can be full, so both get a copy and the newer one counts.
+ */
+export function useDraft<T>(key: string): Draft<T> {
+  const { user, store } = useAccount();
+  const userId = user.id;
+  const setting = `draft:${key}`;
+  const [loadedKey, setLoadedKey] = useState<string>();
+  const draft = useAppSelector((state) => state.drafts[userId]?.[key]?.value);
+
+  useEffect(() => {
+    void whenRehydrated()
+      .then(() =>
+        store.database.read((sql) => readSetting<DraftCopy>(sql, setting)),
+      )
+      .then((copy) => {
+        if (copy) reduxStore.dispatch(draftSeen({ userId, key, copy }));
+      }, console.warn)
+      .then(() => setLoadedKey(key));
+  }, [store, userId, key, setting]);
+
+  const setDraft = useCallback(
+    (value: T | undefined) => {
+      const last = reduxStore.getState().drafts[userId]?.[key]?.revision ?? 0;
+      const copy = { revision: Math.max(Date.now(), last + 1), value };
+      reduxStore.dispatch(draftSeen({ userId, key, copy }));
+      store.database
+        .transaction((sql) => writeSetting(sql, setting, copy))
+        .catch(console.warn);
+    },
+    [store, userId, key, setting],
+  );
+  const clearDraft = useCallback(() => setDraft(undefined), [setDraft]);
+
+  return {
+    draft: draft as T | undefined,
+    loaded: loadedKey === key,
+    setDraft,
+    clearDraft,
+  };
+}

@@ -1,0 +1,32 @@
+import { renameSync, rmSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { isStale, root, runOrExit } from "./workspace.js";
+
+const frontend = join(root, "frontend");
+const SOURCES = [
+  "core/src",
+  "frontend/app.config.ts",
+  "frontend/assets",
+  "frontend/index.ts",
+  "frontend/metro.config.js",
+  "frontend/public",
+  "frontend/src",
+  "package-lock.json",
+];
+
+/** Builds the web app, with the ride simulator, into `frontend/dist`. */
+export async function buildWebIfStale() {
+  if (!isStale("frontend/dist/index.html", SOURCES)) return;
+  // Built aside, so that an interrupted build never passes for a finished one.
+  const unfinished = join(frontend, ".expo", "web");
+  runOrExit(
+    "npx",
+    ["expo", "export", "--platform", "web", "--output-dir", ".expo/web"],
+    { cwd: frontend, env: { EXPO_PUBLIC_SIMULATOR: "1" } },
+  );
+  rmSync(join(frontend, "dist"), { recursive: true, force: true });
+  renameSync(unfinished, join(frontend, "dist"));
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) await buildWebIfStale();
