@@ -89,6 +89,7 @@ export const PUSH_REPLY_SCHEMAS = byKind((kind) =>
         record: RECORD_SCHEMAS[kind],
         /** The track that the server holds for this record. */
         track: trackSummarySchema.nullable(),
+        hasOriginal: z.boolean(),
       }),
     ),
     refused: z.array(errorReplySchema.extend({ id: z.string() })),
@@ -117,3 +118,8 @@ export const headsReplySchema = z.object({
   cursors: z.record(z.string(), z.int()),
 });
 export type HeadsReply = z.infer<typeof headsReplySchema>;
+
+/** Limits of `POST /rides/sync`. A 72-hour ride takes about 1.5 MB. */
+export const MAX_UPLOAD_BYTES = 32 * 1024 * 1024;
+/** Of a `PUT` body, and of an upload's summary once unpacked. */
+export const MAX_PUSH_BYTES = 8 * 1024 * 1024;

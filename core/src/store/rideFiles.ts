@@ -31,3 +31,14 @@ export function writeRideFile(
 export function deleteRideFiles(sql: Sql, rideId: string): Promise<void> {
   return sql.run("DELETE FROM ride_files WHERE ride_id = ?", [rideId]);
 }
+
+export async function listRideFiles(
+  sql: Sql,
+  rideId: string,
+): Promise<RideFileType[]> {
+  const rows = await sql.all<{ type: RideFileType }>(
+    "SELECT type FROM ride_files WHERE ride_id = ?",
+    [rideId],
+  );
+  return rows.map(({ type }) => type);
+}

@@ -84,20 +84,29 @@ export class Writer {
   async remove(kind: KindName, id: string): Promise<void> {
     const row = await readRow(this.sql, kind, id);
     if (!row || row.record.deleted) return;
-    await this.owe(kind, { id, deleted: true, stamps: {} }, {}, []);
+    await this.owe(
+      kind,
+      { id, deleted: true, stamps: {}, updatedAt: row.record.updatedAt },
+      {},
+      [],
+    );
   }
 
   private async owe(
     kind: KindName,
-    record: Pick<SyncRecord, "id" | "deleted" | "stamps">,
+    record: Pick<SyncRecord, "id" | "deleted" | "stamps"> & {
+      updatedAt?: string;
+    },
     earlierEdits: Stamps,
     changed: readonly string[],
   ): Promise<void> {
     const time = await nextEditTime(this.sql, this.now());
     const edits = { ...earlierEdits };
     for (const field of changed) edits[field] = time;
+    // The last change may be from a phone whose clock is ahead of this one.
+    const previous = record.updatedAt ? Date.parse(record.updatedAt) : 0;
     await writeRow(this.sql, kind, {
-      record: { ...record, updatedAt: toInstant(time) },
+      record: { ...record, updatedAt: toInstant(Math.max(time, previous + 1)) },
       edits,
       syncState: "pending",
       refusal: null,

@@ -1,0 +1,4 @@
+export * from "./endpoints";
+export * from "./repository";
+export * from "./service";
+export * from "./settle";
