@@ -1,0 +1,2 @@
+export { prepareCourse, type Course, type CourseTurn } from "./course";
+export * from "./guidance";
