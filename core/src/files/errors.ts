@@ -1,0 +1,29 @@
+export const MAX_FILE_MB = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
+export const MAX_XML_DEPTH = 32;
+
+// The app translates the codes; the command line prints these.
+const MESSAGES = {
+  tooLarge: `File is larger than the limit of ${MAX_FILE_MB} MB.`,
+  empty: "File is empty.",
+  unknownFormat: "File is not a GPX or FIT file.",
+  entities: "File declares XML entities, which a GPX file never needs.",
+  tooDeep: `File nests its XML more than ${MAX_XML_DEPTH} levels deep.`,
+  damaged: "File is damaged or cut off before its first point.",
+  noTrack: "File has no track.",
+  noTimes: "File has no times, so it can only be imported as a route.",
+  tooLong: "File holds more than one ride can. Split it and import the parts.",
+};
+
+export type RideFileErrorCode = keyof typeof MESSAGES;
+
+export class RideFileError extends Error {
+  constructor(readonly code: RideFileErrorCode) {
+    super(MESSAGES[code]);
+  }
+}
+
+/** Call it with the size alone, so that a huge file is refused without being read. */
+export function checkFileSize(bytes: number): void {
+  if (bytes > MAX_FILE_BYTES) throw new RideFileError("tooLarge");
+}

@@ -1,0 +1,112 @@
+import FitParser from "fit-file-parser";
+import { sliceFit } from "./fitSlices";
+import type { FileContents, FilePoint, OnProgress } from "./reading";
+
+type Message = Partial<Record<string, unknown>>;
+
+/** Earlier times count seconds since the device was switched on. */
+const FIRST_REAL_TIME = Date.UTC(1998, 6, 4);
+
+const numberOf = (value: unknown): number | null =>
+  typeof value === "number" ? value : null;
+
+function timeOf({ timestamp }: Message): number | null {
+  const ms = timestamp instanceof Date ? timestamp.getTime() : 0;
+  return ms >= FIRST_REAL_TIME ? ms : null;
+}
+
+/** Some devices spread one moment's readings over several records. */
+function addRecord(points: FilePoint[], record: Message): void {
+  const t = timeOf(record);
+  const lat = numberOf(record.position_lat) ?? NaN;
+  const lon = numberOf(record.position_long) ?? NaN;
+  let point = points[points.length - 1];
+  if (!point || t === null || point.t !== t) {
+    point = {
+      t,
+      lat,
+      lon,
+      altM: null,
+      speedMs: null,
+      hr: null,
+      cadence: null,
+      powerW: null,
+      afterPause: false,
+    };
+    points.push(point);
+  } else if (Number.isNaN(point.lat + point.lon)) {
+    point.lat = lat;
+    point.lon = lon;
+  }
+  point.altM ??= numberOf(record.enhanced_altitude ?? record.altitude);
+  point.speedMs ??= numberOf(record.enhanced_speed ?? record.speed);
+  point.hr ??= numberOf(record.heart_rate);
+  point.cadence ??= numberOf(record.cadence);
+  point.powerW ??= numberOf(record.power);
+}
+
+interface TimerEvent {
+  t: number;
+  stops: boolean;
+}
+
+function toTimerEvents(event: Message): TimerEvent[] {
+  const t = timeOf(event);
+  const stops = String(event.event_type).startsWith("stop");
+  return event.event === "timer" &&
+    t !== null &&
+    (stops || event.event_type === "start")
+    ? [{ t, stops }]
+    : [];
+}
+
+/** Marks the point after each timer stop, and drops those recorded until it restarts. */
+function applyPauses(points: FilePoint[], events: TimerEvent[]): FilePoint[] {
+  events.sort((a, b) => a.t - b.t);
+  const lastStart = events.findLast(({ stops }) => !stops)?.t ?? 0;
+  let next = 0;
+  let stopped = false;
+  let pauseOwed = false;
+  return points.filter((point) => {
+    const { t } = point;
+    if (t === null) return true;
+    // A record at the very second of a stop is still ridden.
+    for (; next < events.length; next++) {
+      const event = events[next];
+      if (event.stops ? event.t >= t : event.t > t) break;
+      stopped = event.stops;
+      pauseOwed ||= stopped;
+    }
+    if (stopped && t < lastStart) return false;
+    point.afterPause ||= pauseOwed;
+    pauseOwed = false;
+    return true;
+  });
+}
+
+export async function readFit(
+  bytes: Uint8Array,
+  onProgress: OnProgress,
+): Promise<FileContents> {
+  const parser = new FitParser();
+  const points: FilePoint[] = [];
+  const timerEvents: TimerEvent[] = [];
+  let cutOff = false;
+  for (const slice of sliceFit(bytes)) {
+    const messages =
+      slice.type === "file" &&
+      (await parser
+        .parseAsync(slice.bytes.buffer as ArrayBuffer)
+        .catch(() => null));
+    if (!messages) {
+      cutOff = true;
+      break;
+    }
+    for (const record of messages.records ?? [])
+      addRecord(points, record as unknown as Message);
+    for (const event of messages.events ?? [])
+      timerEvents.push(...toTimerEvents(event as unknown as Message));
+    await onProgress(slice.done);
+  }
+  return { name: null, points: applyPauses(points, timerEvents), cutOff };
+}

@@ -1,0 +1,104 @@
+import { parseISO } from "date-fns/parseISO";
+import type { TNode } from "txml/txml";
+import { RideFileError } from "./errors";
+import type { FileContents, FilePoint, OnProgress } from "./reading";
+import { decodeXml, localName, textOf, walkXml } from "./xml";
+
+const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);
+const ELEMENTS_PER_TURN = 500;
+
+/** By local name, in the point itself or in any maker's extension. */
+const READINGS = new Map<
+  string,
+  "altM" | "speedMs" | "hr" | "cadence" | "powerW"
+>([
+  ["ele", "altM"],
+  ["speed", "speedMs"],
+  ["hr", "hr"],
+  ["heartrate", "hr"],
+  ["cad", "cadence"],
+  ["cadence", "cadence"],
+  ["power", "powerW"],
+  ["powerinwatts", "powerW"],
+  ["watts", "powerW"],
+]);
+
+function toNumber(text: string | null | undefined): number {
+  return text?.trim() ? Number(text.replace(",", ".")) : NaN;
+}
+
+function toTime(text: string): number | null {
+  const time = text.trim().toUpperCase();
+  // GPX times are UTC, where ISO 8601 would read one without a zone as local.
+  const hasZone = /:.*[Z+-]/.test(time);
+  const ms = parseISO(hasZone ? time : `${time}Z`).getTime();
+  return ms > 0 ? ms : null;
+}
+
+function readChildren(node: TNode, point: FilePoint): void {
+  for (const child of node.children) {
+    if (typeof child === "string") continue;
+    const name = localName(child.tagName);
+    const field = READINGS.get(name);
+    if (field) point[field] ??= toNumber(textOf(child));
+    else if (name === "time") point.t ??= toTime(textOf(child));
+    else readChildren(child, point);
+  }
+}
+
+function readPoint(node: TNode, afterPause: boolean): FilePoint {
+  const point: FilePoint = {
+    t: null,
+    lat: toNumber(node.attributes.lat),
+    lon: toNumber(node.attributes.lon),
+    altM: null,
+    speedMs: null,
+    hr: null,
+    cadence: null,
+    powerW: null,
+    afterPause,
+  };
+  readChildren(node, point);
+  return point;
+}
+
+/** Gives the file's tracks, or its planned routes if it has no track. */
+export async function readGpx(
+  bytes: Uint8Array,
+  onProgress: OnProgress,
+): Promise<FileContents> {
+  const trackPoints: FilePoint[] = [];
+  const routePoints: FilePoint[] = [];
+  const names: Partial<Record<string, string>> = {};
+  let isGpx = false;
+  let cutOff = false;
+  let afterPause = false;
+  let elements = 0;
+  for (const event of walkXml(decodeXml(bytes), CONTAINERS)) {
+    if (event.type === "cutOff") {
+      cutOff = true;
+    } else if (event.type === "open") {
+      isGpx ||= event.name === "gpx";
+      if (!isGpx) break;
+      afterPause = true;
+    } else {
+      const { name, node, parent, done } = event;
+      if (name === "trkpt" || name === "rtept") {
+        const points = name === "trkpt" ? trackPoints : routePoints;
+        points.push(readPoint(node, afterPause && points.length > 0));
+        afterPause = false;
+      } else if (name === "name") {
+        names[parent] ||= textOf(node).trim();
+      }
+      if (++elements % ELEMENTS_PER_TURN === 0) await onProgress(done);
+    }
+  }
+  if (!isGpx) throw new RideFileError("unknownFormat");
+  const hasTrack = trackPoints.length > 0;
+  return {
+    name:
+      (hasTrack ? names.trk : names.rte) || names.metadata || names.gpx || null,
+    points: hasTrack ? trackPoints : routePoints,
+    cutOff,
+  };
+}
