@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
 
 const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
 
@@ -74,4 +75,18 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Libraries add background fetch and remote push unasked; the app uses neither. */
+function withoutUnusedCapabilities(base: ExpoConfig): ExpoConfig {
+  const withoutFetch = withInfoPlist(base, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter(
+      (mode) => mode !== "fetch",
+    );
+    return mod;
+  });
+  return withEntitlementsPlist(withoutFetch, (mod) => {
+    delete mod.modResults["aps-environment"];
+    return mod;
+  });
+}
+
+export default withoutUnusedCapabilities(config);

@@ -1,0 +1,87 @@
+import { addDays, parseISO } from "date-fns";
+import {
+  selectRows,
+  toStored,
+  type Sql,
+  type SqlValue,
+  type Stored,
+} from "../store";
+import { foldForSearch } from "../text";
+
+export const TRIPS_PAGE_SIZE = 20;
+
+/** Each bound includes its end. Days are `YYYY-MM-DD`, in local time. */
+export interface TripFilter {
+  search?: string;
+  firstDay?: string;
+  lastDay?: string;
+  bikeId?: string;
+  favoritesOnly?: boolean;
+  minDistanceM?: number;
+  maxDistanceM?: number;
+}
+
+/** The last ride of the page before. */
+export type TripCursor = Pick<Stored<"ride">, "startedAt" | "id">;
+
+export interface TripsPage {
+  rides: Stored<"ride">[];
+  next: TripCursor | null;
+}
+
+type Condition = [clause: string, ...params: SqlValue[]];
+
+function conditionsOf(filter: TripFilter, after?: TripCursor): Condition[] {
+  const { firstDay, lastDay, bikeId, minDistanceM, maxDistanceM } = filter;
+  const words = foldForSearch(filter.search ?? "").match(/\S+/g) ?? [];
+  const conditions: Condition[] = [["1"]];
+  if (after)
+    conditions.push([
+      "(started_at, id) < (?, ?)",
+      Date.parse(after.startedAt),
+      after.id,
+    ]);
+  if (firstDay)
+    conditions.push(["started_at >= ?", parseISO(firstDay).getTime()]);
+  if (lastDay)
+    conditions.push([
+      "started_at < ?",
+      addDays(parseISO(lastDay), 1).getTime(),
+    ]);
+  if (bikeId) conditions.push(["bike_id = ?", bikeId]);
+  if (filter.favoritesOnly) conditions.push(["favorite"]);
+  if (minDistanceM !== undefined)
+    conditions.push(["distance_m >= ?", minDistanceM]);
+  if (maxDistanceM !== undefined)
+    conditions.push(["distance_m <= ?", maxDistanceM]);
+  for (const word of words) conditions.push(["instr(search_text, ?)", word]);
+  return conditions;
+}
+
+export function isFiltering(filter: TripFilter): boolean {
+  return conditionsOf(filter).length > conditionsOf({}).length;
+}
+
+/** A page of the rides that match, newest first. A search needs each of its words. */
+export async function listTrips(
+  sql: Sql,
+  filter: TripFilter,
+  after?: TripCursor,
+): Promise<TripsPage> {
+  const conditions = conditionsOf(filter, after);
+  const rows = await selectRows(
+    sql,
+    `WHERE kind = 'ride' AND id IN (
+       SELECT id FROM ride_index
+       WHERE ${conditions.map(([clause]) => clause).join(" AND ")}
+       ORDER BY started_at DESC, id DESC LIMIT ${TRIPS_PAGE_SIZE + 1})
+     ORDER BY body ->> 'startedAt' DESC, id DESC`,
+    conditions.flatMap(([, ...params]) => params),
+  );
+  const rides = rows
+    .slice(0, TRIPS_PAGE_SIZE)
+    .map((row) => toStored<"ride">(row));
+  if (rows.length === rides.length) return { rides, next: null };
+  const { startedAt, id } = rides[rides.length - 1];
+  return { rides, next: { startedAt, id } };
+}

@@ -1,0 +1,134 @@
+import { chromium } from "@playwright/test";
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { installFakeGps } from "./fakeGps";
+
+const SCREENSHOTS = fileURLToPath(new URL("../screenshots", import.meta.url));
+const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium() {
+  const path =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(delimiter)
+      .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)))
+      .find(existsSync);
+  if (!path) throw new Error("Put Chromium on PATH, or set CHROMIUM_PATH.");
+  return path;
+}
+
+/** The app in a phone-sized Chromium whose storage outlives the process. `page` is new after each launch. */
+export class Phone {
+  /** Uncaught errors and requests to other origins; a test with any fails. */
+  problems = [];
+  page;
+  context;
+  #offline = false;
+  #clockOffset = 0;
+
+  constructor(profile, origin, options) {
+    this.profile = profile;
+    this.origins = [origin];
+    this.options = options;
+  }
+
+  async launch(path = "/") {
+    const context = await chromium.launchPersistentContext(this.profile, {
+      executablePath: findChromium(),
+      args: ["--enable-unsafe-swiftshader"],
+      baseURL: this.origins[0],
+      viewport: { width: 390, height: 844 },
+      deviceScaleFactor: 1.5,
+      isMobile: true,
+      hasTouch: true,
+      locale: "en-GB",
+      timezoneId: "Europe/Berlin",
+      reducedMotion: "reduce",
+      permissions: ["geolocation", "notifications", "clipboard-read"],
+      ...this.options,
+    });
+    this.context = context;
+    context.setDefaultTimeout(30_000);
+    context.on("weberror", (event) => this.problems.push(event.error().stack));
+    await context.route(
+      (url) => !this.origins.includes(url.origin),
+      (route) => {
+        this.problems.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await context.addInitScript(installFakeGps);
+    await this.#keepClockOffset(this.#clockOffset);
+    this.page = context.pages()[0];
+    await this.open(path);
+    return this.page;
+  }
+
+  /** Loads the app. Offline its own files still load, as they would on a phone. */
+  async open(path = "/") {
+    if (!this.#offline) return void (await this.page.goto(path));
+    await this.context.setOffline(false);
+    const onlyAppFiles = (route) =>
+      route.request().resourceType() === "xhr"
+        ? route.abort("internetdisconnected")
+        : route.fallback();
+    await this.context.route("**", onlyAppFiles);
+    await this.page.goto(path, { waitUntil: "networkidle" });
+    await this.context.setOffline(true);
+    await this.context.unroute("**", onlyAppFiles);
+  }
+
+  /** `kill -9` of the browser and all its processes. */
+  async kill() {
+    const session = await this.context.browser().newBrowserCDPSession();
+    const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+    const closed = once(this.context, "close");
+    process.kill(
+      -processInfo.find(({ type }) => type === "browser").id,
+      "SIGKILL",
+    );
+    await closed;
+  }
+
+  async killAndRelaunch() {
+    await this.kill();
+    return this.launch();
+  }
+
+  async setOffline(offline) {
+    this.#offline = offline;
+    await this.context.setOffline(offline);
+  }
+
+  /** Delivers `{t, lat, lon, altM?, speedMs?, accuracyM?}` as fixes from a second from now, many times faster than life. */
+  async ride(points) {
+    await this.page.waitForFunction(() => fakeGps.isWatched());
+    await this.#keepClockOffset(
+      await this.page.evaluate((fixes) => fakeGps.feed(fixes), points),
+    );
+  }
+
+  /** Moves the page's date on without a fix. */
+  advanceClock(ms) {
+    return this.#keepClockOffset(this.#clockOffset + ms);
+  }
+
+  async #keepClockOffset(offset) {
+    this.#clockOffset = offset;
+    const apply = (value) => void (globalThis.clockOffset = value);
+    await this.context.addInitScript(apply, offset);
+    for (const page of this.context.pages()) await page.evaluate(apply, offset);
+  }
+
+  /** Saves `screenshots/NAME-light.png` and `NAME-dark.png`. */
+  async screenshot(name) {
+    for (const colorScheme of ["dark", "light"]) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(400);
+      await this.page.screenshot({
+        path: join(SCREENSHOTS, `${name}-${colorScheme}.png`),
+      });
+    }
+  }
+}
