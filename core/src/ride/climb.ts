@@ -1,27 +1,34 @@
 import { SECOND_MS } from "./units";
 
 const HYSTERESIS_M = 3;
-/** Seconds of smoothing for each meter of noise. */
-const SMOOTHING_SEC_PER_M = 120;
-const MAX_SMOOTHING_SEC = 90;
-/** The noise is averaged over about this many readings. */
-const NOISE_READINGS = 120;
+/** Seconds of smoothing for each meter of noise, when the noise is as large as the terrain's trend. */
+const SMOOTHING_SEC_PER_M = 30;
+const MAX_SMOOTHING_SEC = 120;
+const TREND_SEC = 10;
+/** Noise and terrain are averaged over about this many readings. */
+const AVERAGED_READINGS = 240;
 /** A change of height over a pause is real when it is this many times the noise. */
 const REAL_CHANGE = 3;
 
-export interface Climb {
+interface Hysteresis {
+  smoothM: number;
+  /** The top of the current climb, or the lowest point since the last one. */
+  turnM: number;
+  climbing: boolean;
+  ascentM: number;
+}
+
+export interface Climb extends Hysteresis {
   readings: number;
   /** The last reading, and the change that led to it in meters a second. */
   altM: number;
   rate: number;
   /** How far a reading typically falls from the trend of the two before it. */
   noiseM: number;
-  smoothM: number;
-  /** The top of the current climb, or the lowest point since the last one. */
-  turnM: number;
-  climbing: boolean;
+  /** The rate over the last few seconds, and its typical size. Hills sustain one; noise does not. */
+  trend: number;
+  terrain: number;
   afterBreak: boolean;
-  ascentM: number;
 }
 
 export function startClimb(): Climb {
@@ -30,6 +37,8 @@ export function startClimb(): Climb {
     altM: 0,
     rate: 0,
     noiseM: 0,
+    trend: 0,
+    terrain: 0,
     smoothM: 0,
     turnM: 0,
     climbing: false,
@@ -49,7 +58,7 @@ function skipBreak(climb: Climb, altM: number): void {
   climb.afterBreak = false;
 }
 
-function countRise(climb: Climb): void {
+function countRise(climb: Hysteresis): void {
   const rise = climb.smoothM - climb.turnM;
   if (rise >= (climb.climbing ? 0 : HYSTERESIS_M)) {
     climb.climbing = true;
@@ -73,17 +82,31 @@ export function addAltitude(climb: Climb, altM: number, ms: number): void {
 
   const sec = ms / SECOND_MS;
   const rate = (altM - climb.altM) / sec;
-  const surprise = Math.abs(rate - climb.rate);
-  climb.noiseM +=
-    (surprise - climb.noiseM) / Math.min(climb.readings++, NOISE_READINGS);
+  const averaged = Math.min(climb.readings++, AVERAGED_READINGS);
+  climb.noiseM += (Math.abs(rate - climb.rate) - climb.noiseM) / averaged;
+  climb.trend += ((rate - climb.trend) * sec) / (sec + TREND_SEC);
+  climb.terrain += (Math.abs(climb.trend) - climb.terrain) / averaged;
   climb.altM = altM;
   climb.rate = rate;
 
+  const roughness = climb.terrain > 0 ? climb.noiseM / climb.terrain : 0;
   const smoothingSec = Math.min(
-    SMOOTHING_SEC_PER_M * climb.noiseM,
+    SMOOTHING_SEC_PER_M * climb.noiseM * roughness,
     MAX_SMOOTHING_SEC,
   );
   const weight = Math.max(sec / (sec + smoothingSec), 1 / climb.readings);
   climb.smoothM += weight * (altM - climb.smoothM);
   countRise(climb);
+}
+
+/** The ascent along heights that come from a map, and so need no smoothing. */
+export function ascentOf(altitudes: readonly (number | null)[]): number | null {
+  let climb: Hysteresis | null = null;
+  for (const altM of altitudes) {
+    if (altM === null) continue;
+    climb ??= { smoothM: altM, turnM: altM, climbing: false, ascentM: 0 };
+    climb.smoothM = altM;
+    countRise(climb);
+  }
+  return climb && Math.round(climb.ascentM);
 }

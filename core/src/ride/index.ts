@@ -1,3 +1,4 @@
+export { ascentOf } from "./climb";
 export * from "./figures";
 export {
   filterJumps,
@@ -7,4 +8,6 @@ export {
   type JumpFilterState,
 } from "./jumps";
 export { addPoint, startMetrics, type MetricsState } from "./metrics";
+export * from "./series";
 export * from "./units";
+export * from "./zones";

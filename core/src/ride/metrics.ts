@@ -63,11 +63,9 @@ function noteSpeed(
   meters: number,
   ms: number,
 ): void {
-  const measured = deviceKmh(to);
   const stepKmh = kmhOver(meters, ms);
-  if (measured !== null) {
+  if (deviceKmh(to) !== null) {
     topSpeed.deviceMs += ms;
-    if (measured > topSpeed.deviceKmh) topSpeed.deviceKmh = measured;
   } else {
     // A position that slips makes one step look fast, but not two and the last few seconds.
     const held = Math.min(stepKmh, topSpeed.lastStepKmh, motion.speedKmh ?? 0);
@@ -123,6 +121,8 @@ export function addPoint(state: MetricsState, point: TrackPoint): Split[] {
   state.endedAt = point.t;
   if (point.hr !== null && point.hr > (state.maxHr ?? 0))
     state.maxHr = point.hr;
+  const { topSpeed } = state;
+  topSpeed.deviceKmh = Math.max(topSpeed.deviceKmh, deviceKmh(point) ?? 0);
   advance(state.motion, point, (from, to, meters) =>
     countStep(state, from, to, meters, finished),
   );

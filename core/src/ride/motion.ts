@@ -137,3 +137,11 @@ export function advance(
   recent.push(point);
   while (point.t - recent[0].t >= MEMORY_MS) recent.shift();
 }
+
+export function forEachRiddenStep(
+  points: readonly TrackPoint[],
+  onStep: StepListener,
+): void {
+  const motion = startMotion();
+  for (const point of points) advance(motion, point, onStep);
+}
