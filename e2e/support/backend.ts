@@ -4,18 +4,9 @@ import { sessionSchema } from "@ride-tracker/core/contract";
 import { openStoreIn } from "@ride-tracker/tools/nodeStore";
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:net";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { bundleProgram } from "../../scripts/bundle.js";
-
-async function freePort() {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
 
 /** The real backend in a child process, on its embedded database. */
 export class Backend {
@@ -23,41 +14,37 @@ export class Backend {
   #child;
   #sessions = new Map();
 
-  static async create(folder, env) {
-    return new Backend(folder, await freePort(), env);
-  }
-
-  constructor(folder, port, env) {
+  constructor(folder, env) {
     this.folder = folder;
     this.dataDir = join(folder, "server");
-    this.url = `http://127.0.0.1:${port}`;
     // Nothing else is inherited, so a developer's own database or mail server stays out of it.
     this.env = {
       PATH: process.env.PATH,
-      PORT: String(port),
+      PORT: "0",
       DATA_DIR: this.dataDir,
       ...env,
     };
-    this.api = new ApiClient(httpTransport(this.url));
   }
 
   async start() {
+    const from = this.output.length;
     const child = spawn(process.execPath, [await bundleProgram("serve")], {
       env: this.env,
     });
     this.#child = child;
     for (const stream of [child.stdout, child.stderr])
       stream.on("data", (chunk) => (this.output += chunk));
-    const isUp = () =>
-      fetch(`${this.url}/health`).then(
-        ({ ok }) => ok,
-        () => false,
-      );
-    while (!(await isUp())) {
-      if (child.exitCode !== null)
-        throw new Error(`The backend stopped:\n${this.output}`);
-      await new Promise((resolve) => setTimeout(resolve, 100));
-    }
+    this.url = await this.#printed(/running at (\S+)/, from);
+    // After a restart the phone must find it in the same place.
+    this.env.PORT = new URL(this.url).port;
+    this.api = new ApiClient(httpTransport(this.url));
+  }
+
+  async #printed(pattern, from) {
+    await expect
+      .poll(() => this.output.slice(from), { timeout: 90_000, intervals: [50] })
+      .toMatch(pattern);
+    return pattern.exec(this.output.slice(from))[1];
   }
 
   async kill() {
@@ -67,11 +54,8 @@ export class Backend {
   /** The sign-in code that the backend prints in answer to `request`. */
   async codeAfter(request) {
     const from = this.output.length;
-    const printed = () =>
-      /Sign-in code: (\d{6})/.exec(this.output.slice(from))?.[1];
     await request();
-    await expect.poll(printed, "a sign-in code is printed").toBeDefined();
-    return printed();
+    return this.#printed(/Sign-in code: (\d{6})/, from);
   }
 
   /** A session of the account's own, apart from the browser's. */

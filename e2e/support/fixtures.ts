@@ -21,7 +21,7 @@ export const test = base.extend({
   },
 
   backend: async ({ folder, backendEnv }, use) => {
-    const backend = await Backend.create(folder, backendEnv);
+    const backend = new Backend(folder, backendEnv);
     await backend.start();
     await use(backend);
     await backend.kill();

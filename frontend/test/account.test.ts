@@ -9,7 +9,10 @@ import {
 import { testSession } from "./support/sessions";
 
 const mockTransport = jest.fn();
-jest.mock("../src/api/client", () => ({ transport: mockTransport }));
+jest.mock("@ride-tracker/core/api", () => ({
+  ...jest.requireActual("@ride-tracker/core/api"),
+  httpTransport: () => mockTransport,
+}));
 
 const BIKE = { name: "Tourer", type: "city", startKm: 0, archived: false };
 const PING = { method: "GET", path: "/bikes" };
@@ -96,6 +99,10 @@ describe("sessions", () => {
     const { api } = await signInWithBike(app, first);
     await app.signOut();
     expect(phone.secrets.size).toBe(0);
+    expect(mockTransport.mock.lastCall[0]).toMatchObject({
+      path: "/auth/sign-out",
+      body: JSON.stringify({ refreshToken: first.refreshToken }),
+    });
     await app.signIn(second);
     expect(await bikeCount(app)).toBe(0);
     mockTransport.mockClear();

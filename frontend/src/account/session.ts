@@ -6,7 +6,7 @@ import { reduxStore, whenRehydrated } from "../state/store";
 import { changeDeviceState, readDeviceState } from "./deviceDatabase";
 import { storageFaultOf, type StorageFault } from "./storageFault";
 import { deleteStores, openLocalAccount, type LocalAccount } from "./stores";
-import { deleteTokens, readTokens, writeTokens } from "./tokens";
+import { deleteTokens, readTokens, revokeTokens, writeTokens } from "./tokens";
 
 export interface Account extends LocalAccount {
   api: ApiClient;
@@ -130,7 +130,10 @@ export function signIn({ user, ...tokens }: Session): Promise<void> {
 export function signOut(): Promise<void> {
   return inTurn(async () => {
     const account = signedInAccount();
-    if (account) await endSession(account.user.id, false);
+    if (!account) return;
+    const tokens = await readTokens(account.user.id).catch(() => null);
+    await endSession(account.user.id, false);
+    if (tokens) void revokeTokens(tokens);
   });
 }
 

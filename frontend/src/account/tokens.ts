@@ -1,4 +1,5 @@
 import type { Tokens } from "@ride-tracker/core/contract";
+import { publicApi } from "../api/client";
 import { deleteSecret, readSecret, writeSecret } from "../device/secrets";
 
 const keyOf = (userId: string): string => `tokens.${userId}`;
@@ -19,4 +20,11 @@ export function writeTokens(
 
 export function deleteTokens(userId: string): Promise<void> {
   return deleteSecret(keyOf(userId));
+}
+
+/** Signing out must work offline, so a token that cannot be revoked is left to expire. */
+export async function revokeTokens({ refreshToken }: Tokens): Promise<void> {
+  await publicApi
+    .send({ method: "POST", path: "/auth/sign-out", json: { refreshToken } })
+    .catch(() => undefined);
 }

@@ -1,0 +1,171 @@
+import fc from "fast-check";
+import { randomUUID } from "node:crypto";
+import { describe, expect, test } from "vitest";
+import { toInstant } from "../src/contract";
+import { isFiltering, listTrips, sketchRide } from "../src/trips";
+import { openTestStore } from "./support/stores";
+import { rollingTrack, saveTrips } from "./support/trips";
+
+const local = (time) => new Date(time).toISOString();
+
+async function allTrips(store, filter) {
+  const rides = [];
+  let after;
+  do {
+    const page = await store.database.read((sql) =>
+      listTrips(sql, filter, after),
+    );
+    rides.push(...page.rides);
+    after = page.next;
+  } while (after);
+  return rides;
+}
+
+async function namesFound(trips, filter) {
+  const store = await openTestStore();
+  await saveTrips(store, trips);
+  return (await allTrips(store, filter)).map(({ name }) => name).sort();
+}
+
+describe("the list", () => {
+  test("pages hold each matching ride once, newest first, even with equal start times", async () => {
+    const bikeId = randomUUID();
+    const trip = fc.record({
+      startedAt: fc.nat(8).map((day) => toInstant(day * 86_400_000)),
+      distanceM: fc.nat(5),
+      favorite: fc.boolean(),
+      bikeId: fc.constantFrom(null, bikeId),
+    });
+    const filter = fc.record(
+      {
+        favoritesOnly: fc.boolean(),
+        bikeId: fc.constant(bikeId),
+        minDistanceM: fc.nat(2),
+        maxDistanceM: fc.nat(5),
+      },
+      { requiredKeys: [] },
+    );
+    const trips = fc.array(trip, { maxLength: 120, size: "max" });
+    await fc.assert(
+      fc.asyncProperty(trips, filter, async (saved, wanted) => {
+        const store = await openTestStore();
+        await saveTrips(store, saved);
+        const key = ({ startedAt, id }) => startedAt + id;
+        const expected = (await store.list("ride")).filter(
+          (ride) =>
+            (ride.favorite || !wanted.favoritesOnly) &&
+            (!wanted.bikeId || ride.bikeId === bikeId) &&
+            ride.distanceM >= (wanted.minDistanceM ?? 0) &&
+            ride.distanceM <= (wanted.maxDistanceM ?? 5),
+        );
+        expect((await allTrips(store, wanted)).map(key)).toEqual(
+          expected.map(key).sort().reverse(),
+        );
+      }),
+      { seed: 5, numRuns: 40 },
+    );
+  });
+
+  test("a date range takes in the whole of its first and last local days", async () => {
+    const trips = [
+      { name: "before", startedAt: local("2025-03-28T23:59:59") },
+      { name: "first", startedAt: local("2025-03-29T00:00:00") },
+      { name: "last", startedAt: local("2025-03-30T23:59:59") },
+      { name: "after", startedAt: local("2025-03-31T00:00:00") },
+    ];
+    const range = { firstDay: "2025-03-29", lastDay: "2025-03-30" };
+    expect(await namesFound(trips, range)).toEqual(["first", "last"]);
+  });
+
+  test.each([
+    ["CAFE", ["Café run"]],
+    ["lodz", ["Łódź"]],
+    ["ВЕЧЕР", ["Вечерний заезд"]],
+    ["  puncture  café ", ["Café run"]],
+    ["%", ["100% gravel"]],
+    ["_", []],
+    ["' OR 1=1 --", []],
+  ])("searching for %j finds %j", async (search, names) => {
+    const trips = [
+      { name: "Café run", notes: "A puncture" },
+      { name: "Łódź", notes: "Another puncture" },
+      { name: "Вечерний заезд" },
+      { name: "100% gravel" },
+    ];
+    expect(await namesFound(trips, { search })).toEqual(names);
+  });
+
+  test("follows edits and deletions", async () => {
+    const store = await openTestStore();
+    const [kept, deleted] = await saveTrips(store, [{}, { notes: "windy" }]);
+    await store.write(async (writer) => {
+      await writer.update("ride", kept, { notes: "Windy" });
+      await writer.remove("ride", deleted);
+    });
+    expect(await allTrips(store, { search: "wind" })).toMatchObject([
+      { id: kept },
+    ]);
+  });
+
+  test("no filter or search reads a track", async () => {
+    const store = await openTestStore();
+    await saveTrips(store, [{ favorite: true }]);
+    await store.database.read((sql) => sql.exec("DROP TABLE ride_files"));
+    const filter = {
+      search: "ride",
+      favoritesOnly: true,
+      firstDay: "2020-01-01",
+      minDistanceM: 1,
+    };
+    expect(await allTrips(store, filter)).toHaveLength(1);
+  });
+
+  test("blank text and switched-off filters are no filter", () => {
+    expect(isFiltering({ search: "  ", favoritesOnly: false })).toBe(false);
+    expect(isFiltering({ minDistanceM: 0 })).toBe(true);
+  });
+});
+
+describe("a ride's sketch", () => {
+  test("stays small for a 10-hour ride and keeps its ends, speeds and hills", () => {
+    const track = rollingTrack(36_000);
+    const { pieces, speedScale, altitudesM } = sketchRide(track);
+    const [{ points, kmh }] = pieces;
+    expect(points.length).toBeLessThanOrEqual(2001);
+    expect(kmh).toHaveLength(points.length - 1);
+    expect(track[0]).toMatchObject(points[0]);
+    expect(track.at(-1)).toMatchObject(points.at(-1));
+    expect(speedScale.slowKmh).toBeCloseTo(15, -0.5);
+    expect(speedScale.fastKmh).toBeCloseTo(36, -0.5);
+    expect(Math.max(...altitudesM)).toBeGreaterThan(520);
+    expect(Math.min(...altitudesM)).toBeLessThan(440);
+  });
+
+  test("draws no line across a pause or a long gap", () => {
+    const track = rollingTrack(300).map((point, index) => ({
+      ...point,
+      t: point.t + (index >= 200 ? 3_600_000 : 0),
+      afterPause: index === 100,
+    }));
+    const starts = sketchRide(track).pieces.map(({ points }) => points[0].lat);
+    expect(starts).toEqual([0, 100, 200].map((index) => track[index].lat));
+  });
+
+  test("bridges missing heights, and has no profile without any", () => {
+    const withHeights = (keep) =>
+      rollingTrack(600).map((point, index) => ({
+        ...point,
+        altM: keep(index) ? 500 : null,
+      }));
+    const patchy = withHeights((index) => index > 100 && index < 400);
+    expect(new Set(sketchRide(patchy).altitudesM)).toEqual(new Set([500]));
+    expect(sketchRide(withHeights(() => false)).altitudesM).toBeNull();
+  });
+
+  test.each([0, 1])("of %i points has no scale and no profile", (count) => {
+    expect(sketchRide(rollingTrack(count))).toMatchObject({
+      speedScale: null,
+      altitudesM: null,
+    });
+  });
+});
