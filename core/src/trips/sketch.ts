@@ -1,109 +1,90 @@
-import { metersBetween, type Position } from "../geo";
-import { kmhOver, MINUTE_MS, SECOND_MS } from "../ride";
+import type { Position } from "../geo";
+import { MINUTE_MS, rideSeries } from "../ride";
 import type { TrackPoint } from "../track";
 
 /** More than a phone's map can show, and few enough to draw at once. */
 const MAX_STEPS = 2000;
-/** Over less time, GPS drift would colour the line. */
-const MIN_STEP_MS = 5 * SECOND_MS;
+const MAX_STRETCHES = 200;
+/** Over less, GPS drift would colour the line. */
+const MIN_STRETCH_M = 40;
 const BREAK_AFTER_MS = 10 * MINUTE_MS;
-const PROFILE_SAMPLES = 101;
-/** Stops and sprints lie outside the scale, or they would flatten the rest. */
+/** Crawls and sprints lie outside the scale, or they would flatten the rest. */
 const SCALE_MARGIN = 0.05;
 
-/** An unbroken stretch. `kmh[i]` is the speed from `points[i]` to the next. */
+/** An unbroken line. `kmh[i]` is the speed from `points[i]` to the next. */
 export interface SketchPiece {
   points: Position[];
   kmh: number[];
+}
+
+export interface ProfilePoint {
+  distanceM: number;
+  altM: number;
+}
+
+export interface SpeedScale {
+  slowKmh: number;
+  fastKmh: number;
 }
 
 /** What a ride's map and chart draw, at a size that does not grow with the ride. */
 export interface RideSketch {
   pieces: SketchPiece[];
   /** `null` if the rider went nowhere. */
-  speedScale: { slowKmh: number; fastKmh: number } | null;
-  /** Heights at even steps from start to end; `null` if not measured. */
-  altitudesM: number[] | null;
+  speedScale: SpeedScale | null;
+  /** Empty if altitude was not measured. */
+  profile: ProfilePoint[];
 }
 
-interface Height {
-  atM: number;
-  altM: number;
-}
-
-function thinnedPieces(track: readonly TrackPoint[]): TrackPoint[][] {
+function piecesOf(
+  track: readonly TrackPoint[],
+  kmhAt: (index: number) => number,
+): SketchPiece[] {
   const stride = Math.ceil(track.length / MAX_STEPS);
-  const pieces: TrackPoint[][] = [];
-  let keptAt = 0;
+  const pieces: SketchPiece[] = [];
   let startsPiece = true;
-  for (let index = 0; index < track.length; index++) {
-    const point = track[index];
+  track.forEach(({ t, lat, lon }, index) => {
     const next: TrackPoint | undefined = track[index + 1];
-    const endsPiece: boolean =
-      !next || next.afterPause || next.t - point.t > BREAK_AFTER_MS;
-    const isDue =
-      index - keptAt >= stride && point.t - track[keptAt].t >= MIN_STEP_MS;
-    if (startsPiece) pieces.push([]);
-    if (startsPiece || endsPiece || isDue) {
-      pieces[pieces.length - 1].push(point);
-      keptAt = index;
+    const endsPiece = !next || next.afterPause || next.t - t > BREAK_AFTER_MS;
+    if (startsPiece) {
+      pieces.push({ points: [{ lat, lon }], kmh: [] });
+    } else if (endsPiece || index % stride === 0) {
+      const piece = pieces[pieces.length - 1];
+      piece.points.push({ lat, lon });
+      piece.kmh.push(kmhAt(index));
     }
     startsPiece = endsPiece;
-  }
+  });
   return pieces;
 }
 
-function evenAltitudes(heights: Height[], totalM: number): number[] | null {
-  if (heights.length < 2 || totalM === 0) return null;
-  let next = 1;
-  return Array.from({ length: PROFILE_SAMPLES }, (_, sample) => {
-    const atM = (totalM * sample) / (PROFILE_SAMPLES - 1);
-    while (next < heights.length - 1 && heights[next].atM < atM) next++;
-    const [from, to] = [heights[next - 1], heights[next]];
-    if (atM <= from.atM) return from.altM;
-    if (atM >= to.atM) return to.altM;
-    const share = (atM - from.atM) / (to.atM - from.atM);
-    return from.altM + (to.altM - from.altM) * share;
-  });
-}
-
-/** Weighed by distance, as the map shows them: a long stop takes up no line. */
-function speedScaleOf(
-  steps: { meters: number; kmh: number }[],
-  totalM: number,
-): RideSketch["speedScale"] {
-  if (totalM === 0) return null;
-  const bySpeed = [...steps].sort((a, b) => a.kmh - b.kmh);
-  const speedAt = (share: number): number => {
-    let left = totalM * share;
-    return bySpeed.find(({ meters }) => (left -= meters) <= 0)?.kmh ?? 0;
-  };
-  return { slowKmh: speedAt(SCALE_MARGIN), fastKmh: speedAt(1 - SCALE_MARGIN) };
-}
-
-export function sketchRide(track: readonly TrackPoint[]): RideSketch {
-  const steps: { meters: number; kmh: number }[] = [];
-  const heights: Height[] = [];
-  let totalM = 0;
-  const pieces = thinnedPieces(track).map((points): SketchPiece => {
-    const firstStep = steps.length;
-    points.forEach((point, index) => {
-      if (index > 0) {
-        const from = points[index - 1];
-        const meters = metersBetween(from, point);
-        steps.push({ meters, kmh: kmhOver(meters, point.t - from.t) });
-        totalM += meters;
-      }
-      if (point.altM !== null) heights.push({ atM: totalM, altM: point.altM });
-    });
-    return {
-      points: points.map(({ lat, lon }) => ({ lat, lon })),
-      kmh: steps.slice(firstStep).map(({ kmh }) => kmh),
-    };
-  });
+function speedScaleOf(speeds: number[]): SpeedScale | null {
+  if (speeds.length === 0) return null;
+  const sorted = [...speeds].sort((a, b) => a - b);
+  const margin = Math.floor(sorted.length * SCALE_MARGIN);
   return {
-    pieces,
-    speedScale: speedScaleOf(steps, totalM),
-    altitudesM: evenAltitudes(heights, totalM),
+    slowKmh: sorted[margin],
+    fastKmh: sorted[sorted.length - 1 - margin],
+  };
+}
+
+export function sketchRide(
+  track: readonly TrackPoint[],
+  distanceM: number,
+): RideSketch {
+  const count = Math.min(MAX_STRETCHES, Math.ceil(distanceM / MIN_STRETCH_M));
+  const stretches = rideSeries(track, distanceM, count);
+  let reached = 0;
+  const kmhAt = (index: number): number => {
+    while (reached < stretches.length - 1 && stretches[reached].toIndex < index)
+      reached++;
+    return stretches[reached]?.speedKmh ?? 0;
+  };
+  return {
+    pieces: piecesOf(track, kmhAt),
+    speedScale: speedScaleOf(stretches.map(({ speedKmh }) => speedKmh)),
+    profile: stretches.flatMap(({ distanceM, altM }) =>
+      altM === null ? [] : [{ distanceM, altM }],
+    ),
   };
 }
