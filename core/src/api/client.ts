@@ -12,6 +12,12 @@ export interface TokenVault {
   expire(): Promise<void>;
 }
 
+/** An access token that is passed on unread, and never refreshed. */
+export function fixedToken(accessToken: string): TokenVault {
+  const ignore = async (): Promise<void> => undefined;
+  return { read: async () => ({ accessToken }), write: ignore, expire: ignore };
+}
+
 export interface Call extends Pick<ApiRequest, "method" | "path" | "query"> {
   json?: unknown;
   bytes?: Uint8Array;
