@@ -1,0 +1,14 @@
+import type { Config } from "./config/config";
+import type { Db } from "./database/tables";
+
+/** What controllers and services are given. It holds no state of its own. */
+export interface Context {
+  config: Config;
+  db: Db;
+  /** Milliseconds since 1970. */
+  now: () => number;
+  /** The same in every process on this database. */
+  secret: string;
+  /** The origin that links start with. */
+  publicUrl: () => string;
+}

@@ -1,0 +1,5 @@
+import { authController } from "./auth";
+import { healthController } from "./health";
+import type { Controller } from "./types";
+
+export const CONTROLLERS: Controller[] = [healthController, authController];

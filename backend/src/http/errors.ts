@@ -1,0 +1,58 @@
+import { Refusal, type ErrorReply } from "@ride-tracker/core/contract";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+
+const CODE_OF_STATUS: Record<number, string> = {
+  404: "not_found",
+  413: "too_large",
+  415: "unsupported_type",
+};
+
+export function notFound(): Refusal {
+  return new Refusal(404, "not_found", "There is nothing at this address.");
+}
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = `${error.validationContext}${issue.instancePath}`.replace(
+      /\/$/,
+      "",
+    );
+    return new Refusal(
+      400,
+      "invalid_request",
+      `The request's ${field} is not valid: ${issue.message}.`,
+    );
+  }
+  const status = error.statusCode ?? 500;
+  return status >= 400 && status < 500
+    ? new Refusal(
+        status,
+        CODE_OF_STATUS[status] ?? "invalid_request",
+        error.message,
+      )
+    : new Refusal(
+        500,
+        "server_error",
+        "The server ran into a problem. Try again later.",
+      );
+}
+
+/** Gives every failure the one error shape. What went wrong inside is logged, never sent. */
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, retryAfterSec } = asRefusal(error);
+  if (status >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url });
+  if (retryAfterSec) reply.header("retry-after", retryAfterSec);
+  const body: ErrorReply = { error: { code, message } };
+  reply
+    .status(status)
+    .header("cache-control", "no-store")
+    .type("application/json")
+    .send(body);
+}

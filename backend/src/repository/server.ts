@@ -1,0 +1,36 @@
+import { sql } from "kysely";
+import type { Db } from "../database/tables";
+
+declare module "../database/tables" {
+  interface Tables {
+    server_secret: { secret: string };
+  }
+}
+
+/** Keeps `candidate` unless there already is a secret, and returns the one that is kept. */
+export async function keepFirstSecret(
+  db: Db,
+  candidate: string,
+): Promise<string> {
+  await db
+    .insertInto("server_secret")
+    .values({ secret: candidate })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const kept = await db
+    .selectFrom("server_secret")
+    .select("secret")
+    .executeTakeFirstOrThrow();
+  return kept.secret;
+}
+
+export async function ping(db: Db): Promise<void> {
+  await sql`SELECT 1`.execute(db);
+}
+
+const EXPIRING_TABLES = ["sessions", "sign_in_codes", "rate_limits"] as const;
+
+export async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
+  for (const table of EXPIRING_TABLES)
+    await db.deleteFrom(table).where("expires_at", "<=", now).execute();
+}

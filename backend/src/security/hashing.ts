@@ -1,0 +1,16 @@
+import { createHash, createHmac, randomBytes } from "node:crypto";
+
+export function randomToken(): string {
+  return randomBytes(32).toString("base64url");
+}
+
+export function sha256(text: string): string {
+  return createHash("sha256").update(text).digest("base64url");
+}
+
+/** A hash that only a holder of `secret` can compute. */
+export function keyedHash(secret: string, ...parts: string[]): string {
+  return createHmac("sha256", secret)
+    .update(JSON.stringify(parts))
+    .digest("base64url");
+}

@@ -1,0 +1,46 @@
+import { buildApp } from "./app";
+import { readConfig } from "./config/config";
+import { openDatabase } from "./database/open";
+import { deleteExpiredRows } from "./repository/server";
+
+const TIDY_EVERY_MS = 10 * 60_000;
+const FINISH_REQUESTS_MS = 5000;
+
+async function serve(): Promise<void> {
+  const config = readConfig(process.env);
+  const db = await openDatabase(config).catch(
+    (cause: NodeJS.ErrnoException) => {
+      throw new Error(
+        `The database could not be opened: ${cause.message || cause.code}`,
+        { cause },
+      );
+    },
+  );
+  const app = await buildApp({ config, db });
+  const address = await app.listen({ host: config.host, port: config.port });
+
+  const tidy = (): void =>
+    void deleteExpiredRows(db, new Date()).catch((error) =>
+      app.log.error(error),
+    );
+  const tidying = setInterval(tidy, TIDY_EVERY_MS);
+  const stop = async (): Promise<void> => {
+    clearInterval(tidying);
+    setTimeout(() => app.server.closeAllConnections(), FINISH_REQUESTS_MS);
+    await app.close();
+    await db.destroy();
+    process.exit(0);
+  };
+  process.once("SIGINT", stop).once("SIGTERM", stop);
+
+  console.log(`Bike Ride Tracker is running at ${address}`);
+  if (!config.smtp)
+    console.log(
+      "No SMTP_URL is set, so codes for signing in are printed here.",
+    );
+}
+
+await serve().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
