@@ -6,6 +6,7 @@ const amount = between(0, 1e10);
 const count = wholeBetween(0, 1e10);
 
 export const NOTES_MAX_LENGTH = 10_000;
+export const MAX_SPLITS = 50_000;
 
 export const splitSchema = z.object({
   /** 1 for the first kilometer. */
@@ -30,7 +31,7 @@ export const rideFiguresSchema = z.object({
   maxHr: count.nullable(),
   avgPowerW: count.nullable(),
   kcal: count,
-  splits: z.array(splitSchema).max(50_000),
+  splits: z.array(splitSchema).max(MAX_SPLITS),
 });
 export type RideFigures = z.infer<typeof rideFiguresSchema>;
 

@@ -11,7 +11,7 @@ const MESSAGES = {
   tooDeep: `File nests its XML more than ${MAX_XML_DEPTH} levels deep.`,
   damaged: "File is damaged or cut off before its first point.",
   noTrack: "File has no track.",
-  noTimes: "File has no times, so it can only be imported as a route.",
+  noTimes: "File has no usable times, so it can only be imported as a route.",
   tooLong: "File holds more than one ride can. Split it and import the parts.",
 };
 

@@ -1,6 +1,12 @@
 import FitParser from "fit-file-parser";
+import type { TrackPoint } from "../track";
 import { sliceFit } from "./fitSlices";
-import type { FileContents, FilePoint, OnProgress } from "./reading";
+import {
+  blankPoint,
+  NO_TIME,
+  type FileContents,
+  type OnProgress,
+} from "./reading";
 
 type Message = Partial<Record<string, unknown>>;
 
@@ -10,29 +16,19 @@ const FIRST_REAL_TIME = Date.UTC(1998, 6, 4);
 const numberOf = (value: unknown): number | null =>
   typeof value === "number" ? value : null;
 
-function timeOf({ timestamp }: Message): number | null {
+function timeOf({ timestamp }: Message): number {
   const ms = timestamp instanceof Date ? timestamp.getTime() : 0;
-  return ms >= FIRST_REAL_TIME ? ms : null;
+  return ms >= FIRST_REAL_TIME ? ms : NO_TIME;
 }
 
 /** Some devices spread one moment's readings over several records. */
-function addRecord(points: FilePoint[], record: Message): void {
+function addRecord(points: TrackPoint[], record: Message): void {
   const t = timeOf(record);
   const lat = numberOf(record.position_lat) ?? NaN;
   const lon = numberOf(record.position_long) ?? NaN;
   let point = points[points.length - 1];
-  if (!point || t === null || point.t !== t) {
-    point = {
-      t,
-      lat,
-      lon,
-      altM: null,
-      speedMs: null,
-      hr: null,
-      cadence: null,
-      powerW: null,
-      afterPause: false,
-    };
+  if (!point || t === NO_TIME || point.t !== t) {
+    point = blankPoint(t, lat, lon);
     points.push(point);
   } else if (Number.isNaN(point.lat + point.lon)) {
     point.lat = lat;
@@ -54,14 +50,14 @@ function toTimerEvents(event: Message): TimerEvent[] {
   const t = timeOf(event);
   const stops = String(event.event_type).startsWith("stop");
   return event.event === "timer" &&
-    t !== null &&
+    t !== NO_TIME &&
     (stops || event.event_type === "start")
     ? [{ t, stops }]
     : [];
 }
 
 /** Marks the point after each timer stop, and drops those recorded until it restarts. */
-function applyPauses(points: FilePoint[], events: TimerEvent[]): FilePoint[] {
+function applyPauses(points: TrackPoint[], events: TimerEvent[]): TrackPoint[] {
   events.sort((a, b) => a.t - b.t);
   const lastStart = events.findLast(({ stops }) => !stops)?.t ?? 0;
   let next = 0;
@@ -69,7 +65,7 @@ function applyPauses(points: FilePoint[], events: TimerEvent[]): FilePoint[] {
   let pauseOwed = false;
   return points.filter((point) => {
     const { t } = point;
-    if (t === null) return true;
+    if (t === NO_TIME) return true;
     // A record at the very second of a stop is still ridden.
     for (; next < events.length; next++) {
       const event = events[next];
@@ -89,7 +85,7 @@ export async function readFit(
   onProgress: OnProgress,
 ): Promise<FileContents> {
   const parser = new FitParser();
-  const points: FilePoint[] = [];
+  const points: TrackPoint[] = [];
   const timerEvents: TimerEvent[] = [];
   let cutOff = false;
   for (const slice of sliceFit(bytes)) {

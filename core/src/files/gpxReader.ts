@@ -1,7 +1,13 @@
 import { parseISO } from "date-fns/parseISO";
 import type { TNode } from "txml/txml";
+import type { TrackPoint } from "../track";
 import { RideFileError } from "./errors";
-import type { FileContents, FilePoint, OnProgress } from "./reading";
+import {
+  blankPoint,
+  NO_TIME,
+  type FileContents,
+  type OnProgress,
+} from "./reading";
 import { decodeXml, localName, textOf, walkXml } from "./xml";
 
 const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);
@@ -27,37 +33,29 @@ function toNumber(text: string | null | undefined): number {
   return text?.trim() ? Number(text.replace(",", ".")) : NaN;
 }
 
-function toTime(text: string): number | null {
+function toTime(text: string): number {
   const time = text.trim().toUpperCase();
   // GPX times are UTC, where ISO 8601 would read one without a zone as local.
   const hasZone = /:.*[Z+-]/.test(time);
   const ms = parseISO(hasZone ? time : `${time}Z`).getTime();
-  return ms > 0 ? ms : null;
+  return ms > 0 ? ms : NO_TIME;
 }
 
-function readChildren(node: TNode, point: FilePoint): void {
+function readChildren(node: TNode, point: TrackPoint): void {
   for (const child of node.children) {
     if (typeof child === "string") continue;
     const name = localName(child.tagName);
     const field = READINGS.get(name);
     if (field) point[field] ??= toNumber(textOf(child));
-    else if (name === "time") point.t ??= toTime(textOf(child));
+    else if (name === "time") point.t ||= toTime(textOf(child));
     else readChildren(child, point);
   }
 }
 
-function readPoint(node: TNode, afterPause: boolean): FilePoint {
-  const point: FilePoint = {
-    t: null,
-    lat: toNumber(node.attributes.lat),
-    lon: toNumber(node.attributes.lon),
-    altM: null,
-    speedMs: null,
-    hr: null,
-    cadence: null,
-    powerW: null,
-    afterPause,
-  };
+function readPoint(node: TNode, afterPause: boolean): TrackPoint {
+  const { lat, lon } = node.attributes;
+  const point = blankPoint(NO_TIME, toNumber(lat), toNumber(lon));
+  point.afterPause = afterPause;
   readChildren(node, point);
   return point;
 }
@@ -67,8 +65,8 @@ export async function readGpx(
   bytes: Uint8Array,
   onProgress: OnProgress,
 ): Promise<FileContents> {
-  const trackPoints: FilePoint[] = [];
-  const routePoints: FilePoint[] = [];
+  const trackPoints: TrackPoint[] = [];
+  const routePoints: TrackPoint[] = [];
   const names: Partial<Record<string, string>> = {};
   let isGpx = false;
   let cutOff = false;
@@ -85,7 +83,7 @@ export async function readGpx(
       const { name, node, parent, done } = event;
       if (name === "trkpt" || name === "rtept") {
         const points = name === "trkpt" ? trackPoints : routePoints;
-        points.push(readPoint(node, afterPause && points.length > 0));
+        points.push(readPoint(node, afterPause));
         afterPause = false;
       } else if (name === "name") {
         names[parent] ||= textOf(node).trim();

@@ -7,3 +7,7 @@ export {
 } from "./errors";
 export { parseRideFile, type RideFile } from "./parse";
 export type { OnProgress } from "./reading";
+export * from "./fileName";
+export * from "./gpxWriter";
+export * from "./prepareImport";
+export * from "./saveImport";

@@ -3,21 +3,46 @@ import type { TrackPoint } from "../track";
 /** Told the share done, from 0 to 1. Work waits for it, so it can let a screen draw. */
 export type OnProgress = (done: number) => void | Promise<void>;
 
-/** A point as a file states it: any number may be out of range, and the time missing. */
-export type FilePoint = Omit<TrackPoint, "t"> & { t: number | null };
+export const NO_TIME = 0;
 
 export interface FileContents {
   name: string | null;
-  points: FilePoint[];
+  /** As the file states them: not rounded, and any number may be impossible. */
+  points: TrackPoint[];
   /** The file ends early or turns unreadable; `points` are those before that. */
   cutOff: boolean;
 }
 
-/** Maps a step's own progress onto its part of the whole. */
-export function partOf(
-  onProgress: OnProgress | undefined,
-  from: number,
-  to: number,
-): OnProgress {
-  return (done) => onProgress?.(from + done * (to - from));
+export function blankPoint(t: number, lat: number, lon: number): TrackPoint {
+  return {
+    t,
+    lat,
+    lon,
+    altM: null,
+    speedMs: null,
+    hr: null,
+    cadence: null,
+    powerW: null,
+    afterPause: false,
+  };
+}
+
+/** Keeps what `convert` returns; the pause before a dropped point passes to the next. */
+export function keepPoints(
+  points: readonly TrackPoint[],
+  convert: (point: TrackPoint, index: number) => TrackPoint | null,
+): TrackPoint[] {
+  const kept: TrackPoint[] = [];
+  let pauseOwed = false;
+  for (let index = 0; index < points.length; index++) {
+    pauseOwed ||= points[index].afterPause;
+    const point = convert(points[index], index);
+    if (!point) continue;
+    const afterPause = pauseOwed && kept.length > 0;
+    kept.push(
+      point.afterPause === afterPause ? point : { ...point, afterPause },
+    );
+    pauseOwed = false;
+  }
+  return kept;
 }

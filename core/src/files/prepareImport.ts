@@ -1,0 +1,140 @@
+import {
+  MAX_SPLITS,
+  name as nameSchema,
+  NAME_MAX_LENGTH,
+  type RideFigures,
+  type Route,
+  type Split,
+} from "../contract";
+import {
+  addPoint,
+  ascentOf,
+  filterJumps,
+  flushJumpFilter,
+  rideFigures,
+  startJumpFilter,
+  startMetrics,
+  withoutFalseStart,
+} from "../ride";
+import { routeFromPoints } from "../routes";
+import type { NewRide } from "../store";
+import { MAX_TRACK_POINTS, type TrackPoint } from "../track";
+import { RideFileError } from "./errors";
+import { parseRideFile, type RideFile } from "./parse";
+import type { OnProgress } from "./reading";
+import { inTimeOrder } from "./timeline";
+
+const POINTS_PER_TURN = 2000;
+/** Parsing's share of the work. */
+const PARSING = 0.85;
+
+/** A file that was read and measured, and is not stored yet. */
+export interface PreparedImport extends Pick<RideFile, "format" | "cutOff"> {
+  name: string;
+  /** `null` if the file has no usable times, and so can only be a route. */
+  figures: RideFigures | null;
+  points: TrackPoint[];
+  /** Kept with a FIT import, for sharing. */
+  original?: Uint8Array;
+}
+
+export interface ImportOptions {
+  fileName: string;
+  weightKg?: number;
+  onProgress?: OnProgress;
+}
+
+async function inTurns(
+  points: TrackPoint[],
+  onProgress: OnProgress,
+  take: (point: TrackPoint) => void,
+): Promise<void> {
+  for (let start = 0; start < points.length; start += POINTS_PER_TURN) {
+    points.slice(start, start + POINTS_PER_TURN).forEach(take);
+    await onProgress(Math.min(1, (start + POINTS_PER_TURN) / points.length));
+  }
+}
+
+async function measure(
+  timed: TrackPoint[],
+  weightKg: number | undefined,
+  onProgress: OnProgress,
+): Promise<Pick<PreparedImport, "figures" | "points"> | null> {
+  const candidates = withoutFalseStart(inTimeOrder(timed));
+  if (candidates.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
+  const jumps = startJumpFilter();
+  const metrics = startMetrics();
+  const points: TrackPoint[] = [];
+  const splits: Split[] = [];
+  const count = (point: TrackPoint): void => {
+    points.push(point);
+    splits.push(...addPoint(metrics, point));
+    if (splits.length >= MAX_SPLITS) throw new RideFileError("tooLong");
+  };
+  await inTurns(candidates, onProgress, (point) =>
+    filterJumps(jumps, point).forEach(count),
+  );
+  flushJumpFilter(jumps).forEach(count);
+  // Route planners invent times, often ones at which nobody could ride.
+  if (points.length < Math.max(2, candidates.length / 2)) return null;
+  return { figures: rideFigures(metrics, splits, weightKg), points };
+}
+
+function firstUsableName(...candidates: (string | null)[]): string | undefined {
+  return candidates
+    .map((text) => text?.replace(/\s+/g, " ").slice(0, NAME_MAX_LENGTH))
+    .map((text) => nameSchema.safeParse(text).data)
+    .find(Boolean);
+}
+
+/** Throws a `RideFileError` if the file can be neither a ride nor a route. */
+export async function prepareImport(
+  bytes: Uint8Array,
+  { fileName, weightKg, onProgress }: ImportOptions,
+): Promise<PreparedImport> {
+  const { format, name, points, path, cutOff } = await parseRideFile(
+    bytes,
+    (done) => onProgress?.(done * PARSING),
+  );
+  if (path.length < 2) throw new RideFileError(cutOff ? "damaged" : "noTrack");
+  const ride = await measure(points, weightKg, (done) =>
+    onProgress?.(PARSING + done * (1 - PARSING)),
+  );
+  return {
+    format,
+    cutOff,
+    name:
+      firstUsableName(name, fileName.replace(/\.(gpx|fit)$/i, "")) ??
+      format.toUpperCase(),
+    original: format === "fit" ? bytes : undefined,
+    ...(ride ?? { figures: null, points: path }),
+  };
+}
+
+export function importedRide(
+  { name, format, figures }: PreparedImport,
+  bikeId: string | null = null,
+): NewRide {
+  if (!figures) throw new RideFileError("noTimes");
+  return {
+    name,
+    notes: "",
+    favorite: false,
+    isPublic: false,
+    bikeId,
+    routeId: null,
+    source: format,
+    ...figures,
+  };
+}
+
+export function importedRoute({
+  name,
+  figures,
+  points,
+}: PreparedImport): Route {
+  const ascentM = figures?.ascentM ?? ascentOf(points.map(({ altM }) => altM));
+  const route = routeFromPoints(points, { name, ascentM });
+  if (!route) throw new RideFileError("noTrack");
+  return route;
+}

@@ -1,0 +1,11 @@
+import type { Ride } from "@ride-tracker/core/contract";
+
+type Reported = Pick<Ride, "pointCount"> & Partial<Pick<Ride, "trackChecksum">>;
+
+/** A ride as the `ride` command prints it: its fields, and `points` as a count. */
+export function rideReport<R extends Reported>(
+  ride: R,
+): Omit<R, keyof Reported> & { points: number } {
+  const { pointCount, trackChecksum, ...fields } = ride;
+  return { ...fields, points: pointCount };
+}
