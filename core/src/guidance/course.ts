@@ -1,11 +1,5 @@
 import type { Route, Turn } from "../contract";
-import {
-  lengthOf,
-  metersBetween,
-  partWay,
-  toPosition,
-  type Position,
-} from "../geo";
+import { lengthOf, metersBetween, partWay, toPosition } from "../geo";
 import { SegmentGrid, type Segment } from "./segmentGrid";
 import { turnsFromShape } from "./turnsFromShape";
 

@@ -1,2 +1,3 @@
 export { prepareCourse, type Course, type CourseTurn } from "./course";
 export * from "./guidance";
+export { turnTypeOf } from "./turnsFromShape";

@@ -13,9 +13,11 @@ const GPS_WOBBLE_M = 8;
 const LEG_M = 30;
 const GENTLEST_TURN_DEGREES = 40;
 
-function typeOf(clockwiseDegrees: number): TurnType {
+/** `null` for a bend too gentle to mention. */
+export function turnTypeOf(clockwiseDegrees: number): TurnType | null {
   const side = clockwiseDegrees > 0 ? "right" : "left";
   const degrees = Math.abs(clockwiseDegrees);
+  if (degrees < GENTLEST_TURN_DEGREES) return null;
   if (degrees >= 160) return "u_turn";
   if (degrees >= 125) return `sharp_${side}`;
   return degrees >= 55 ? side : `slight_${side}`;
@@ -33,7 +35,7 @@ export function turnsFromShape(
     return partWay(points[end - 1], points[end], share);
   };
 
-  const bends: { index: number; degrees: number }[] = [];
+  const bends: { index: number; degrees: number; type: TurnType }[] = [];
   const numbered = points.map((point, index) => ({ ...point, index }));
   for (const { index } of simplifyLine(numbered, GPS_WOBBLE_M)) {
     const here = alongM[index];
@@ -42,20 +44,17 @@ export function turnsFromShape(
       bearingBetween(placeAt(here - LEG_M), points[index]),
       bearingBetween(points[index], placeAt(here + LEG_M)),
     );
-    if (Math.abs(degrees) < GENTLEST_TURN_DEGREES) continue;
+    const type = turnTypeOf(degrees);
+    if (!type) continue;
     // Several points of one corner may see the bend; the sharpest stands for them all.
     const last = bends.at(-1);
     const sameCorner =
       last &&
       here - alongM[last.index] <= LEG_M &&
       Math.abs(degreesBetween(last.degrees, degrees)) < 90;
-    if (!sameCorner) bends.push({ index, degrees });
+    if (!sameCorner) bends.push({ index, degrees, type });
     else if (Math.abs(degrees) > Math.abs(last.degrees))
-      bends[bends.length - 1] = { index, degrees };
+      bends[bends.length - 1] = { index, degrees, type };
   }
-  return bends.map(({ index, degrees }) => ({
-    index,
-    type: typeOf(degrees),
-    street: null,
-  }));
+  return bends.map(({ index, type }) => ({ index, type, street: null }));
 }
