@@ -1,0 +1,33 @@
+import type { Profile } from "../contract";
+
+export type Units = Profile["units"];
+
+const KM_PER_MILE = 1.609344;
+
+/** By stored unit: what an imperial rider sees instead, and how many stored units one of those is. */
+const IMPERIAL = {
+  km: { unit: "mi", size: KM_PER_MILE },
+  kmh: { unit: "mph", size: KM_PER_MILE },
+  m: { unit: "ft", size: 0.3048 },
+  mm: { unit: "in", size: 25.4 },
+  kg: { unit: "lb", size: 0.45359237 },
+} as const;
+
+export type MetricUnit = keyof typeof IMPERIAL;
+export type ShownUnit = MetricUnit | (typeof IMPERIAL)[MetricUnit]["unit"];
+
+export function shownUnit(unit: MetricUnit, units: Units): ShownUnit {
+  return units === "imperial" ? IMPERIAL[unit].unit : unit;
+}
+
+export function toShown(value: number, unit: MetricUnit, units: Units): number {
+  return units === "imperial" ? value / IMPERIAL[unit].size : value;
+}
+
+export function toStored(
+  value: number,
+  unit: MetricUnit,
+  units: Units,
+): number {
+  return units === "imperial" ? value * IMPERIAL[unit].size : value;
+}

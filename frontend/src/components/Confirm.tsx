@@ -1,0 +1,97 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+import { radius, space } from "../constants/theme";
+import { Button } from "./Button";
+import { Text } from "./Text";
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** A red button, unless this is false. */
+  danger?: boolean;
+}
+
+type Confirm = (question: Question) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** `if (await confirm({ ... }))` asks before something that cannot be undone. */
+export function useConfirm(): Confirm {
+  const confirm = useContext(ConfirmContext);
+  if (!confirm) throw new Error("useConfirm needs a ConfirmHost above it.");
+  return confirm;
+}
+
+export function ConfirmHost({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<
+    Question & { resolve(confirmed: boolean): void }
+  >();
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setOpen({ ...question, resolve })),
+    [],
+  );
+  const answer = (confirmed: boolean): void => {
+    open?.resolve(confirmed);
+    setOpen(undefined);
+  };
+  return (
+    <ConfirmContext value={confirm}>
+      <Portal.Host>{children}</Portal.Host>
+      {open && (
+        <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+          <View
+            role="alertdialog"
+            aria-label={open.title}
+            style={styles.content}
+          >
+            <Text variant="heading" role="heading" center>
+              {open.title}
+            </Text>
+            <Text color="secondary" center style={styles.message}>
+              {open.message}
+            </Text>
+            <Button
+              size="medium"
+              variant={open.danger === false ? "filled" : "danger"}
+              label={open.confirmLabel}
+              onPress={() => answer(true)}
+            />
+            <Button
+              size="medium"
+              variant="plain"
+              label={open.cancelLabel ?? t("common.cancel")}
+              onPress={() => answer(false)}
+            />
+          </View>
+        </Dialog>
+      )}
+    </ConfirmContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: "86%",
+    maxWidth: 360,
+    alignSelf: "center",
+    borderRadius: radius.panel,
+  },
+  content: {
+    gap: 8,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+  },
+  message: { marginBottom: 12 },
+});

@@ -1,0 +1,202 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { radius, space, useTheme } from "../constants/theme";
+import { errorText } from "../i18n/errorText";
+import { Button, type ButtonProps } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+const TONES = {
+  info: { icon: "information-outline", color: "text" },
+  warning: { icon: "alert", color: "gold" },
+  error: { icon: "alert-circle", color: "danger" },
+} as const;
+
+interface NoticeProps {
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  actions?: readonly ButtonProps[];
+}
+
+/** A message in the flow of the page. */
+export function Notice({
+  tone = "info",
+  icon,
+  title,
+  message,
+  actions = [],
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === "info" ? "status" : "alert"}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors.field }]}
+    >
+      <Icon
+        name={icon ?? TONES[tone].icon}
+        size={20}
+        color={TONES[tone].color}
+      />
+      <View style={styles.body}>
+        {title ? <Text variant="rowTitle">{title}</Text> : null}
+        <Text variant="small">{message}</Text>
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                size="small"
+                variant="outline"
+                {...action}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Says what went wrong in the rider's words. Draws nothing without an error. */
+export function ErrorNotice({
+  error,
+  title,
+  onRetry,
+}: {
+  error: unknown;
+  title?: string;
+  onRetry?: () => unknown;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const actions = onRetry && [
+    { label: t("common.retry"), onPress: () => void onRetry() },
+  ];
+  return (
+    <Notice
+      tone="error"
+      title={title}
+      message={errorText(error)}
+      actions={actions}
+    />
+  );
+}
+
+interface PageNoticeProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+/** Fills a page that has nothing else to show. */
+export function PageNotice({
+  icon,
+  title,
+  message,
+  action,
+}: PageNoticeProps): ReactNode {
+  return (
+    <View style={styles.page}>
+      <Icon name={icon} size={72} color="outline" />
+      <Text variant="heading" role="heading" center>
+        {title}
+      </Text>
+      {message ? (
+        <Text
+          variant="small"
+          color="secondary"
+          center
+          style={styles.pageMessage}
+        >
+          {message}
+        </Text>
+      ) : null}
+      {action && (
+        <Button
+          size="small"
+          variant="outline"
+          {...action}
+          style={styles.pageAction}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Only for places where nothing can work without a connection. */
+export function OfflineNotice({
+  onRetry,
+  ...texts
+}: {
+  title: string;
+  message?: string;
+  onRetry?: () => unknown;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PageNotice
+      icon="wifi-off"
+      {...texts}
+      action={
+        onRetry && { label: t("common.retry"), onPress: () => void onRetry() }
+      }
+    />
+  );
+}
+
+export function EmptyBox({
+  message,
+  action,
+}: {
+  message: string;
+  action?: ButtonProps;
+}): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.empty, { borderColor: colors.outline }]}>
+      <Text variant="small" color="secondary" center>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          size="small"
+          variant="outline"
+          {...action}
+          style={styles.pageAction}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    gap: 10,
+    padding: space.row,
+    borderRadius: radius.row,
+  },
+  body: { flex: 1, gap: 2 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 8 },
+  page: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    padding: space.section,
+  },
+  pageMessage: { maxWidth: 320 },
+  pageAction: { alignSelf: "center", marginTop: 12 },
+  empty: {
+    paddingVertical: 32,
+    paddingHorizontal: space.card,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderStyle: "dashed",
+  },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { ChipChoice, OptionCards, Segments, type Option } from "../Choices";
+import { Field, type FieldProps } from "./Field";
+import { fieldMessage } from "./fieldMessage";
+
+const CONTROLS = { chips: ChipChoice, cards: OptionCards, segments: Segments };
+
+interface ChoiceOptions {
+  options: readonly Option<unknown>[];
+  variant?: keyof typeof CONTROLS;
+}
+
+export function ChoiceField<Values extends FieldValues>({
+  form,
+  name,
+  options,
+  variant = "chips",
+  ...texts
+}: FieldProps<Values> & ChoiceOptions): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const Control = CONTROLS[variant];
+  return (
+    <Field {...texts} error={fieldMessage(form, name, fieldState.error)}>
+      <Control<unknown>
+        label={texts.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}

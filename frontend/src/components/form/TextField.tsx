@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { Input, type InputProps } from "../Input";
+import { Field, type FieldProps } from "./Field";
+import { fieldMessage } from "./fieldMessage";
+
+export function TextField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  hideLabel,
+  hint,
+  ...input
+}: FieldProps<Values> & InputProps): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      hint={hint}
+      error={fieldMessage(form, name, fieldState.error)}
+    >
+      <Input
+        aria-label={label}
+        {...input}
+        ref={field.ref}
+        value={field.value ?? ""}
+        invalid={fieldState.invalid}
+        onChangeText={field.onChange}
+        onBlur={(event) => {
+          field.onBlur();
+          input.onBlur?.(event);
+        }}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,5 @@
+export { default as common } from "./common.json";
+export { default as errors } from "./errors.json";
+export { default as tabs } from "./tabs.json";
+export { default as units } from "./units.json";
+export { default as validation } from "./validation.json";

@@ -1,0 +1,17 @@
+import type { Language } from "@ride-tracker/core/contract";
+import * as en from "./en";
+
+export const TRANSLATIONS: Partial<Record<Language, object>> = { en };
+
+/** Each in its own language, so that a rider can find theirs from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  es: "Español",
+  de: "Deutsch",
+  fr: "Français",
+  it: "Italiano",
+  pt: "Português",
+  nl: "Nederlands",
+  pl: "Polski",
+  ru: "Русский",
+};

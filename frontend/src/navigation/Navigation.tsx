@@ -1,0 +1,134 @@
+import {
+  NavigationContainer,
+  createNavigationContainerRef,
+  useIsFocused,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { ConfirmHost, ToastHost } from "../components";
+import { useTheme } from "../constants/theme";
+import { linkingOver } from "./linking";
+import { screenNamed } from "./registered";
+import type { RideParams, RootParams, ScreenName } from "./routes";
+import { Tabs } from "./Tabs";
+
+export type Stage = "signedOut" | "needsOnboarding" | "ready";
+type RootScreen = keyof RootParams & ScreenName;
+
+const Root = createNativeStackNavigator<RootParams>();
+const RideStack = createNativeStackNavigator<RideParams>();
+
+/** For code outside screens, such as a tap on a notification. */
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+const FIRST_SCREEN = {
+  signedOut: "Welcome",
+  needsOnboarding: "Onboarding",
+  ready: "Tabs",
+} as const;
+const PUSHED: RootScreen[] = [
+  "RideDetail",
+  "RoutePlanner",
+  "RouteDetail",
+  "BikeDetail",
+  "Sensors",
+  "Achievements",
+  "EditSetting",
+  "DeleteAccount",
+];
+const MODAL: RootScreen[] = [
+  "PosterEditor",
+  "Import",
+  "BikeForm",
+  "ComponentForm",
+];
+const SHEETS: RootScreen[] = ["Share"];
+const PUBLIC: RootScreen[] = ["PublicProfile", "PublicRide"];
+
+function rootScreens(names: RootScreen[]): ReactNode {
+  return names.map((name) => (
+    <Root.Screen key={name} name={name} component={screenNamed(name)} />
+  ));
+}
+
+function Ride(): ReactNode {
+  return (
+    <RideStack.Navigator
+      screenOptions={{ headerShown: false, gestureEnabled: false }}
+    >
+      <RideStack.Screen name="Recording" component={screenNamed("Recording")} />
+      <RideStack.Screen name="Finish" component={screenNamed("Finish")} />
+    </RideStack.Navigator>
+  );
+}
+
+/** A native modal covers anything drawn at the app's root, so each screen hosts its own overlays. */
+function Overlays({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      <ConfirmHost>{children}</ConfirmHost>
+      {isFocused && <ToastHost />}
+    </>
+  );
+}
+
+function withOverlays({ children }: PropsWithChildren): ReactElement {
+  return <Overlays>{children}</Overlays>;
+}
+
+export function Navigation({ stage }: { stage: Stage }): ReactNode {
+  const { t } = useTranslation();
+  const { navigation } = useTheme();
+  const linking = useMemo(() => linkingOver(FIRST_SCREEN[stage]), [stage]);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigation}
+      linking={linking}
+      documentTitle={{
+        enabled: Platform.OS === "web",
+        formatter: () => t("common.appName"),
+      }}
+    >
+      <Root.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={withOverlays}
+      >
+        {stage === "signedOut" && rootScreens(["Welcome", "SignIn"])}
+        {stage === "needsOnboarding" && rootScreens(["Onboarding"])}
+        {stage === "ready" && (
+          <>
+            <Root.Screen name="Tabs" component={Tabs} />
+            {rootScreens(PUSHED)}
+            <Root.Group
+              screenOptions={{
+                presentation: "fullScreenModal",
+                animation: "slide_from_bottom",
+              }}
+            >
+              <Root.Screen name="Ride" component={Ride} />
+              {rootScreens(MODAL)}
+            </Root.Group>
+            <Root.Group
+              screenOptions={{
+                presentation: "transparentModal",
+                animation: "none",
+              }}
+            >
+              {rootScreens(SHEETS)}
+            </Root.Group>
+          </>
+        )}
+        {rootScreens(PUBLIC)}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLUMN_WIDTH } from "../constants/theme";
+
+/** Floats above the tab bar. Each pill draws nothing while it has nothing to say. */
+export function Pills(): ReactNode {
+  return <View style={styles.pills}></View>;
+}
+
+const styles = StyleSheet.create({
+  pills: {
+    position: "absolute",
+    bottom: "100%",
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: "center",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingBottom: 8,
+    pointerEvents: "box-none",
+  },
+});

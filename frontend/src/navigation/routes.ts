@@ -1,0 +1,66 @@
+import type { Profile } from "@ride-tracker/core/contract";
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Home: undefined;
+  Trips: undefined;
+  Routes: undefined;
+  Garage: undefined;
+  Profile: undefined;
+};
+
+export type RideParams = {
+  Recording: { routeId?: string; simulate?: boolean } | undefined;
+  Finish: undefined;
+};
+
+export type RootParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Ride: NavigatorScreenParams<RideParams>;
+
+  RideDetail: { rideId: string };
+  Share: { rideId: string };
+  PosterEditor: { rideId: string };
+
+  RoutePlanner: undefined;
+  RouteDetail: { routeId: string };
+
+  Import: undefined;
+
+  BikeDetail: { bikeId: string };
+  BikeForm: { bikeId?: string } | undefined;
+  ComponentForm: { bikeId: string; componentId?: string };
+  Sensors: undefined;
+
+  Achievements: undefined;
+  EditSetting: { setting: Exclude<keyof Profile, "isPublic"> };
+
+  DeleteAccount: undefined;
+  PublicProfile: { name: string };
+  PublicRide: { rideId: string };
+};
+
+type AllParams = RootParams & TabParams & RideParams;
+export type ScreenName = Exclude<keyof AllParams, "Tabs" | "Ride">;
+
+export interface RouteProps<Name extends ScreenName> {
+  route: RouteProp<AllParams, Name>;
+  navigation: NativeStackNavigationProp<
+    Name extends keyof RideParams ? RootParams & RideParams : RootParams
+  >;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}
