@@ -1,4 +1,5 @@
 import { records } from "./001-records";
+import { recording } from "./002-recording";
 
 /** In order. A released migration never changes; its position is the store's version. */
-export const MIGRATIONS: readonly string[] = [records];
+export const MIGRATIONS: readonly string[] = [records, recording];
