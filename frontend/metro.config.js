@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const publishMapWorker = require("./publishMapWorker");
+
+publishMapWorker();
 
 const config = getDefaultConfig(__dirname);
 

@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import { disposeOfPhone } from "./phone";
 
 jest.mock("expo-sqlite", () => require("./expoSqlite"));
+jest.mock("@maplibre/maplibre-react-native", () => require("./maplibre"));
 jest.mock("expo-secure-store", () => require("./expoSecureStore"));
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,

@@ -1,0 +1,30 @@
+import "maplibre-gl/dist/maplibre-gl.css";
+
+export type MapLibrary = typeof import("maplibre-gl");
+
+let loading: Promise<MapLibrary> | null = null;
+
+async function load(): Promise<MapLibrary> {
+  const library = await import("maplibre-gl");
+  // Put there by publishMapWorker.js.
+  library.setWorkerUrl(`/map/worker-${library.getVersion()}.mjs`);
+  // Starts the worker now and keeps it between maps, when there may be no connection.
+  library.prewarm();
+  return library;
+}
+
+/** A load that failed is tried again by the next call. */
+export function loadMapLibrary(): Promise<MapLibrary> {
+  loading ??= load().catch((error: unknown) => {
+    loading = null;
+    throw error;
+  });
+  return loading;
+}
+
+/** Fetches the map's code ahead of a ride that may begin offline. */
+export function preloadMap(): void {
+  loadMapLibrary().catch(() => {
+    addEventListener("online", preloadMap, { once: true });
+  });
+}
