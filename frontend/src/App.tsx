@@ -1,28 +1,45 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Platform } from "react-native";
 import { Provider as ReduxProvider } from "react-redux";
+import { CrashBoundary } from "./components/CrashBoundary";
 import { AccountProvider } from "./context/AccountContext";
+import { LookProvider } from "./context/LookProvider";
+import { QueryProvider } from "./context/QueryProvider";
+import { Navigation } from "./navigation/Navigation";
+import { RiderNavigation } from "./navigation/RiderNavigation";
 import { reduxStore } from "./state/store";
 
+const isPublicLink =
+  Platform.OS === "web" && /^\/[ur]\//.test(window.location.pathname);
+
+/** Opens no store, so a link also works beside a tab that has the app open. */
+function PublicViewer(): ReactElement {
+  return (
+    <CrashBoundary>
+      <QueryProvider>
+        <Navigation stage="visitor" />
+      </QueryProvider>
+    </CrashBoundary>
+  );
+}
+
+/** Hooks called here outlive sign-outs and crashed screens. */
 function RiderApp(): ReactElement {
   return (
-    <ReduxProvider store={reduxStore}>
-      <AccountProvider>{null /* the navigator */}</AccountProvider>
-    </ReduxProvider>
+    <CrashBoundary>
+      <AccountProvider>
+        <RiderNavigation />
+      </AccountProvider>
+    </CrashBoundary>
   );
 }
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        {/* The theme provider wraps this. */}
-        <RiderApp />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ReduxProvider store={reduxStore}>
+      <LookProvider>
+        {isPublicLink ? <PublicViewer /> : <RiderApp />}
+      </LookProvider>
+    </ReduxProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -16,6 +16,7 @@ import {
   wipeAccount,
   type Account,
 } from "../account";
+import { FaultPage } from "../components/FaultPage";
 import { QueryProvider } from "./QueryProvider";
 
 export interface SessionControls {
@@ -57,6 +58,10 @@ export function AccountProvider({
     };
   }, [state]);
 
+  if (state.status === "fault") {
+    const fault = state.fault === "damaged" ? "unavailable" : state.fault;
+    return <FaultPage fault={fault} onAction={openSession} />;
+  }
   if (!session) return null;
   return (
     <SessionContext key={session.account?.user.id} value={session}>

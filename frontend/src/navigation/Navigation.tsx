@@ -19,7 +19,7 @@ import { screenNamed } from "./registered";
 import type { RideParams, RootParams, ScreenName } from "./routes";
 import { Tabs } from "./Tabs";
 
-export type Stage = "signedOut" | "needsOnboarding" | "ready";
+export type Stage = "visitor" | "signedOut" | "needsOnboarding" | "ready";
 type RootScreen = keyof RootParams & ScreenName;
 
 const Root = createNativeStackNavigator<RootParams>();
@@ -29,6 +29,7 @@ const RideStack = createNativeStackNavigator<RideParams>();
 export const navigationRef = createNavigationContainerRef<RootParams>();
 
 const FIRST_SCREEN = {
+  visitor: undefined,
   signedOut: "Welcome",
   needsOnboarding: "Onboarding",
   ready: "Tabs",

@@ -4,7 +4,7 @@ import type { RootParams } from "./routes";
 
 /** On the web the API shares our origin, so the app's own pages stay under /app. */
 export function linkingOver(
-  initialRouteName: keyof RootParams,
+  initialRouteName: keyof RootParams | undefined,
 ): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL("/")],
