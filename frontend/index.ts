@@ -1,3 +1,5 @@
+// First, so that the task is defined before the system can deliver a fix.
+import "./src/recorder/locationTask";
 import { registerRootComponent } from "expo";
 import { App } from "./src/App";
 

@@ -7,6 +7,7 @@ import { LookProvider } from "./context/LookProvider";
 import { QueryProvider } from "./context/QueryProvider";
 import { Navigation } from "./navigation/Navigation";
 import { RiderNavigation } from "./navigation/RiderNavigation";
+import { useRecorder } from "./recorder";
 import { reduxStore } from "./state/store";
 
 const isPublicLink =
@@ -25,6 +26,7 @@ function PublicViewer(): ReactElement {
 
 /** Hooks called here outlive sign-outs and crashed screens. */
 function RiderApp(): ReactElement {
+  useRecorder();
   return (
     <CrashBoundary>
       <AccountProvider>

@@ -1,8 +1,10 @@
 import { combineReducers } from "@reduxjs/toolkit";
 import { draftsSlice } from "./drafts";
+import { recordingSlice } from "./recordingSlice";
 
 export const rootReducer = combineReducers({
   drafts: draftsSlice.reducer,
+  recording: recordingSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -4,6 +4,8 @@ import { disposeOfPhone } from "./phone";
 jest.mock("expo-sqlite", () => require("./expoSqlite"));
 jest.mock("@maplibre/maplibre-react-native", () => require("./maplibre"));
 jest.mock("expo-secure-store", () => require("./expoSecureStore"));
+jest.mock("expo-location", () => require("./locationService").location);
+jest.mock("expo-task-manager", () => require("./locationService").taskManager);
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));

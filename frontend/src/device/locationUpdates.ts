@@ -1,0 +1,46 @@
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { toFix, type FixListener } from "./toFix";
+
+/** The system keeps this name across app updates; under another, a running ride would end. */
+const TASK_NAME = "ride-location";
+
+export function defineLocationTask(onFixes: FixListener): void {
+  defineTask<{ locations?: Location.LocationObject[] } | null | undefined>(
+    TASK_NAME,
+    async ({ data, error }) => {
+      if (error) console.warn(error.message);
+      await onFixes(data?.locations?.map(toFix) ?? []);
+    },
+  );
+}
+
+/** Restarts updates that are running already. On Android it throws unless the app is on screen. */
+export function startLocationUpdates(notice: {
+  title: string;
+  body: string;
+}): Promise<void> {
+  return Location.startLocationUpdatesAsync(TASK_NAME, {
+    accuracy: Location.Accuracy.BestForNavigation,
+    timeInterval: 1000,
+    // With a distance filter, a rider who stops would yield no fixes to show it.
+    distanceInterval: 0,
+    // Deferred fixes sit in memory that dies with the process.
+    deferredUpdatesInterval: 0,
+    deferredUpdatesDistance: 0,
+    // iOS would otherwise pause at a long stop, and never start again.
+    pausesUpdatesAutomatically: false,
+    activityType: Location.ActivityType.Fitness,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: notice.title,
+      notificationBody: notice.body,
+      killServiceOnDestroy: false,
+    },
+  });
+}
+
+export async function stopLocationUpdates(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
+    await Location.stopLocationUpdatesAsync(TASK_NAME);
+}

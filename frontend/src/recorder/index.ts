@@ -1,0 +1,3 @@
+export { SIMULATOR_ENABLED as canSimulate } from "../constants/config";
+export { rideControls } from "./controls";
+export { useRecorder } from "./useRecorder";

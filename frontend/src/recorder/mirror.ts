@@ -1,0 +1,77 @@
+import {
+  rideWarnings,
+  type LocationAccess,
+  type Recorder,
+} from "@ride-tracker/core/recorder";
+import { shallowEqual } from "react-redux";
+import { readLocationAccess } from "../device/locationAccess";
+import { recordingMirrored } from "../state/recordingSlice";
+import { reduxStore } from "../state/store";
+import { rideClock } from "./simulator";
+
+/** Copies the signed-in account's recorder into Redux. Nothing flows the other way. */
+class Mirror {
+  /** The app's UI exists, on screen or not. */
+  mounted = false;
+  recovered = false;
+  recorder: Recorder | null = null;
+  private access: LocationAccess = {
+    permitted: true,
+    precise: true,
+    inBackground: true,
+    switchedOn: true,
+  };
+  private unsubscribe?: () => void;
+
+  show(recorder: Recorder | null): void {
+    if (recorder !== this.recorder) {
+      this.unsubscribe?.();
+      this.unsubscribe = recorder?.subscribe(
+        (event) => event === "changed" && this.publish(),
+      );
+      this.recorder = recorder;
+      this.recovered = Boolean(recorder?.ride());
+    }
+    this.publish();
+  }
+
+  /** Resolves with whether the access has changed. */
+  async readAccess(): Promise<boolean> {
+    const before = this.access;
+    this.access = await readLocationAccess();
+    this.publish();
+    return !shallowEqual(before, this.access);
+  }
+
+  publish(): void {
+    if (!this.mounted) return;
+    const { recorder, access } = this;
+    const now = rideClock(recorder);
+    const ride = recorder?.ride(now) ?? null;
+    const shown = reduxStore.getState().recording;
+    const warnings = rideWarnings({
+      ride,
+      access,
+      storageFailing: recorder?.storageFailing ?? false,
+      now,
+    });
+    // Unchanged parts keep their identity, so that the map is not drawn again for nothing.
+    const sameTrack =
+      shown.outline.length > 0 &&
+      shown.ride?.id === ride?.id &&
+      shown.ride?.pointCount === ride?.pointCount;
+    reduxStore.dispatch(
+      recordingMirrored({
+        ready: recorder !== null,
+        ride,
+        outline: sameTrack ? shown.outline : (recorder?.outline() ?? []),
+        recovered: this.recovered && ride !== null,
+        warnings: shallowEqual(warnings, shown.warnings)
+          ? shown.warnings
+          : warnings,
+      }),
+    );
+  }
+}
+
+export const mirror = new Mirror();

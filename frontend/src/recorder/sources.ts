@@ -1,0 +1,55 @@
+import { isUnderWay, oneAtATime } from "@ride-tracker/core/recorder";
+import { AppState } from "react-native";
+import {
+  startLocationUpdates,
+  stopLocationUpdates,
+} from "../device/locationUpdates";
+import { t } from "../i18n";
+import { attachments } from "./attachments";
+import { mirror } from "./mirror";
+import { fedRecorder } from "./recorders";
+import { simulateInto } from "./simulator";
+
+const inTurn = oneAtATime();
+let sensorsRiding = false;
+
+export function tellSensors(riding: boolean): void {
+  if (riding === sensorsRiding) return;
+  sensorsRiding = riding;
+  try {
+    attachments.sensors?.setRiding?.(riding);
+  } catch (error) {
+    console.warn(error);
+  }
+}
+
+async function steer(restart: boolean): Promise<void> {
+  const recorder = await fedRecorder();
+  const ride = recorder?.ride();
+  const underWay = isUnderWay(ride);
+  tellSensors(underWay);
+  simulateInto(
+    underWay && ride?.simulated && mirror.mounted && !mirror.recovered
+      ? recorder
+      : null,
+  );
+  if (!underWay || ride?.simulated) return stopLocationUpdates();
+  if (restart && AppState.currentState !== "background") {
+    await startLocationUpdates({
+      title: t("recorder.noticeTitle"),
+      body: t("recorder.noticeBody"),
+    });
+  }
+}
+
+/**
+ * Starts the ride's source of fixes afresh, or stops it if no ride is under way.
+ * Never rejects: a source that will not start shows in the warnings.
+ */
+export function restartSources(): Promise<void> {
+  return inTurn(() => steer(true)).catch(console.warn);
+}
+
+export function stopIfUnwanted(): Promise<void> {
+  return inTurn(() => steer(false)).catch(console.warn);
+}
