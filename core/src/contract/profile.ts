@@ -15,3 +15,13 @@ export const profileSchema = z.object({
   isPublic: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+const RIDER_AGE = { min: 3, max: 120 };
+
+/** What a rider may type. The stored year's bounds are wider, so that they hold whatever the date. */
+export function typedProfileSchema(now: number): typeof profileSchema {
+  const year = new Date(now).getFullYear();
+  return profileSchema.extend({
+    birthYear: wholeBetween(year - RIDER_AGE.max, year - RIDER_AGE.min),
+  });
+}

@@ -1,0 +1,4 @@
+export * from "./calendar";
+export * from "./queries";
+export * from "./records";
+export * from "./rules";
