@@ -1,4 +1,4 @@
-import type { ComponentKind } from "../contract";
+import { COMPONENT_KINDS, type ComponentKind } from "../contract";
 
 export const DEFAULT_INTERVAL_KM: Record<ComponentKind, number | null> = {
   chain: 3000,
@@ -8,6 +8,17 @@ export const DEFAULT_INTERVAL_KM: Record<ComponentKind, number | null> = {
   brake_pads: 2000,
   other: null,
 };
+
+/** The first usual part that a bike still lacks. */
+export function nextKindToAdd(
+  fitted: { kind: ComponentKind }[],
+): ComponentKind {
+  return (
+    COMPONENT_KINDS.find(
+      (kind) => !fitted.some((part) => part.kind === kind),
+    ) ?? "other"
+  );
+}
 
 const DUE_SOON_PERCENT = 90;
 

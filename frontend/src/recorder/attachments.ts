@@ -1,6 +1,8 @@
 import type { Attachments } from "@ride-tracker/core/recorder";
+import { rideSensors } from "../sensors";
 
 /** What rides along with the recorder. This loads with no UI too. */
 export const attachments: Attachments = {
+  sensors: rideSensors,
   onFault: (error) => console.warn(error),
 };

@@ -15,6 +15,11 @@
 // Import
 
 // Garage
+export { BikeDetailScreen as BikeDetail } from "./garage/BikeDetailScreen";
+export { BikeFormScreen as BikeForm } from "./garage/BikeFormScreen";
+export { ComponentFormScreen as ComponentForm } from "./garage/ComponentFormScreen";
+export { GarageScreen as Garage } from "./garage/GarageScreen";
+export { SensorsScreen as Sensors } from "./sensors/SensorsScreen";
 
 // Account and public pages
 

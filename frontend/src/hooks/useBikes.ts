@@ -1,0 +1,35 @@
+import {
+  defaultBikeId,
+  listBikes,
+  loadGarage,
+  type GarageBike,
+} from "@ride-tracker/core/garage";
+import type { Stored } from "@ride-tracker/core/store";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useStoreQuery } from "./useStoreQuery";
+
+export function useBikes(): UseQueryResult<Stored<"bike">[]> {
+  return useStoreQuery({
+    key: ["bikes"],
+    kinds: ["bike"],
+    read: (store) => store.database.read(listBikes),
+  });
+}
+
+/** The bike to offer for a new ride; `undefined` while loading. */
+export function useDefaultBikeId(): string | null | undefined {
+  const { data, isError } = useStoreQuery({
+    key: ["defaultBike"],
+    kinds: ["bike", "ride"],
+    read: (store) => store.database.read(defaultBikeId),
+  });
+  return isError ? null : data;
+}
+
+export function useGarage(): UseQueryResult<GarageBike[]> {
+  return useStoreQuery({
+    key: ["garage"],
+    kinds: ["bike", "component", "maintenance", "ride"],
+    read: (store) => store.database.read(loadGarage),
+  });
+}
