@@ -5,6 +5,7 @@ import { CrashBoundary } from "./components/CrashBoundary";
 import { AccountProvider } from "./context/AccountContext";
 import { LookProvider } from "./context/LookProvider";
 import { QueryProvider } from "./context/QueryProvider";
+import { useReminderNotifications } from "./hooks/useReminderNotifications";
 import { Navigation } from "./navigation/Navigation";
 import { RiderNavigation } from "./navigation/RiderNavigation";
 import { useRecorder } from "./recorder";
@@ -24,12 +25,19 @@ function PublicViewer(): ReactElement {
   );
 }
 
+/** Hooks that need the account, and no screen. */
+function AccountServices(): null {
+  useReminderNotifications();
+  return null;
+}
+
 /** Hooks called here outlive sign-outs and crashed screens. */
 function RiderApp(): ReactElement {
   useRecorder();
   return (
     <CrashBoundary>
       <AccountProvider>
+        <AccountServices />
         <RiderNavigation />
       </AccountProvider>
     </CrashBoundary>
