@@ -34,6 +34,8 @@ export interface PreparedImport extends Pick<RideFile, "format" | "cutOff"> {
   /** `null` if the file has no usable times, and so can only be a route. */
   figures: RideFigures | null;
   points: TrackPoint[];
+  /** The line to follow, which also has the points without a time. */
+  path: TrackPoint[];
   /** Kept with a FIT import, for sharing. */
   original?: Uint8Array;
 }
@@ -97,9 +99,12 @@ export async function prepareImport(
     (done) => onProgress?.(done * PARSING),
   );
   if (path.length < 2) throw new RideFileError(cutOff ? "damaged" : "noTrack");
-  const ride = await measure(points, weightKg, (done) =>
-    onProgress?.(PARSING + done * (1 - PARSING)),
-  );
+  const ride =
+    points.length < path.length / 2
+      ? null
+      : await measure(points, weightKg, (done) =>
+          onProgress?.(PARSING + done * (1 - PARSING)),
+        );
   return {
     format,
     cutOff,
@@ -107,7 +112,9 @@ export async function prepareImport(
       firstUsableName(name, fileName.replace(/\.(gpx|fit)$/i, "")) ??
       format.toUpperCase(),
     original: format === "fit" ? bytes : undefined,
-    ...(ride ?? { figures: null, points: path }),
+    figures: ride?.figures ?? null,
+    points: ride?.points ?? [],
+    path: ride && points.length === path.length ? ride.points : path,
   };
 }
 
@@ -128,13 +135,9 @@ export function importedRide(
   };
 }
 
-export function importedRoute({
-  name,
-  figures,
-  points,
-}: PreparedImport): Route {
-  const ascentM = figures?.ascentM ?? ascentOf(points.map(({ altM }) => altM));
-  const route = routeFromPoints(points, { name, ascentM });
+export function importedRoute({ name, figures, path }: PreparedImport): Route {
+  const ascentM = figures?.ascentM ?? ascentOf(path.map(({ altM }) => altM));
+  const route = routeFromPoints(path, { name, ascentM });
   if (!route) throw new RideFileError("noTrack");
   return route;
 }
