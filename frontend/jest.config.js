@@ -8,6 +8,8 @@ const SHIPPED_UNTRANSPILED = [
   "chroma-js",
   "immer",
   "react-redux",
+  "@exodus",
+  "encoding-sniffer",
   "txml",
   "fit-file-parser",
 ];

@@ -3,7 +3,15 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { toInstant } from "../src/contract";
 import { measureTrack } from "../src/ride";
-import { isFiltering, listTrips, sketchRide } from "../src/trips";
+import {
+  isFiltering,
+  listTrips,
+  orderedRange,
+  pickDay,
+  rankSplits,
+  saveRideAsRoute,
+  sketchRide,
+} from "../src/trips";
 import { openTestStore } from "./support/stores";
 import { rollingTrack, saveTrips } from "./support/trips";
 
@@ -33,7 +41,7 @@ describe("the list", () => {
     const bikeId = randomUUID();
     const trip = fc.record({
       startedAt: fc.nat(8).map((day) => toInstant(day * 86_400_000)),
-      distanceM: fc.nat(5),
+      distanceM: fc.nat(10).map((half) => half * 500),
       favorite: fc.boolean(),
       bikeId: fc.constantFrom(null, bikeId),
     });
@@ -41,8 +49,8 @@ describe("the list", () => {
       {
         favoritesOnly: fc.boolean(),
         bikeId: fc.constant(bikeId),
-        minDistanceM: fc.nat(2),
-        maxDistanceM: fc.nat(5),
+        minKm: fc.nat(2),
+        maxKm: fc.nat(5),
       },
       { requiredKeys: [] },
     );
@@ -56,8 +64,8 @@ describe("the list", () => {
           (ride) =>
             (ride.favorite || !wanted.favoritesOnly) &&
             (!wanted.bikeId || ride.bikeId === bikeId) &&
-            ride.distanceM >= (wanted.minDistanceM ?? 0) &&
-            ride.distanceM <= (wanted.maxDistanceM ?? 5),
+            ride.distanceM / 1000 >= (wanted.minKm ?? 0) &&
+            ride.distanceM / 1000 <= (wanted.maxKm ?? 5),
         );
         expect((await allTrips(store, wanted)).map(key)).toEqual(
           expected.map(key).sort().reverse(),
@@ -116,14 +124,14 @@ describe("the list", () => {
       search: "ride",
       favoritesOnly: true,
       firstDay: "2020-01-01",
-      minDistanceM: 1,
+      minKm: 0.1,
     };
     expect(await allTrips(store, filter)).toHaveLength(1);
   });
 
   test("blank text and switched-off filters are no filter", () => {
     expect(isFiltering({ search: "  ", favoritesOnly: false })).toBe(false);
-    expect(isFiltering({ minDistanceM: 0 })).toBe(true);
+    expect(isFiltering({ minKm: 0 })).toBe(true);
   });
 });
 
@@ -175,4 +183,43 @@ describe("a ride's sketch", () => {
       profile: [],
     });
   });
+});
+
+test("taps on the calendar pick a day, then a range in either direction, then start over", () => {
+  const oneDay = pickDay({}, "2025-06-10");
+  expect(oneDay).toEqual({ firstDay: "2025-06-10", lastDay: "2025-06-10" });
+  expect(pickDay(oneDay, "2025-06-12").lastDay).toBe("2025-06-12");
+  const range = pickDay(oneDay, "2025-06-01");
+  expect(range).toEqual({ firstDay: "2025-06-01", lastDay: "2025-06-10" });
+  expect(pickDay(range, "2025-06-10")).toEqual(oneDay);
+});
+
+test("distance bounds are put in order, and an open end stays open", () => {
+  expect(orderedRange({ minKm: 9, maxKm: 2 })).toEqual({ minKm: 2, maxKm: 9 });
+  expect(orderedRange({ minKm: 9, maxKm: null }).minKm).toBe(9);
+});
+
+test("the fastest split is a whole kilometer, and a split without time has no speed", () => {
+  const splits = [
+    { distanceM: 1000, sec: 150 },
+    { distanceM: 1000, sec: 120 },
+    { distanceM: 3, sec: 0 },
+  ];
+  expect(rankSplits(splits)).toMatchObject([
+    { kmh: 24, isFastest: false },
+    { kmh: expect.closeTo(30), isFastest: true },
+    { kmh: null, isFastest: false, isPartial: true },
+  ]);
+});
+
+test("a ride becomes a route, unless it goes nowhere", async () => {
+  const store = await openTestStore();
+  const track = rollingTrack(600);
+  const [id] = await saveTrips(store, [{ name: "Loop" }], track);
+  const ride = await store.get("ride", id);
+  expect(await saveRideAsRoute(store, ride, track.slice(0, 1))).toBeNull();
+  const routeId = await saveRideAsRoute(store, ride, track);
+  const [route, ...others] = await store.list("route");
+  expect([route.id, route.name, others]).toEqual([routeId, "Loop", []]);
+  expect(route.distanceM / ride.distanceM).toBeCloseTo(1, 1);
 });

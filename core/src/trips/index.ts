@@ -1,2 +1,5 @@
 export * from "./list";
+export * from "./ranges";
+export * from "./saveAsRoute";
 export * from "./sketch";
+export * from "./splits";

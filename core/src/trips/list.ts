@@ -17,8 +17,8 @@ export interface TripFilter {
   lastDay?: string;
   bikeId?: string;
   favoritesOnly?: boolean;
-  minDistanceM?: number;
-  maxDistanceM?: number;
+  minKm?: number | null;
+  maxKm?: number | null;
 }
 
 /** The last ride of the page before. */
@@ -32,7 +32,7 @@ export interface TripsPage {
 type Condition = [clause: string, ...params: SqlValue[]];
 
 function conditionsOf(filter: TripFilter, after?: TripCursor): Condition[] {
-  const { firstDay, lastDay, bikeId, minDistanceM, maxDistanceM } = filter;
+  const { firstDay, lastDay, bikeId, minKm, maxKm } = filter;
   const words = foldForSearch(filter.search ?? "").match(/\S+/g) ?? [];
   const conditions: Condition[] = [["1"]];
   if (after)
@@ -50,10 +50,8 @@ function conditionsOf(filter: TripFilter, after?: TripCursor): Condition[] {
     ]);
   if (bikeId) conditions.push(["bike_id = ?", bikeId]);
   if (filter.favoritesOnly) conditions.push(["favorite"]);
-  if (minDistanceM !== undefined)
-    conditions.push(["distance_m >= ?", minDistanceM]);
-  if (maxDistanceM !== undefined)
-    conditions.push(["distance_m <= ?", maxDistanceM]);
+  if (minKm != null) conditions.push(["distance_m / 1000 >= ?", minKm]);
+  if (maxKm != null) conditions.push(["distance_m / 1000 <= ?", maxKm]);
   for (const word of words) conditions.push(["instr(search_text, ?)", word]);
   return conditions;
 }

@@ -10,6 +10,8 @@ const MIN_STRETCH_M = 40;
 const BREAK_AFTER_MS = 10 * MINUTE_MS;
 /** Crawls and sprints lie outside the scale, or they would flatten the rest. */
 const SCALE_MARGIN = 0.05;
+/** So that a steady ride is drawn in one colour. */
+const MIN_SCALE_KMH = 5;
 
 /** An unbroken line. `kmh[i]` is the speed from `points[i]` to the next. */
 export interface SketchPiece {
@@ -62,10 +64,11 @@ function speedScaleOf(speeds: number[]): SpeedScale | null {
   if (speeds.length === 0) return null;
   const sorted = [...speeds].sort((a, b) => a - b);
   const margin = Math.floor(sorted.length * SCALE_MARGIN);
-  return {
-    slowKmh: sorted[margin],
-    fastKmh: sorted[sorted.length - 1 - margin],
-  };
+  const [slowKmh, fastKmh] = [
+    sorted[margin],
+    sorted[sorted.length - 1 - margin],
+  ];
+  return { slowKmh, fastKmh: Math.max(fastKmh, slowKmh + MIN_SCALE_KMH) };
 }
 
 export function sketchRide(

@@ -6,5 +6,6 @@ export { default as map } from "./map.json";
 export { default as recorder } from "./recorder.json";
 export { default as sensors } from "./sensors.json";
 export { default as tabs } from "./tabs.json";
+export { default as trips } from "./trips.json";
 export { default as units } from "./units.json";
 export { default as validation } from "./validation.json";

@@ -7,6 +7,8 @@
 // Recording
 
 // Trips
+export { RideDetailScreen as RideDetail } from "./trips/RideDetailScreen";
+export { TripsScreen as Trips } from "./trips/TripsScreen";
 
 // Sharing
 

@@ -1,0 +1,40 @@
+import type { Ride } from "@ride-tracker/core/contract";
+import type { Stored } from "@ride-tracker/core/store";
+import {
+  listTrips,
+  type TripCursor,
+  type TripFilter,
+} from "@ride-tracker/core/trips";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { useAccount } from "../context/AccountContext";
+import { useStoreMutation } from "./useStoreMutation";
+
+export function useTrips(
+  filter: TripFilter,
+): UseInfiniteQueryResult<Stored<"ride">[]> {
+  const { store } = useAccount();
+  return useInfiniteQuery({
+    queryKey: ["trips", filter],
+    queryFn: ({ pageParam }) =>
+      store.database.read((sql) => listTrips(sql, filter, pageParam)),
+    initialPageParam: undefined as TripCursor | undefined,
+    getNextPageParam: (page) => page.next,
+    select: ({ pages }) => pages.flatMap((page) => page.rides),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { kinds: ["ride"] },
+  });
+}
+
+export function useEditRide(
+  rideId: string,
+): UseMutationResult<boolean, Error, Partial<Ride>> {
+  return useStoreMutation((store, patch: Partial<Ride>) =>
+    store.write((writer) => writer.update("ride", rideId, patch)),
+  );
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from "@react-navigation/native";
+import { NAME_MAX_LENGTH } from "@ride-tracker/core/contract";
+import type { Stored } from "@ride-tracker/core/store";
+import { isFiltering, type TripFilter } from "@ride-tracker/core/trips";
+import { memo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import {
+  EmptyBox,
+  ErrorNotice,
+  RoundButton,
+  Screen,
+  SearchField,
+  Skeleton,
+  Text,
+  useContentStyle,
+} from "../../../components";
+import { TripCard } from "../../../components/TripCard";
+import { useTrips } from "../../../hooks/useTrips";
+import type { RouteProps } from "../../routes";
+import { FavoriteStar } from "./FavoriteStar";
+import { TripFilters } from "./TripFilters";
+
+const Trip = memo(function Trip({ ride }: { ride: Stored<"ride"> }) {
+  const navigation = useNavigation();
+  return (
+    <TripCard
+      ride={ride}
+      onPress={() => navigation.navigate("RideDetail", { rideId: ride.id })}
+      corner={<FavoriteStar ride={ride} variant="bare" />}
+    />
+  );
+});
+
+export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const [filter, setFilter] = useState<TripFilter>({});
+  const trips = useTrips(filter);
+  const change = (part: TripFilter): void =>
+    setFilter((current) => ({ ...current, ...part }));
+  const openImport = (): void => navigation.navigate("Import");
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <Text variant="title" style={styles.title}>
+          {t("trips.title")}
+        </Text>
+        <RoundButton
+          icon="tray-arrow-down"
+          label={t("trips.import")}
+          onPress={openImport}
+        />
+      </View>
+      <SearchField
+        label={t("trips.search")}
+        maxLength={NAME_MAX_LENGTH}
+        value={filter.search ?? ""}
+        onChangeText={(search) => change({ search })}
+      />
+      <TripFilters filter={filter} onChange={change} />
+      <ErrorNotice error={trips.error} onRetry={trips.refetch} />
+    </View>
+  );
+
+  function withoutTrips(): ReactNode {
+    if (trips.isError) return null;
+    if (trips.isPending || trips.isPlaceholderData)
+      return <Skeleton height={150} count={3} />;
+    return isFiltering(filter) ? (
+      <EmptyBox
+        message={t("trips.noMatch")}
+        action={{
+          label: t("trips.filter.clearAll"),
+          onPress: () => setFilter({}),
+        }}
+      />
+    ) : (
+      <EmptyBox
+        message={t("trips.empty")}
+        action={{ label: t("trips.import"), onPress: openImport }}
+      />
+    );
+  }
+
+  return (
+    <Screen layout="bare">
+      <FlatList
+        data={trips.data}
+        renderItem={({ item }) => <Trip ride={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<View>{withoutTrips()}</View>}
+        onEndReached={() => {
+          // A next page asked for during a re-read would cancel it, and leave the list stale.
+          if (trips.hasNextPage)
+            void trips.fetchNextPage({ cancelRefetch: false });
+        }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.list]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 10 },
+  header: { gap: 8 },
+  titleRow: { flexDirection: "row", alignItems: "center", marginBottom: 8 },
+  title: { flex: 1 },
+});
