@@ -6,3 +6,5 @@ export { openDatabase, openMemoryDatabase } from "./database/open";
 export type { Db } from "./database/tables";
 export { injectTransport } from "./http/injectTransport";
 export { signInAs } from "./service/sessions";
+export { PostgresSyncRepository } from "./repository/sync";
+export { inflateAtMost } from "./service/sync";

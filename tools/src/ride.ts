@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { inspectCommand } from "./commands/inspect";
 import { listCommand } from "./commands/list";
 import { replayCommand } from "./commands/replay";
+import { syncCommand } from "./commands/sync";
 import { runProgram } from "./program";
 
 const program = new Command("ride").description(
@@ -10,5 +11,6 @@ const program = new Command("ride").description(
 program.addCommand(inspectCommand);
 program.addCommand(replayCommand);
 program.addCommand(listCommand);
+program.addCommand(syncCommand);
 
 await runProgram(program);

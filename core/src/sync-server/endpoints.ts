@@ -25,6 +25,7 @@ export interface SyncEndpoint {
   method: "GET" | "PUT" | "POST";
   path: string;
   summary: string;
+  description?: string;
   /** The kind whose records a `GET` lists. */
   lists?: KindName;
   query?: z.ZodType;
@@ -51,9 +52,10 @@ export const SYNC_ENDPOINTS: SyncEndpoint[] = [
     method: "POST",
     path: "/rides/sync",
     summary: "Store a ride with its track",
+    description:
+      "The body is `application/octet-stream`: two big-endian 32-bit lengths; the body of a `PUT /rides` with one change, deflated; the encoded track; and the FIT file, if the ride came from one.",
     reply: PUSH_REPLY_SCHEMAS.ride,
-    handle: (service, { userId, body }) =>
-      service.upload(userId, body as Uint8Array),
+    handle: (service, { userId, body }) => service.upload(userId, body),
   },
   ...(["track", "original"] as const).map((type): SyncEndpoint => ({
     method: "GET",

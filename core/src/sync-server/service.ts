@@ -99,7 +99,14 @@ export class SyncService {
   ) {}
 
   /** Stores a ride with its track in one transaction. */
-  async upload(userId: string, body: Uint8Array): Promise<PushReply> {
+  async upload(userId: string, body: unknown): Promise<PushReply> {
+    if (!(body instanceof Uint8Array)) {
+      throw new Refusal(
+        415,
+        "unsupported_type",
+        "An upload must be application/octet-stream.",
+      );
+    }
     const { request, files } = this.readUpload(body);
     return this.push(userId, "ride", request, files);
   }

@@ -1,4 +1,9 @@
-import { toInstant, type Change, type SyncRecord } from "../contract";
+import {
+  toInstant,
+  type Change,
+  type Stamps,
+  type SyncRecord,
+} from "../contract";
 
 /** What the server remembers about a record so that it can judge the next change. */
 export interface Ledger {
@@ -6,8 +11,6 @@ export interface Ledger {
   judged: Record<string, number>;
   /** The phone that wrote each field, and so has seen it even if the reply was lost. */
   authors: Record<string, string | undefined>;
-  /** The stamp of the private state that the rider saw when going public. */
-  publishedOver?: number;
 }
 
 export interface Settled {
@@ -23,20 +26,16 @@ export interface Sender {
 }
 
 const PRIVACY_FIELD = "isPublic";
+/**
+ * An extra stamp of a public record: that of the privacy state which the rider
+ * saw on going public. Phones hold it too, so it outlives a restore.
+ */
+const PUBLISHED_OVER = "publishedOver";
 /** How far the clocks of two backends may differ. */
 const CLOCK_TOLERANCE_MS = 60_000;
 
-interface Contest {
-  field: string;
-  /** The value that was sent. */
-  value: unknown;
-  /** The stamp that the phone last saw on this field. */
-  seen: number;
-  held: Settled;
-}
-
 interface Win {
-  stamp: number;
+  stamps: Stamps;
   author?: string;
 }
 
@@ -45,94 +44,60 @@ const onServerClock = (time: number, { aheadMs, now }: Sender): number =>
 
 /** An edit wins over what its phone had seen, and otherwise by being newer. */
 function judgeEdit(
-  { field, value, seen, held }: Contest,
-  editedAt: number,
-  sender: Sender,
-): Win | null {
-  const { phoneId, now } = sender;
-  if (editedAt <= (held.ledger.judged[phoneId] ?? 0)) return null;
-  const current = held.record.stamps[field];
-  const sawCurrent = seen >= current || held.ledger.authors[field] === phoneId;
-  const time = onServerClock(editedAt, sender);
-  const stamp = Math.max(time, current + 1, Math.min(seen + 1, now));
-  if (field !== PRIVACY_FIELD)
-    return sawCurrent || time > current ? { stamp, author: phoneId } : null;
-  if (value) return sawCurrent ? { stamp, author: phoneId } : null;
-  return {
-    stamp: Math.max(stamp, now),
-    author: sawCurrent ? phoneId : undefined,
-  };
-}
-
-/** A field that was not edited is newer than the server's only after a restore. */
-function judgeCopy(
-  { field, value, seen, held }: Contest,
-  now: number,
-): Win | null {
-  if (seen > now + CLOCK_TOLERANCE_MS) return null;
-  const current = held.record.stamps[field];
-  const unpublishes =
-    field === PRIVACY_FIELD &&
-    !value &&
-    held.record[field] &&
-    seen > (held.ledger.publishedOver ?? 0);
-  return seen > current || unpublishes
-    ? { stamp: Math.max(seen, current + 1) }
-    : null;
-}
-
-function admit(
-  editable: readonly string[],
-  { record, edits }: Change,
-  sender: Sender,
-): Settled {
-  const admitted: Settled = {
-    record: { ...record, stamps: {} },
-    ledger: { judged: {}, authors: {} },
-  };
-  for (const field of editable) {
-    const seen = Math.min(record.stamps[field] ?? 0, sender.now);
-    const edited = edits[field] !== undefined;
-    admitted.record.stamps[field] = edited
-      ? Math.max(onServerClock(edits[field], sender), seen + 1)
-      : seen;
-    if (edited) admitted.ledger.authors[field] = sender.phoneId;
-    if (field === PRIVACY_FIELD) admitted.ledger.publishedOver = seen;
-  }
-  return admitted;
-}
-
-function merge(
-  editable: readonly string[],
+  field: string,
   held: Settled,
   { record: sent, edits }: Change,
   sender: Sender,
-): Settled {
-  const record = {
-    ...held.record,
-    stamps: { ...held.record.stamps },
-  } as SyncRecord;
-  const ledger = { ...held.ledger, authors: { ...held.ledger.authors } };
-  for (const field of editable) {
-    const contest = {
-      field,
-      value: sent[field],
-      seen: sent.stamps[field] ?? 0,
-      held,
-    };
-    const win =
-      edits[field] === undefined
-        ? judgeCopy(contest, sender.now)
-        : judgeEdit(contest, edits[field], sender);
-    if (!win) continue;
-    if (field === PRIVACY_FIELD) {
-      ledger.publishedOver = Math.max(contest.seen, record.stamps[field]);
-    }
-    record[field] = contest.value;
-    record.stamps[field] = win.stamp;
-    ledger.authors[field] = win.author;
+): Win | null {
+  const { phoneId: author, now } = sender;
+  if (edits[field] <= (held.ledger.judged[author] ?? 0)) return null;
+  const current = held.record.stamps[field] ?? 0;
+  const seen = sent.stamps[field] ?? 0;
+  const sawCurrent = seen >= current || held.ledger.authors[field] === author;
+  const time = onServerClock(edits[field], sender);
+  const stamp = Math.max(time, current + 1, Math.min(seen + 1, now));
+
+  if (field !== PRIVACY_FIELD) {
+    return sawCurrent || time > current
+      ? { stamps: { [field]: stamp }, author }
+      : null;
   }
-  return { record, ledger };
+  if (sent[field]) {
+    const stamps = {
+      [field]: stamp,
+      [PUBLISHED_OVER]: Math.max(current, Math.min(seen, now)),
+    };
+    return sawCurrent ? { stamps, author } : null;
+  }
+  // Going private always wins, and dates from its arrival so that no older copy outranks it.
+  return {
+    stamps: { [field]: current > 0 ? Math.max(stamp, now) : stamp },
+    author: sawCurrent ? author : undefined,
+  };
+}
+
+/** A field that the phone did not edit can only win after a restore has set the server back. */
+function judgeCopy(
+  field: string,
+  held: SyncRecord,
+  sent: SyncRecord,
+  now: number,
+): Win | null {
+  const current = held.stamps[field] ?? 0;
+  const seen = sent.stamps[field] ?? 0;
+  if (seen > now + CLOCK_TOLERANCE_MS) return null;
+  const stamps = { [field]: Math.max(seen, current + 1) };
+  if (field !== PRIVACY_FIELD) return seen > current ? { stamps } : null;
+  if (!sent[field]) {
+    const outranked = held[field]
+      ? (held.stamps[PUBLISHED_OVER] ?? 0)
+      : current;
+    return seen > outranked ? { stamps } : null;
+  }
+  const publishedOver = Math.min(sent.stamps[PUBLISHED_OVER] ?? 0, seen);
+  return seen > current && (held[field] || publishedOver >= current)
+    ? { stamps: { ...stamps, [PUBLISHED_OVER]: publishedOver } }
+    : null;
 }
 
 /** Decides what the server holds after a phone's change. Repeating a change alters nothing. */
@@ -143,32 +108,46 @@ export function settle(
   sender: Sender,
 ): Settled {
   if (held?.record.deleted) return held;
-  const sentAt = toInstant(
-    onServerClock(Date.parse(change.record.updatedAt), sender),
+  const { record: sent, edits } = change;
+  const updatedAt = toInstant(
+    onServerClock(Date.parse(sent.updatedAt), sender),
   );
-  if (change.record.deleted) {
+  const noLedger = { judged: {}, authors: {} };
+  if (sent.deleted)
     return {
-      record: {
-        id: change.record.id,
-        deleted: true,
-        stamps: {},
-        updatedAt: sentAt,
-      },
-      ledger: { judged: {}, authors: {} },
+      record: { id: sent.id, deleted: true, stamps: {}, updatedAt },
+      ledger: noLedger,
     };
+
+  const before = held ?? {
+    record: { ...sent, stamps: {}, updatedAt },
+    ledger: noLedger,
+  };
+  const record: SyncRecord = {
+    ...before.record,
+    stamps: { ...before.record.stamps },
+  };
+  const ledger: Ledger = {
+    judged: { ...before.ledger.judged },
+    authors: { ...before.ledger.authors },
+  };
+  for (const field of editable) {
+    record.stamps[field] ??= 0;
+    const edited = field in edits;
+    const win = edited
+      ? judgeEdit(field, before, change, sender)
+      : judgeCopy(field, before.record, sent, sender.now);
+    if (edited)
+      ledger.judged[sender.phoneId] = Math.max(
+        ledger.judged[sender.phoneId] ?? 0,
+        edits[field],
+      );
+    if (!win) continue;
+    record[field] = sent[field];
+    Object.assign(record.stamps, win.stamps);
+    ledger.authors[field] = win.author;
   }
-  const { record, ledger } = held
-    ? merge(editable, held, change, sender)
-    : admit(editable, change, sender);
-  record.updatedAt =
-    editable.length > 0
-      ? toInstant(Math.max(...Object.values(record.stamps)))
-      : (held?.record.updatedAt ?? sentAt);
-  const judged = Math.max(
-    ledger.judged[sender.phoneId] ?? 0,
-    ...Object.values(change.edits),
-  );
-  if (judged > 0)
-    ledger.judged = { ...ledger.judged, [sender.phoneId]: judged };
+  const newest = Math.max(0, ...Object.values(record.stamps));
+  if (newest > 0) record.updatedAt = toInstant(newest);
   return { record, ledger };
 }

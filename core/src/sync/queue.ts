@@ -59,7 +59,8 @@ export class RetryQueue {
     const unasked = trigger === "change" || trigger === "background";
     const mustWait =
       unasked && this.schedule?.serverAskedToWait && this.remainingMs() > 0;
-    if (this.stopped || mustWait) return Promise.resolve();
+    // The pass under way may end the wait, and then no timer would send this change.
+    if (this.stopped || (mustWait && !this.passes)) return Promise.resolve();
     this.waitingTriggers.add(trigger);
     return (this.passes ??= this.runPasses());
   }

@@ -1,3 +1,4 @@
+import { inflateAtMost as inflate } from "@ride-tracker/backend";
 import type { ApiRequest } from "@ride-tracker/core/api";
 import type { PushRequest } from "@ride-tracker/core/contract";
 import { InMemoryApi } from "@ride-tracker/core/in-memory-api";
@@ -14,7 +15,6 @@ import {
 } from "@ride-tracker/core/sync-server";
 import { decodeTrack } from "@ride-tracker/core/track";
 import assert from "node:assert/strict";
-import { inflateRawSync } from "node:zlib";
 import { madeUpRide } from "../madeUpRide";
 import { VirtualClock } from "./clock";
 import { RecordStory } from "./expectations";
@@ -29,9 +29,6 @@ export interface ServerStorage {
   /** Returns the way to restore this moment. */
   backUp(): Promise<() => unknown>;
 }
-
-const inflate = (packed: Uint8Array, maxOutputLength: number): Uint8Array =>
-  inflateRawSync(packed, { maxOutputLength });
 
 const STEP_MS = 1000;
 
