@@ -18,4 +18,5 @@ export async function serveWebApp(app: App, webDir: string): Promise<void> {
           : "no-cache",
       ),
   });
+  app.get("/app/*", (_request, reply) => reply.sendFile("index.html"));
 }
