@@ -1,3 +1,4 @@
 export { prepareCourse, type Course, type CourseTurn } from "./course";
 export * from "./guidance";
 export { turnTypeOf } from "./turnsFromShape";
+export * from "./cues";

@@ -1,10 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLUMN_WIDTH } from "../constants/theme";
+import { LivePill } from "./screens/recording/LivePill";
 
 /** Floats above the tab bar. Each pill draws nothing while it has nothing to say. */
 export function Pills(): ReactNode {
-  return <View style={styles.pills}></View>;
+  return (
+    <View style={styles.pills}>
+      <LivePill />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

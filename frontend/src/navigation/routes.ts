@@ -14,7 +14,7 @@ export type TabParams = {
 };
 
 export type RideParams = {
-  Recording: { routeId?: string; simulate?: boolean } | undefined;
+  Recording: { routeId?: string } | undefined;
   Finish: undefined;
 };
 

@@ -79,12 +79,19 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     props.onPress?.({ lat, lon }),
   );
   const settle = useEffectEvent(() => props.onSettled());
-  const open = useEffectEvent((loaded: MapLibrary, element: HTMLElement) =>
-    createMap(loaded, element, props),
-  );
+  const open = useEffectEvent((): WebMap | null => {
+    if (!library || !container.current) return null;
+    try {
+      return createMap(library, container.current, props);
+    } catch (error) {
+      // A browser without WebGL loses the map, and keeps the screen around it.
+      console.warn(error);
+      return null;
+    }
+  });
   useEffect(() => {
-    if (!library || !container.current) return;
-    const opened = open(library, container.current);
+    const opened = open();
+    if (!opened) return;
     opened.once("style.load", () => setMap(opened));
     opened.on("click", ({ lngLat }) => press(lngLat.lat, lngLat.wrap().lng));
     return () => opened.remove();

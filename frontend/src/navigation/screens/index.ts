@@ -5,6 +5,8 @@
 // Home and profile
 
 // Recording
+export { FinishScreen as Finish } from "./recording/FinishScreen";
+export { RecordingScreen as Recording } from "./recording/RecordingScreen";
 
 // Trips
 export { RideDetailScreen as RideDetail } from "./trips/RideDetailScreen";

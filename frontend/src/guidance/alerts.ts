@@ -1,0 +1,42 @@
+import type { Cue, Guidance } from "@ride-tracker/core/guidance";
+import { AppState, Vibration } from "react-native";
+import { dismissNotification, notify } from "../device/notifications";
+import { currentFormat, t } from "../i18n";
+import { instructionText, remainingText } from "./wording";
+
+/** One id for every cue, so that each replaces the last. */
+const NOTIFICATION_ID = "guidance";
+const OFF_COURSE_PATTERN_MS = [0, 500, 200, 500, 200, 500];
+
+export function clearGuidanceAlert(): void {
+  void dismissNotification(NOTIFICATION_ID);
+}
+
+function detailOf(guidance: Guidance): string {
+  if (guidance.status === "offCourse") return t("guidance.offCourseMessage");
+  if (!guidance.nextTurn) return "";
+  return t("guidance.turnAhead", {
+    distance: currentFormat().shortDistance(guidance.nextTurn.inM).text,
+    remaining: remainingText(guidance),
+  });
+}
+
+/** With the screen locked, a notification says what the overlay would show. */
+export function alertRider(cue: Cue, guidance: Guidance): void {
+  if (cue === "backOnCourse") return clearGuidanceAlert();
+  if (cue === "offCourse") Vibration.vibrate(OFF_COURSE_PATTERN_MS);
+  if (AppState.currentState === "active") return;
+  void notify({
+    id: NOTIFICATION_ID,
+    channel:
+      cue === "offCourse"
+        ? {
+            id: "off-course",
+            name: t("guidance.offCourseChannel"),
+            urgent: true,
+          }
+        : { id: "turns", name: t("guidance.turnChannel") },
+    title: instructionText(guidance),
+    body: detailOf(guidance),
+  });
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState, StyleSheet, View } from "react-native";
+import { Dot, Icon, Pill, RoundButton, Text } from "../../../components";
+import { preloadMap } from "../../../components/map";
+import { clearGuidanceAlert } from "../../../guidance/alerts";
+import { guidanceOf } from "../../../guidance/routeFollower";
+import { useFormat } from "../../../i18n";
+import { rideControls } from "../../../recorder";
+import { useAppSelector } from "../../../state/store";
+import { reportFailure } from "./reportFailure";
+import { isMoving, phaseOf } from "./ridePhase";
+
+/** What the tabs do for a ride even before there is one, or without being asked. */
+function useRideUpkeep(recovered: boolean): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (recovered)
+      navigation.navigate("Ride", { screen: "Recording" }, { pop: true });
+  }, [recovered, navigation]);
+  useEffect(() => {
+    preloadMap();
+    const appState = AppState.addEventListener("change", (status) => {
+      if (status === "active") clearGuidanceAlert();
+    });
+    return () => appState.remove();
+  }, []);
+}
+
+export function LivePill(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { ride, recovered, warnings } = useAppSelector(
+    (state) => state.recording,
+  );
+  useRideUpkeep(recovered);
+  if (!ride) return null;
+
+  const phase = phaseOf(ride, recovered);
+  const underWay = phase !== "finished" && phase !== "recovered";
+  const warning = warnings.find((found) => found !== "backgroundDenied");
+  const offCourse = underWay && guidanceOf(ride)?.status === "offCourse";
+  const trouble = warning
+    ? t(`recording.warnings.${warning}.title`)
+    : offCourse && t("guidance.offCourse");
+  const title = trouble || t(`recording.status.${phase}`);
+  const paused = ride.status === "paused";
+  return (
+    <Pill
+      label={t("recording.pillLabel", { status: title })}
+      onPress={() => navigation.navigate("Ride", { screen: "Recording" })}
+      right={
+        underWay && (
+          <RoundButton
+            variant="filled"
+            icon={paused ? "play" : "pause"}
+            label={t(paused ? "recording.resume" : "recording.pause")}
+            onPress={() =>
+              reportFailure(
+                paused ? rideControls.resume() : rideControls.pause(),
+              )
+            }
+          />
+        )
+      }
+    >
+      {trouble ? (
+        <Icon name="alert" size={20} color="danger" />
+      ) : (
+        <Dot size={8} color={isMoving(phase) ? "live" : "faint"} />
+      )}
+      <View style={styles.text}>
+        <Text variant="rowTitle" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="label" tabular>
+          {format.distance(ride.live.distanceM, 2).text}
+        </Text>
+      </View>
+      <Text variant="button" tabular>
+        {format.duration(ride.live.movingSec).text}
+      </Text>
+    </Pill>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
