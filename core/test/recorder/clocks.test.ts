@@ -1,0 +1,178 @@
+import { describe, expect, test } from "vitest";
+import { sampleFix } from "../../src/recorder";
+import {
+  feed,
+  HOUR,
+  recorded,
+  ridden,
+  saved,
+  shifted,
+  START,
+  startedRecorder,
+} from "../support/recording";
+
+const fixes = Array.from({ length: 600 }, (_, second) =>
+  sampleFix(START, second),
+);
+const withStep = (at, ms) => [
+  ...fixes.slice(0, at),
+  ...shifted(fixes.slice(at), ms),
+];
+const undisturbed = await recorded(fixes);
+const figuresOf = ({ startedAt, endedAt, points, trackChecksum, ...figures }) =>
+  figures;
+
+describe("a clock step while riding changes nothing", () => {
+  const steps = [
+    -365 * 24 * HOUR,
+    -HOUR,
+    -61_500,
+    -20_000,
+    -4000,
+    8000,
+    90_000,
+    HOUR,
+    24 * HOUR,
+  ];
+
+  test.each(steps)("of %i ms", async (ms) => {
+    expect(await recorded(withStep(123, ms))).toEqual(undisturbed);
+  });
+
+  test.each([-HOUR, -30_000, 30_000, HOUR])(
+    "of %i ms inside a batch",
+    async (ms) => {
+      expect(await recorded(withStep(123, ms), { size: 10 })).toEqual(
+        undisturbed,
+      );
+    },
+  );
+
+  test.each(steps)(
+    "of %i ms in the fixes alone, as when satellite time takes over",
+    async (ms) => {
+      const recorder = await startedRecorder();
+      await feed(recorder, fixes.slice(0, 123));
+      await feed(recorder, shifted(fixes.slice(123), ms), { skewMs: -ms });
+      expect(await saved(recorder)).toEqual(undisturbed);
+    },
+  );
+
+  test("forwards and then back again", async () => {
+    const stepped = [...withStep(100, HOUR).slice(0, 200), ...fixes.slice(200)];
+    expect(await recorded(stepped)).toEqual(undisturbed);
+  });
+
+  test.each([-HOUR, HOUR])(
+    "of %i ms, when a batch from before it comes again",
+    async (ms) => {
+      const recorder = await startedRecorder();
+      const stepped = withStep(123, ms);
+      await feed(recorder, stepped.slice(0, 140));
+      await recorder.receive(stepped.slice(110, 123), stepped[139].t);
+      await feed(recorder, stepped.slice(140));
+      expect(await saved(recorder)).toEqual(undisturbed);
+    },
+  );
+});
+
+describe.each([-HOUR, HOUR])(
+  "a clock step of %i ms changes no figure",
+  (ms) => {
+    test("while standing", async () => {
+      expect(figuresOf(await recorded(withStep(265, ms)))).toEqual(
+        figuresOf(undisturbed),
+      );
+    });
+
+    test("between Start and the first fix", async () => {
+      expect(figuresOf(await recorded(withStep(0, ms)))).toEqual(
+        figuresOf(undisturbed),
+      );
+    });
+
+    test.each([
+      ["just before a pause", 90],
+      ["during a pause", 130],
+      ["just after Resume", 161],
+    ])("%s", async (_, at) => {
+      const ride = async (all) => {
+        const recorder = await startedRecorder();
+        await feed(recorder, all.slice(0, 101));
+        await recorder.pause(all[100].t);
+        await feed(recorder, all.slice(101, 161));
+        await recorder.resume(all[160].t + 1);
+        await feed(recorder, all.slice(161));
+        return figuresOf(await saved(recorder));
+      };
+      expect(await ride(withStep(at, ms))).toEqual(await ride(fixes));
+    });
+
+    test("when the phone's clock is that far from the fixes' all along, pauses included", async () => {
+      const ride = async (skewMs) => {
+        const recorder = await startedRecorder({ at: START + skewMs });
+        await feed(recorder, fixes.slice(0, 101), { skewMs });
+        await recorder.pause(fixes[100].t + skewMs + 1);
+        await feed(recorder, fixes.slice(101, 161), { skewMs });
+        await recorder.resume(fixes[160].t + skewMs + 1);
+        await feed(recorder, fixes.slice(161), { skewMs });
+        return figuresOf(await saved(recorder));
+      };
+      expect(await ride(ms)).toEqual(await ride(0));
+    });
+  },
+);
+
+describe("real time is left alone", () => {
+  test("a tunnel is bridged", async () => {
+    const steady = ridden([[300, 24]]);
+    expect(await recorded(steady.toSpliced(100, 90))).toMatchObject({
+      movingSec: 300,
+      distanceM: 2000,
+      endedAt: new Date(START + 300_000).toISOString(),
+    });
+  });
+
+  test("an hour indoors stays an hour", async () => {
+    const ride = await recorded(
+      ridden([
+        [100, 24],
+        [3620, 0],
+        [100, 24],
+      ]).toSpliced(110, 3600),
+    );
+    expect(ride).toMatchObject({
+      movingSec: 200,
+      endedAt: new Date(START + 3_820_000).toISOString(),
+    });
+  });
+
+  test("the few fixes after a long gap are kept at Save", async () => {
+    expect(
+      (
+        await recorded(
+          ridden([
+            [100, 24],
+            [1002, 0],
+          ]).toSpliced(110, 990),
+        )
+      ).pointCount,
+    ).toBe(113);
+  });
+
+  test("a 24-hour ride over midnight and a change to summer time is exact", async () => {
+    const evening = Date.UTC(2026, 2, 28, 20) - START;
+    const recorder = await startedRecorder({ at: START + evening });
+    await feed(recorder, shifted(ridden([[86_400, 18]]), evening), {
+      size: 60,
+    });
+    const ride = await saved(recorder);
+    expect(ride).toMatchObject({
+      movingSec: 86_400,
+      distanceM: 432_000,
+      avgKmh: 18,
+      pointCount: 86_401,
+    });
+    expect(ride.splits).toHaveLength(432);
+  });
+});

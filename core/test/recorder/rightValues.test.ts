@@ -1,0 +1,321 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { Recorder } from "../../src/recorder";
+import { placeAt } from "../support/plane";
+import {
+  feed,
+  HOUR,
+  recorded,
+  ridden,
+  saved,
+  shifted,
+  START,
+  startedRecorder,
+} from "../support/recording";
+
+const steady = ridden([[300, 24]]);
+
+describe("right values", () => {
+  test("a first fix an hour old and 3 km away is ignored", async () => {
+    const recorder = await startedRecorder();
+    await recorder.receive(
+      [{ ...steady[0], ...placeAt([0, 3000]), t: START - HOUR }],
+      START,
+    );
+    expect(recorder.ride(START).hasFix).toBe(false);
+    await feed(recorder, steady);
+    expect(await saved(recorder)).toEqual(await recorded(steady));
+  });
+
+  test.each([0, 2, 150, 300])(
+    "fix %i being 5 km off, claiming 10 m, changes neither distance nor top speed",
+    async (index) => {
+      const ride = await recorded(
+        steady.with(index, {
+          ...steady[index],
+          ...placeAt([0, 5000]),
+          accuracyM: 10,
+        }),
+      );
+      expect(ride.distanceM).toBe(index % 300 === 0 ? 1993 : 2000);
+      expect(ride.maxKmh).toBeCloseTo(24, 1);
+      expect(ride.pointCount).toBe(300);
+    },
+  );
+
+  test.each([0, -1])(
+    "6 km/h with speed reported as %i does not auto-pause",
+    async (speedMs) => {
+      const recorder = await startedRecorder();
+      for (const fix of ridden([[120, 6]], () => ({ speedMs }))) {
+        await recorder.receive([fix], fix.t);
+        expect(recorder.ride(fix.t).live.autoPaused).toBe(false);
+      }
+      expect(await saved(recorder)).toMatchObject({
+        movingSec: 120,
+        distanceM: 200,
+      });
+    },
+  );
+
+  test("standing while a heart rate strap keeps sending auto-pauses within 10 s", async () => {
+    const recorder = await startedRecorder({
+      attachments: { sensors: { readingAt: () => ({ hr: 150 }) } },
+    });
+    await feed(
+      recorder,
+      ridden([
+        [60, 20],
+        [10, 0],
+      ]),
+    );
+    expect(recorder.ride(START + 70_000)).toMatchObject({
+      live: { autoPaused: true, movingSec: 60 },
+      lastPoint: { hr: 150 },
+    });
+  });
+
+  test("riding 30 min, resting 5 and riding 1 is 31 min moving, live and after reopening", async () => {
+    const recorder = await startedRecorder();
+    await feed(
+      recorder,
+      ridden([
+        [1800, 22],
+        [300, 0],
+        [60, 22],
+      ]),
+    );
+    expect(recorder.ride().live.movingSec).toBe(31 * 60);
+    const reopened = await Recorder.open(recorder.store);
+    expect(reopened.ride().live.movingSec).toBe(31 * 60);
+    expect((await saved(reopened)).movingSec).toBe(31 * 60);
+  });
+
+  test.each([1, 2, 3])(
+    "a flat hour with ±6 m of altitude noise gains under 40 m (seed %i)",
+    async (seed) => {
+      const noise = fc.sample(fc.noBias(fc.integer({ min: -60, max: 60 })), {
+        seed,
+        numRuns: 3601,
+      });
+      const ride = await recorded(
+        ridden([[3600, 22]], (second) => ({ altM: 500 + noise[second] / 10 })),
+      );
+      expect(ride.ascentM).toBeLessThan(40);
+    },
+  );
+
+  test.each([0, 1, 150, 300])(
+    "after fix %i is dated tomorrow, the rest is recorded",
+    async (index) => {
+      const recorder = await startedRecorder();
+      for (const [at, fix] of steady.entries())
+        await recorder.receive(
+          at === index ? shifted([fix], 24 * HOUR) : [fix],
+          fix.t,
+        );
+      expect(await saved(recorder)).toEqual(
+        await recorded(steady.toSpliced(index, 1)),
+      );
+    },
+  );
+
+  test("after the clock steps back an hour, the rest is recorded", async () => {
+    const fixes = [
+      ...steady.slice(0, 100),
+      ...shifted(steady.slice(100), -HOUR),
+    ];
+    expect(await recorded(fixes)).toEqual(await recorded(steady));
+  });
+});
+
+describe("single fixes", () => {
+  test.each([
+    [30, true],
+    [null, true],
+    [30.1, false],
+    [0, false],
+    [-1, false],
+    [NaN, false],
+  ])("with accuracy %s is kept: %s", async (accuracyM, kept) => {
+    const ride = await recorded(steady.with(50, { ...steady[50], accuracyM }));
+    expect(ride.pointCount).toBe(kept ? 301 : 300);
+  });
+
+  test.each([
+    { lat: 91 },
+    { lon: NaN },
+    { t: NaN },
+    { t: -5 },
+    { t: Infinity },
+  ])("with %o is dropped", async (fault) => {
+    const recorder = await startedRecorder();
+    for (const [index, fix] of steady.entries())
+      await recorder.receive(
+        [index === 50 ? { ...fix, ...fault } : fix],
+        fix.t,
+      );
+    expect(await saved(recorder)).toMatchObject({
+      pointCount: 300,
+      distanceM: 2000,
+    });
+  });
+
+  test("is rounded once, and loses an altitude marked invalid", async () => {
+    const odd = {
+      t: START + 50_000.4,
+      lat: 50.00000049,
+      altM: 0,
+      altitudeAccuracyM: -1,
+      speedMs: 6.666,
+    };
+    const { points } = await recorded(
+      steady.with(50, { ...steady[50], ...odd }),
+    );
+    expect(points[50]).toMatchObject({
+      t: START + 50_000,
+      lat: 50,
+      altM: null,
+      speedMs: 6.67,
+    });
+  });
+});
+
+describe("deliveries", () => {
+  test("fixes every 500 ms are thinned to one a second", async () => {
+    const fixes = ridden([[600, 12]], (half) => ({
+      t: START + half * 500,
+      speedMs: 24 / 3.6,
+    }));
+    expect(await recorded(fixes, { size: 7 })).toEqual(await recorded(steady));
+  });
+
+  test("jitter does not thin fixes that come once a second", async () => {
+    const fixes = ridden([[300, 24]], (second) => ({
+      t: START + second * 998 + (second % 2) * 40,
+    }));
+    expect((await recorded(fixes)).pointCount).toBe(301);
+  });
+
+  test("any batching, shuffling within a batch and repeating of old batches gives the same ride", async () => {
+    // Out and back, so that old fixes lie right beside new ones.
+    const fixes = ridden(
+      [
+        [40, 24],
+        [20, 0],
+        [40, -24],
+        [60, 24],
+      ],
+      () => ({ speedMs: -1 }),
+    );
+    const expected = await recorded(fixes);
+    const delivery = fc.record({
+      order: fc
+        .integer({ min: 1, max: 25 })
+        .chain((length) =>
+          fc.shuffledSubarray([...Array(length).keys()], { minLength: length }),
+        ),
+      delayMs: fc.nat(900),
+      repeats: fc.array(fc.nat(), { maxLength: 4 }),
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.infiniteStream(delivery), async (deliveries) => {
+        const recorder = await startedRecorder();
+        const delivered = [];
+        for (let next = 0; next < fixes.length;) {
+          const { order, delayMs, repeats } = deliveries.next().value;
+          delivered.push(order.flatMap((offset) => fixes[next + offset] ?? []));
+          next += order.length;
+          const at = START + next * 1000 + delayMs;
+          await recorder.receive(delivered.at(-1), at);
+          for (const pick of repeats)
+            await recorder.receive(delivered[pick % delivered.length], at);
+        }
+        expect(await saved(recorder)).toEqual(expected);
+      }),
+      { seed: 3, numRuns: 150 },
+    );
+  });
+
+  test("overlapping calls are sorted together", async () => {
+    const recorder = await startedRecorder();
+    await Promise.all(
+      [steady.slice(200), steady.slice(0, 100), steady.slice(100, 200)].map(
+        (batch) => recorder.receive(batch, START + 300_000),
+      ),
+    );
+    expect(await saved(recorder)).toEqual(await recorded(steady));
+  });
+
+  test("a batch that comes after a later one is dropped, and its gap bridged", async () => {
+    const recorder = await startedRecorder();
+    await feed(recorder, [...steady.slice(0, 100), ...steady.slice(120, 130)]);
+    await recorder.receive(steady.slice(100, 120), steady[129].t);
+    await feed(recorder, steady.slice(130));
+    expect(await saved(recorder)).toMatchObject({
+      pointCount: 281,
+      distanceM: 2000,
+      movingSec: 300,
+    });
+  });
+
+  test("a batch left over from the last ride is ignored", async () => {
+    const recorder = await startedRecorder();
+    for (const ago of [90_000, 70_000, 50_000])
+      await recorder.receive(shifted(steady.slice(0, 20), -ago), START + 100);
+    await feed(recorder, steady.slice(1));
+    expect(await saved(recorder)).toEqual(await recorded(steady.slice(1)));
+  });
+});
+
+describe("pauses", () => {
+  test("late batches count up to Pause, not during it, and again from Resume", async () => {
+    const recorder = await startedRecorder();
+    await feed(recorder, steady.slice(0, 90));
+    await recorder.pause(steady[100].t + 1);
+    await recorder.resume(steady[130].t - 1);
+    await feed(recorder, steady.slice(90), { size: 10, skewMs: 45_000 });
+    const ride = await saved(recorder);
+    expect(ride).toMatchObject({
+      movingSec: 270,
+      distanceM: 1800,
+      pointCount: 272,
+    });
+    expect(
+      ride.points.filter((point) => point.afterPause).map(({ t }) => t),
+    ).toEqual([steady[130].t]);
+  });
+
+  test("a batch that arrives after Stop counts up to Stop", async () => {
+    const recorder = await startedRecorder();
+    await feed(recorder, steady.slice(0, 280));
+    await recorder.stop(steady[290].t);
+    await recorder.receive(steady.slice(280), steady[300].t);
+    expect(await saved(recorder)).toMatchObject({
+      movingSec: 290,
+      pointCount: 291,
+    });
+  });
+
+  test("a cached fix from the pause, delivered after Resume, bridges nothing", async () => {
+    const fixes = ridden([[900, 24]]);
+    const recorder = await startedRecorder();
+    await feed(recorder, fixes.slice(0, 101));
+    await recorder.pause(fixes[100].t);
+    await recorder.resume(fixes[800].t);
+    await recorder.receive([fixes[400]], fixes[800].t);
+    await feed(recorder, fixes.slice(800));
+    expect((await saved(recorder)).movingSec).toBe(200);
+  });
+
+  test("Resume after Stop carries on the same ride", async () => {
+    const recorder = await startedRecorder();
+    await feed(recorder, steady.slice(0, 101));
+    await recorder.stop(steady[100].t);
+    await recorder.pause(steady[101].t);
+    expect(recorder.ride().status).toBe("finished");
+    await recorder.resume(steady[200].t);
+    await feed(recorder, steady.slice(200));
+    expect((await saved(recorder)).movingSec).toBe(200);
+  });
+});

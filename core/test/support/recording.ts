@@ -1,0 +1,72 @@
+import { Recorder } from "../../src/recorder";
+import { readRideFile } from "../../src/store";
+import { decodeTrack } from "../../src/track";
+import { placeAt } from "./plane";
+import { openTestStore } from "./stores";
+
+export const START = Date.UTC(2026, 5, 6, 8);
+export const HOUR = 3_600_000;
+
+/** One fix a second, due east. Each stretch is `[seconds, km/h]`. */
+export function ridden(stretches, extra = (_second) => ({})) {
+  const fixes = [];
+  let east = 0;
+  const add = (speedMs) =>
+    fixes.push({
+      t: START + fixes.length * 1000,
+      ...placeAt([east, 0]),
+      altM: 500,
+      speedMs,
+      accuracyM: 8,
+      ...extra(fixes.length),
+    });
+  add(stretches[0][1] / 3.6);
+  for (const [seconds, kmh] of stretches) {
+    for (let second = 0; second < seconds; second++) {
+      east += kmh / 3.6;
+      add(kmh / 3.6);
+    }
+  }
+  return fixes;
+}
+
+export const shifted = (fixes, ms) =>
+  fixes.map((fix) => ({ ...fix, t: fix.t + ms }));
+
+export function inBatches(fixes, size) {
+  return Array.from({ length: Math.ceil(fixes.length / size) }, (_, index) =>
+    fixes.slice(index * size, (index + 1) * size),
+  );
+}
+
+export async function startedRecorder({ store, attachments, at = START } = {}) {
+  const recorder = await Recorder.open(
+    store ?? (await openTestStore()),
+    attachments,
+  );
+  await recorder.start({ at });
+  return recorder;
+}
+
+/** Delivers each batch as its last fix is taken, by a phone clock `skewMs` ahead of the fixes'. */
+export async function feed(recorder, fixes, { size = 1, skewMs = 0 } = {}) {
+  for (const batch of inBatches(fixes, size))
+    await recorder.receive(batch, batch.at(-1).t + skewMs);
+}
+
+/** Saves the ride. Returns its figures and its stored points. */
+export async function saved(recorder) {
+  const { store } = recorder;
+  const id = await recorder.save({ name: "Ride" });
+  const { id: _, updatedAt, ...ride } = await store.get("ride", id);
+  const track = await store.database.read((sql) =>
+    readRideFile(sql, id, "track"),
+  );
+  return { ...ride, points: decodeTrack(track) };
+}
+
+export async function recorded(fixes, options) {
+  const recorder = await startedRecorder();
+  await feed(recorder, fixes, options);
+  return saved(recorder);
+}
