@@ -6,8 +6,9 @@ export interface Span {
 }
 
 /**
- * The distance ridden in each span. Each ride is rounded to a whole meter
- * first, so that every database arrives at the same sum in any order.
+ * The distance ridden in each span. A bike's spans come in order and leave no
+ * gap. Each ride is rounded to a whole meter first, so that every database
+ * arrives at the same sum.
  */
 export type MeterReader = (spans: Span[]) => Promise<number[]>;
 
