@@ -1,0 +1,128 @@
+import {
+  geocodeQuerySchema,
+  geocodeReplySchema,
+  LOOP_MAX_KM,
+  LOOP_MIN_KM,
+  mapInfoSchema,
+  plannedRouteSchema,
+  Refusal,
+  ROUTE_MAX_WAYPOINTS,
+  routeRequestSchema,
+} from "@ride-tracker/core/contract";
+import { z } from "zod";
+import type { Context } from "../context";
+import { suggestPlaces } from "../service/geocoding/search";
+import { InstalledRegion } from "../service/installedRegion";
+import { planRoute } from "../service/routing/planner";
+import { drawTile } from "../service/tiles";
+import { MAX_ZOOM, MIN_ZOOM } from "../valhalla";
+import type { App } from "./types";
+
+const MAX_PLANS_AT_ONCE = 8;
+const TILE_MAX_AGE_SEC = 24 * 3600;
+
+function addPlanning(app: App, installed: InstalledRegion): void {
+  let plansRunning = 0;
+  app.post(
+    "/route",
+    {
+      config: { rateLimit: { name: "route", max: 120, windowSec: 60 } },
+      bodyLimit: 64 * 1024,
+      schema: {
+        summary: "Plans a route on the installed region and analyses it.",
+        description: `\`p2p\` takes two waypoints, \`waypoints\` up to ${ROUTE_MAX_WAYPOINTS}, and \`loop\` its start and a \`targetKm\` from ${LOOP_MIN_KM} to ${LOOP_MAX_KM}. regions.md lists the refusals.`,
+        body: routeRequestSchema,
+        response: { 200: plannedRouteSchema },
+      },
+    },
+    async ({ body }) => {
+      const { engine, region } = await installed.forRouting();
+      if (plansRunning >= MAX_PLANS_AT_ONCE)
+        throw new Refusal(429, "planner_busy", "The planner is busy.", 2);
+      plansRunning++;
+      return planRoute(engine, region.bounds, body).finally(
+        () => plansRunning--,
+      );
+    },
+  );
+}
+
+function addSearch(app: App, { db }: Context, installed: InstalledRegion): void {
+  app.get(
+    "/geocode",
+    {
+      config: { rateLimit: { name: "geocode", max: 240, windowSec: 60 } },
+      schema: {
+        summary: "Suggests addresses, streets and places, nearest first.",
+        querystring: geocodeQuerySchema,
+        response: { 200: geocodeReplySchema },
+      },
+    },
+    async ({ query }) => {
+      const [west, south, east, north] = (await installed.forSearch()).bounds;
+      const { q, lat = (south + north) / 2, lon = (west + east) / 2 } = query;
+      return { results: await suggestPlaces(db, q, { lat, lon }) };
+    },
+  );
+}
+
+function addBaseMap(
+  app: App,
+  { config }: Context,
+  installed: InstalledRegion,
+): void {
+  const rateLimit = { name: "map", max: 1200, windowSec: 60 };
+  const whole = z.coerce.number().int().min(0);
+  app.get(
+    "/map",
+    {
+      config: { public: true, rateLimit },
+      schema: {
+        summary: "Says what the base map is drawn from.",
+        response: { 200: mapInfoSchema },
+      },
+    },
+    async () => ({
+      styleUrl: config.mapStyleUrl ?? null,
+      bounds: (await installed.current())?.bounds ?? null,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+    }),
+  );
+  app.get(
+    "/tiles/:z/:x/:y",
+    {
+      config: { public: true, rateLimit },
+      schema: {
+        summary: "A tile of the base map.",
+        description:
+          "A Mapbox vector tile whose layer `edges` holds roads and paths, each with a `road_class` from 0 (motorway) to 7 (track or path); 204 where there are none. Map data © OpenStreetMap contributors.",
+        params: z.object({ z: whole, x: whole, y: whole }),
+      },
+    },
+    async ({ params }, reply) => {
+      const tile = await drawTile(installed, params);
+      if (!tile) return reply.code(204).send();
+      return reply
+        .type("application/vnd.mapbox-vector-tile")
+        .header("cache-control", `public, max-age=${TILE_MAX_AGE_SEC}`)
+        .send(tile);
+    },
+  );
+}
+
+/** Everything that comes from the installed region. */
+export async function regionController(
+  app: App,
+  context: Context,
+): Promise<void> {
+  const logError = (error: unknown): void => app.log.error(error);
+  const { config, db } = context;
+  const installed = new InstalledRegion(config.dataDir, db, logError);
+  app.addHook("onClose", () => installed.close());
+  addPlanning(app, installed);
+  addSearch(app, context, installed);
+  addBaseMap(app, context, installed);
+  // Starts loading the address index, so that the first search need not wait for it.
+  await installed.current().catch(logError);
+}

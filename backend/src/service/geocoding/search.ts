@@ -1,0 +1,68 @@
+import type { Place } from "@ride-tracker/core/contract";
+import type { Position } from "@ride-tracker/core/geo";
+import type { Db } from "../../database/tables";
+import {
+  knownBeginnings,
+  searchPlaces,
+  type FoundPlace,
+  type PlaceSearch,
+} from "../../repository/places";
+import { addressWordsOf, isHouseNumber, isTelling, spellingsOf } from "./words";
+
+const MAX_RESULTS = 8;
+const MAX_WORDS = 8;
+const MAX_SPELLINGS = 20;
+/** Such as a district and a country, which the index does not know. */
+const MAX_IGNORED_LAST_WORDS = 2;
+
+type Reading = PlaceSearch["words"];
+
+const asTyped = (word: string): Reading[number] => ({
+  spellings: [word],
+  whole: isHouseNumber(word),
+});
+
+/** The ways to understand a query, from the most literal on. */
+async function* readingsOf(db: Db, words: string[]): AsyncGenerator<Reading> {
+  yield words.map(asTyped);
+  const names = words.filter((word) => !isHouseNumber(word));
+  if (names.length < words.length) yield names.map(asTyped);
+
+  const corrected: Reading = [];
+  for (const name of names) {
+    const known = await knownBeginnings(db, spellingsOf(name));
+    corrected.push({ spellings: known.slice(0, MAX_SPELLINGS), whole: false });
+  }
+  yield corrected;
+  const fewest = Math.max(1, names.length - MAX_IGNORED_LAST_WORDS);
+  for (let count = names.length - 1; count >= fewest; count--) {
+    yield names.slice(0, count).map(asTyped);
+    yield corrected.slice(0, count);
+  }
+}
+
+function toPlace({ kind, name, locality, house, lat, lon }: FoundPlace): Place {
+  if (house) {
+    const [number, lat, lon] = house;
+    return { kind: "address", name: `${name} ${number}`, locality, lat, lon };
+  }
+  return { kind: kind === "street" ? kind : "place", name, locality, lat, lon };
+}
+
+/** Suggestions for what a rider has typed so far, whatever its case and accents, with a typo or not. */
+export async function suggestPlaces(
+  db: Db,
+  query: string,
+  near: Position,
+): Promise<Place[]> {
+  const typed = addressWordsOf(query).filter(isTelling).slice(0, MAX_WORDS);
+  const houseNumbers = typed.filter(isHouseNumber);
+  for await (const words of readingsOf(db, typed)) {
+    if (words.length === 0 || words.some((word) => word.spellings.length === 0))
+      continue;
+    const search = { words, houseNumbers, near, limit: MAX_RESULTS };
+    const found = await searchPlaces(db, search);
+    if (found.length > 0) return found.map(toPlace);
+  }
+  return [];
+}
