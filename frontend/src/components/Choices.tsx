@@ -49,6 +49,7 @@ export function Segments<Value>(props: ChoiceProps<Value>): ReactNode {
     >
       {props.options.map((option) => {
         const chosen = option.value === props.value;
+        const ink = chosen ? "onAccent" : "text";
         return (
           <Touchable
             key={String(option.value)}
@@ -61,7 +62,7 @@ export function Segments<Value>(props: ChoiceProps<Value>): ReactNode {
                 chosen && { backgroundColor: colors.accent },
               ]}
             >
-              <Text variant="chip" color={chosen ? "onAccent" : "text"} center>
+              <Text variant="chip" color={ink} center>
                 {option.label}
               </Text>
             </View>

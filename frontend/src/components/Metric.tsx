@@ -4,7 +4,7 @@ import type { ColorName } from "../constants/theme";
 import type { Figure } from "../i18n";
 import { Text } from "./Text";
 
-const UNIT_SIZES = { live: 26, hero: 22, stat: 15, metric: 13 };
+const UNIT_SIZES = { live: 26, hero: 22, ring: 18, stat: 15, metric: 13 };
 
 interface FigureTextProps {
   figure: Figure | string;

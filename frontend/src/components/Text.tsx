@@ -24,7 +24,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const GRAY_VARIANTS: TextVariant[] = ["overline", "label", "caption"];
-const GIANT_VARIANTS: TextVariant[] = ["live", "hero"];
+const GIANT_VARIANTS: TextVariant[] = ["live", "hero", "ring"];
 
 export function Text({
   variant = "body",

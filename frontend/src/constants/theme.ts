@@ -118,6 +118,7 @@ const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
 export const typography = {
   live: { ...face(84, 90, "700", -3), ...tabular },
   hero: { ...face(60, 66, "700", -2), ...tabular },
+  ring: { ...face(44, 50, "700", -1.5), ...tabular },
   stat: { ...face(32, 38, "700", -1), ...tabular },
   metric: { ...face(22, 28, "700", -0.5), ...tabular },
   serif: { ...face(32, 40, "400", -0.2), fontFamily: SERIF_FONT },

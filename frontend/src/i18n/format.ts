@@ -44,6 +44,10 @@ export interface Format {
   distance(meters: Amount, decimals?: number): Figure;
   /** Whole kilometers or miles, for totals, goals and intervals. */
   kilometers(km: Amount, decimals?: number): Figure;
+  /** Rounded down, so that a threshold never looks reached before it is. */
+  kilometersDone(km: number, decimals?: number): Figure;
+  /** Rounded up, so that something left never shows as nothing. */
+  kilometersLeft(km: number, decimals?: number): Figure;
   /** Meters or feet when near, as for the next turn. */
   shortDistance(meters: Amount): Figure;
   speed(kmh: Amount): Figure;
@@ -124,6 +128,14 @@ export function createFormat(
     );
   const distance = (meters: Amount, decimals = 1): Figure =>
     converted(meters && meters / 1000, "km", decimals);
+  const rounded =
+    (round: (value: number) => number) =>
+    (km: number, decimals = 0): Figure => {
+      const scale = 10 ** decimals;
+      // Twelve digits drop the noise of binary fractions before it is rounded away from.
+      const scaled = Number((toShown(km, "km", units) * scale).toPrecision(12));
+      return figure(round(scaled) / scale, unitName("km"), decimals);
+    };
 
   return {
     locale,
@@ -133,6 +145,8 @@ export function createFormat(
     plainNumber: (value, maxDecimals = 0) => plain(maxDecimals).format(value),
     distance,
     kilometers: (km, decimals = 0) => converted(km, "km", decimals),
+    kilometersDone: rounded(Math.floor),
+    kilometersLeft: rounded(Math.ceil),
     shortDistance(meters) {
       const near = Math.round(toShown(meters ?? NaN, "m", units) / 10) * 10;
       return near < 1000 ? figure(near, unitName("m")) : distance(meters);

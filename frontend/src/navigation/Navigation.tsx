@@ -14,6 +14,8 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { ConfirmHost, ToastHost } from "../components";
 import { useTheme } from "../constants/theme";
+import { useProfilePreferences } from "../hooks/useProfilePreferences";
+import { useProgressRecords } from "../hooks/useProgress";
 import { linkingOver } from "./linking";
 import { screenNamed } from "./registered";
 import type { RideParams, RootParams, ScreenName } from "./routes";
@@ -34,6 +36,8 @@ const FIRST_SCREEN = {
   needsOnboarding: "Onboarding",
   ready: "Tabs",
 } as const;
+const SIGNING_IN: RootScreen[] = ["Welcome", "SignIn"];
+const ONBOARDING: RootScreen[] = ["Onboarding"];
 const PUSHED: RootScreen[] = [
   "RideDetail",
   "RoutePlanner",
@@ -88,6 +92,8 @@ function withOverlays({ children }: PropsWithChildren): ReactElement {
 export function Navigation({ stage }: { stage: Stage }): ReactNode {
   const { t } = useTranslation();
   const { navigation } = useTheme();
+  useProfilePreferences();
+  useProgressRecords();
   const linking = useMemo(() => linkingOver(FIRST_SCREEN[stage]), [stage]);
   return (
     <NavigationContainer
@@ -103,8 +109,8 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
         screenOptions={{ headerShown: false }}
         screenLayout={withOverlays}
       >
-        {stage === "signedOut" && rootScreens(["Welcome", "SignIn"])}
-        {stage === "needsOnboarding" && rootScreens(["Onboarding"])}
+        {stage === "signedOut" && rootScreens(SIGNING_IN)}
+        {stage === "needsOnboarding" && rootScreens(ONBOARDING)}
         {stage === "ready" && (
           <>
             <Root.Screen name="Tabs" component={Tabs} />

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { ChipChoice, OptionCards, Segments, type Option } from "../Choices";
 import { Field, type FieldProps } from "./Field";
 import { fieldMessage } from "./fieldMessage";
+import { useField } from "./useField";
 
 const CONTROLS = { chips: ChipChoice, cards: OptionCards, segments: Segments };
 
@@ -18,7 +19,7 @@ export function ChoiceField<Values extends FieldValues>({
   variant = "chips",
   ...texts
 }: FieldProps<Values> & ChoiceOptions): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useField(form, name);
   const Control = CONTROLS[variant];
   return (
     <Field {...texts} error={fieldMessage(form, name, fieldState.error)}>

@@ -5,13 +5,14 @@ import {
   type MetricUnit,
 } from "@ride-tracker/core/units";
 import { useState, type ReactNode } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n";
 import { Input, type InputProps } from "../Input";
 import { Text } from "../Text";
 import { Field, type FieldProps } from "./Field";
 import { fieldMessage } from "./fieldMessage";
+import { useField } from "./useField";
 
 interface NumberOptions {
   /** The unit that the form stores. An imperial rider sees and types their own. */
@@ -31,7 +32,7 @@ export function NumberField<Values extends FieldValues>(
   const { t } = useTranslation();
   const format = useFormat();
   const { units } = format;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useField(form, name);
   const value: unknown = field.value;
   const [typed, setTyped] = useState<{
     text: string;

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { Input, type InputProps } from "../Input";
 import { Field, type FieldProps } from "./Field";
 import { fieldMessage } from "./fieldMessage";
+import { useField } from "./useField";
 
 export function TextField<Values extends FieldValues>({
   form,
@@ -12,7 +13,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   ...input
 }: FieldProps<Values> & InputProps): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useField(form, name);
   return (
     <Field
       label={label}

@@ -1,8 +1,15 @@
 // Each screen is exported under its name in routes.ts.
 
 // Signing in
+export { WelcomeScreen as Welcome } from "./signIn/WelcomeScreen";
+export { SignInScreen as SignIn } from "./signIn/SignInScreen";
+export { OnboardingScreen as Onboarding } from "./onboarding/OnboardingScreen";
 
 // Home and profile
+export { HomeScreen as Home } from "./home/HomeScreen";
+export { AchievementsScreen as Achievements } from "./achievements/AchievementsScreen";
+export { ProfileScreen as Profile } from "./profile/ProfileScreen";
+export { EditSettingScreen as EditSetting } from "./profile/EditSettingScreen";
 
 // Recording
 export { FinishScreen as Finish } from "./recording/FinishScreen";

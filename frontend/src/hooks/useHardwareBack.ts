@@ -1,0 +1,17 @@
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Makes Android's back button step back inside a screen of several pages. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onBack]);
+}

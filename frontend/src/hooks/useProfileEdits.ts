@@ -1,0 +1,24 @@
+import { PROFILE_ID, type Profile } from "@ride-tracker/core/contract";
+import type { UseMutationResult } from "@tanstack/react-query";
+import { useStoreMutation } from "./useStoreMutation";
+
+/** If a profile has arrived from another phone meanwhile, only the answered questions replace its values. */
+export function useCreateProfile(): UseMutationResult<void, Error, Profile> {
+  return useStoreMutation((store, profile: Profile) =>
+    store.write(async (writer) => {
+      const { maxHrOverride, goalOverrideKm, isPublic, ...answers } = profile;
+      if (!(await writer.create("profile", PROFILE_ID, profile)))
+        await writer.update("profile", PROFILE_ID, answers);
+    }),
+  );
+}
+
+export function useUpdateProfile(): UseMutationResult<
+  boolean,
+  Error,
+  Partial<Profile>
+> {
+  return useStoreMutation((store, patch: Partial<Profile>) =>
+    store.write((writer) => writer.update("profile", PROFILE_ID, patch)),
+  );
+}

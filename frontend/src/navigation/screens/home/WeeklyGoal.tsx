@@ -1,0 +1,64 @@
+import type { Progress } from "@ride-tracker/core/progress";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { FigureText, Ring, SerifLine, Text } from "../../../components";
+import { useFormat } from "../../../i18n";
+
+export function WeeklyGoal({
+  progress: { now, goal, total },
+}: {
+  progress: Progress;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = format.date(now, "weekday");
+  const leftKm = goal.targetKm - goal.doneKm;
+  const done = format.kilometersDone(goal.doneKm, 1);
+  const target = format.kilometers(goal.targetKm).text;
+  const standing =
+    leftKm > 0
+      ? t("progress.goalLeft", {
+          distance: format.kilometersLeft(leftKm, 1).text,
+        })
+      : t("progress.goalReached");
+  return (
+    <View style={styles.goal}>
+      <Text variant="overline" center>
+        {today}
+      </Text>
+      <Ring
+        size={188}
+        progress={goal.doneKm / goal.targetKm}
+        color={leftKm > 0 ? "accent" : "live"}
+        label={t("progress.goalSummary", { done: done.text, goal: target })}
+      >
+        <Text variant="label" center maxFontSizeMultiplier={1.2}>
+          {t("progress.weeklyGoal")}
+        </Text>
+        <FigureText size="ring" figure={done.value} />
+        <Text
+          variant="rowTitle"
+          color="secondary"
+          center
+          maxFontSizeMultiplier={1.2}
+        >
+          {t("progress.ofGoal", { goal: target })}
+        </Text>
+      </Ring>
+      <SerifLine center style={styles.line}>
+        {total.rides === 0 ? t("progress.empty") : standing}
+      </SerifLine>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  goal: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 16,
+  },
+  line: { fontSize: 26, lineHeight: 33, maxWidth: 300 },
+});

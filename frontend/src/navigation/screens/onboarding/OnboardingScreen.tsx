@@ -1,0 +1,113 @@
+import { typedProfileSchema, type Profile } from "@ride-tracker/core/contract";
+import { useEffect, useState, type ReactNode } from "react";
+import { Loaded, Screen, useSchemaForm } from "../../../components";
+import { useAccount } from "../../../context/AccountContext";
+import { useDraft, type Draft } from "../../../hooks/useDraft";
+import { useFinishOnboarding } from "../../../hooks/useOnboarding";
+import { useProfile } from "../../../hooks/useProfile";
+import { useCreateProfile } from "../../../hooks/useProfileEdits";
+import { applyPreferences, currentPreferences } from "../../../i18n";
+import { PermissionStep } from "./PermissionStep";
+import { QuestionStep } from "./QuestionStep";
+import { PERMISSIONS, QUESTIONS } from "./steps";
+
+interface Answers {
+  page: number;
+  values: Partial<Profile>;
+}
+
+export function OnboardingScreen(): ReactNode {
+  const { user } = useAccount();
+  const profile = useProfile();
+  const answers = useDraft<Answers>("onboarding");
+  if (profile.data === undefined || !answers.loaded)
+    return (
+      <Screen back={false}>
+        <Loaded query={profile}>{() => null}</Loaded>
+      </Screen>
+    );
+  return (
+    <Steps
+      answers={answers}
+      hasProfile={user.hasProfile || profile.data !== null}
+    />
+  );
+}
+
+function Steps({
+  answers,
+  hasProfile,
+}: {
+  answers: Draft<Answers>;
+  hasProfile: boolean;
+}): ReactNode {
+  const { draft, setDraft, clearDraft } = answers;
+  // Fixed at first sight, so that saving the profile does not renumber the pages.
+  const [questions] = useState(() => (hasProfile ? [] : QUESTIONS));
+  const [page, setPage] = useState(hasProfile ? 0 : (draft?.page ?? 0));
+  const [schema] = useState(() => typedProfileSchema(Date.now()));
+  const form = useSchemaForm(schema, {
+    displayName: "",
+    maxHrOverride: null,
+    goalOverrideKm: null,
+    isPublic: false,
+    ...currentPreferences(),
+    ...draft?.values,
+  });
+  const create = useCreateProfile();
+  const finish = useFinishOnboarding();
+  const question = questions.at(page);
+
+  useEffect(() => {
+    if (!question) return;
+    const keep = (): void => {
+      const values = form.getValues();
+      applyPreferences(values);
+      setDraft({ page, values });
+    };
+    keep();
+    const { unsubscribe } = form.watch(keep);
+    return unsubscribe;
+  }, [form, page, question, setDraft]);
+
+  const steps = questions.length + PERMISSIONS.length;
+  const position = {
+    step: page + 1,
+    steps,
+    onBack: page > 0 ? () => setPage(page - 1) : undefined,
+  };
+  const next = (): void =>
+    page + 1 < steps ? setPage(page + 1) : finish.mutate();
+  const saveProfile = form.handleSubmit(
+    (profile) =>
+      create.mutate(profile, {
+        onSuccess: () => {
+          clearDraft();
+          next();
+        },
+      }),
+    (errors) => setPage(QUESTIONS.findIndex((name) => name in errors)),
+  );
+
+  if (!question)
+    return (
+      <PermissionStep
+        key={page}
+        {...position}
+        permission={PERMISSIONS[page - questions.length]}
+        error={finish.error}
+        onNext={next}
+      />
+    );
+  return (
+    <QuestionStep
+      key={page}
+      {...position}
+      form={form}
+      question={question}
+      busy={create.isPending}
+      error={create.error}
+      onNext={page + 1 < questions.length ? next : () => saveProfile()}
+    />
+  );
+}

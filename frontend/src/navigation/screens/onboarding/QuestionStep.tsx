@@ -1,0 +1,44 @@
+import type { Profile } from "@ride-tracker/core/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ErrorNotice, type SchemaForm } from "../../../components";
+import { SettingField } from "../profile/SettingField";
+import { StepPage, type StepPosition } from "./StepPage";
+import type { Question } from "./steps";
+
+interface QuestionStepProps extends StepPosition {
+  form: SchemaForm<Profile>;
+  question: Question;
+  busy: boolean;
+  error: unknown;
+  onNext: () => void;
+}
+
+export function QuestionStep({
+  form,
+  question,
+  busy,
+  error,
+  onNext,
+  ...position
+}: QuestionStepProps): ReactNode {
+  const { t } = useTranslation();
+  const submit = async (): Promise<void> => {
+    if (await form.trigger(question, { shouldFocus: true })) onNext();
+  };
+  return (
+    <StepPage
+      {...position}
+      title={t(`onboarding.questions.${question}`)}
+      hint={t(`profile.hints.${question}`)}
+      footer={
+        <>
+          <ErrorNotice title={t("profile.notSaved")} error={error} />
+          <Button label={t("common.continue")} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <SettingField form={form} setting={question} onSubmit={submit} />
+    </StepPage>
+  );
+}

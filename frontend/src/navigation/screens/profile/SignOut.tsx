@@ -1,0 +1,37 @@
+import { countOwed } from "@ride-tracker/core/sync";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ErrorNotice, Row, RowGroup, useConfirm } from "../../../components";
+import { useSession } from "../../../context/AccountContext";
+import { useStoreMutation } from "../../../hooks/useStoreMutation";
+
+export function SignOut(): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const session = useSession();
+  const signOut = useStoreMutation(async (store) => {
+    const { pendingRides, failedRides } = await countOwed(store);
+    const count = pendingRides + failedRides;
+    const confirmed = await confirm({
+      title: t("profile.signOutTitle"),
+      message:
+        count > 0
+          ? t("profile.signOutUnsynced", { count })
+          : t("profile.signOutMessage"),
+      confirmLabel: t("profile.signOut"),
+    });
+    if (confirmed) await session.signOut();
+  });
+  return (
+    <>
+      <RowGroup>
+        <Row
+          danger
+          label={t("profile.signOut")}
+          onPress={() => signOut.mutate()}
+        />
+      </RowGroup>
+      <ErrorNotice error={signOut.error} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { codeRequestSchema } from "@ride-tracker/core/contract";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  ErrorNotice,
+  Mark,
+  Screen,
+  Text,
+  TextField,
+  TitleBlock,
+  useSchemaForm,
+} from "../../../components";
+import { useRequestCode } from "../../../hooks/useEmailSignIn";
+import { CodeStep } from "./CodeStep";
+
+const emailSchema = codeRequestSchema.pick({ email: true });
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(emailSchema, { email: "" });
+  const request = useRequestCode();
+  const [sentTo, setSentTo] = useState<string>();
+  const send = form.handleSubmit(({ email }) => {
+    if (!request.isPending)
+      request.mutate(email, { onSuccess: () => setSentTo(email) });
+  });
+
+  if (sentTo)
+    return <CodeStep email={sentTo} onBack={() => setSentTo(undefined)} />;
+  return (
+    <Screen contentStyle={{ gap: 16 }}>
+      <Mark size={88} />
+      <TitleBlock title={t("signIn.title")} hint={t("signIn.hint")} />
+      <TextField
+        form={form}
+        name="email"
+        label={t("signIn.email")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => send()}
+      />
+      <ErrorNotice error={request.error} onRetry={send} />
+      <Button
+        label={t("signIn.sendCode")}
+        busy={request.isPending}
+        onPress={() => send()}
+      />
+      <Text variant="caption" center>
+        {t("signIn.smallPrint")}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, Mark, Notice, Screen, Text } from "../../../components";
+import { useSession } from "../../../context/AccountContext";
+import type { RouteProps } from "../../routes";
+
+export function WelcomeScreen({
+  navigation,
+}: RouteProps<"Welcome">): ReactNode {
+  const { t } = useTranslation();
+  const { expired } = useSession();
+  return (
+    <Screen
+      back={false}
+      footer={
+        <Button
+          label={t("signIn.getStarted")}
+          onPress={() => navigation.navigate("SignIn")}
+        />
+      }
+    >
+      <View style={styles.mark}>
+        <Mark size={220} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="overline" center>
+          {t("common.appName")}
+        </Text>
+        <Text variant="title" center style={styles.headline}>
+          {t("signIn.headline")}
+        </Text>
+        <Text color="secondary" center>
+          {t("signIn.promise")}
+        </Text>
+      </View>
+      {expired && <Notice message={t("signIn.expired")} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  words: { gap: 10, paddingBottom: 16 },
+  headline: { fontSize: 36, lineHeight: 41, letterSpacing: -1.2 },
+});
