@@ -26,5 +26,20 @@ jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
   useReducedMotion: () => true,
 }));
+// The real one reads the scheme from a manifest that only a build has.
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `bikeridetracker://${path.replace(/^\//, "")}`,
+}));
+// Seeing Node's Buffer, it would take Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual("@exodus/bytes/encoding.js");
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
+});
 
 afterAll(disposeOfPhone);
