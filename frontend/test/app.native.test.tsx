@@ -1,5 +1,3 @@
-import { PROFILE_ID } from "@ride-tracker/core/contract";
-import { writeSetting } from "@ride-tracker/core/store";
 import { rollingTrack, saveTrips } from "@ride-tracker/core/testing/trips";
 import {
   act,
@@ -15,7 +13,7 @@ import { signIn, signOut } from "../src/account";
 import { App } from "../src/App";
 import { common, errors, faults, tabs, trips } from "../src/i18n/en";
 import { navigationRef } from "../src/navigation/Navigation";
-import { signInForTest, testSession } from "./support/accounts";
+import { signInOnboarded, testSession } from "./support/accounts";
 import { phone, phoneFile } from "./support/phone";
 
 let mockFiguresCrash = false;
@@ -37,23 +35,8 @@ jest.mock("@ride-tracker/core/api", () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
-const PROFILE = {
-  displayName: "Rider",
-  birthYear: new Date().getFullYear() - 40,
-  weightKg: 70,
-  maxHrOverride: null,
-  goalOverrideKm: null,
-  units: "metric",
-  language: "en",
-  isPublic: false,
-};
-
 async function openWithRide(seconds) {
-  const { store } = await signInForTest();
-  await store.write(async (writer) => {
-    await writer.create("profile", PROFILE_ID, PROFILE);
-    await writeSetting(writer.sql, "onboarded", true);
-  });
+  const { store } = await signInOnboarded();
   await saveTrips(store, [{ name: "Hill loop" }], rollingTrack(seconds));
   render(<App />);
   fireEvent.press(await screen.findByLabelText(tabs.Trips));

@@ -1,3 +1,5 @@
+import { PROFILE_ID } from "@ride-tracker/core/contract";
+import { writeSetting } from "@ride-tracker/core/store";
 import { render } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 import { currentAccount, signIn } from "../../src/account";
@@ -10,6 +12,27 @@ export { testSession };
 export async function signInForTest(session = testSession()) {
   await signIn(session);
   return currentAccount();
+}
+
+const PROFILE = {
+  displayName: "Rider",
+  birthYear: new Date().getFullYear() - 40,
+  weightKg: 70,
+  maxHrOverride: null,
+  goalOverrideKm: null,
+  units: "metric",
+  language: "en",
+  isPublic: false,
+};
+
+/** A 40-year-old rider who is past onboarding, so the app opens on Home. */
+export async function signInOnboarded() {
+  const account = await signInForTest();
+  await account.store.write(async (writer) => {
+    await writer.create("profile", PROFILE_ID, PROFILE);
+    await writeSetting(writer.sql, "onboarded", true);
+  });
+  return account;
 }
 
 export function Providers({ children }) {

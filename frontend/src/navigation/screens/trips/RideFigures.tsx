@@ -1,10 +1,14 @@
-import type { Ride } from "@ride-tracker/core/contract";
+import type { RideFigures as Figures } from "@ride-tracker/core/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Metric, MetricGrid } from "../../../components";
 import { useFormat } from "../../../i18n";
 
-export function RideFigures({ ride }: { ride: Ride }): ReactNode {
+export function RideFigures({
+  ride,
+}: {
+  ride: Omit<Figures, "splits">;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const figures = [

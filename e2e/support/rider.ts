@@ -1,0 +1,49 @@
+import { expect } from "@playwright/test";
+
+export const RIDER = "rider@example.com";
+
+export function press(page, name) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+export function openTab(page, name) {
+  return page.getByRole("tablist").getByLabel(name, { exact: true }).click();
+}
+
+/** From Welcome to whatever follows the code. */
+export async function signIn({ page }, backend, email = RIDER) {
+  await press(page, "Get started");
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  const code = await backend.codeAfter(() => press(page, "Send code"));
+  await page.getByLabel("Sign-in code").fill(code);
+}
+
+/** The last pages of onboarding, and the only ones for an account that has a profile. */
+export async function skipPermissions(page) {
+  for (const reason of [/your rides/, /your pocket/, /your sensors/]) {
+    await expect(page.getByRole("heading", { name: reason })).toBeVisible();
+    await press(page, "Not now");
+  }
+  await expect(page.getByRole("tablist")).toBeVisible();
+}
+
+/** From Welcome to Home, for an account without a profile. */
+export async function signUp(
+  phone,
+  backend,
+  { email = RIDER, birthYear = 1990 } = {},
+) {
+  const { page } = phone;
+  const answer = async (role, name, value) => {
+    const control = page.getByRole(role, { name });
+    await (value ? control.fill(value) : control.click());
+    await press(page, "Continue");
+  };
+  await signIn(phone, backend, email);
+  await answer("textbox", "Display name", "Test Rider");
+  await answer("textbox", "Birth year", String(birthYear));
+  await answer("radio", "Metric");
+  await answer("textbox", "Weight", "72,5");
+  await answer("radio", "English");
+  await skipPermissions(page);
+}

@@ -1,0 +1,186 @@
+import { addBike } from "@ride-tracker/core/garage";
+import { rollingTrack, saveTrips } from "@ride-tracker/core/testing/trips";
+import { readFileSync } from "node:fs";
+import { expect, test } from "./support/fixtures";
+import { openTab, press, RIDER, signUp } from "./support/rider";
+
+const cards = (page) => page.getByTestId("trip-card");
+
+async function openTripsWith(phone, backend, seed, rider) {
+  await backend.onOtherPhone(RIDER, seed);
+  await signUp(phone, backend, rider);
+  await openTab(phone.page, "Trips");
+}
+
+async function openRide(phone, backend, seconds, rider) {
+  const seed = async (store) => {
+    await addBike(store, { name: "Tourer", type: "city", startKm: 0 });
+    await saveTrips(store, [{ name: "Hill loop" }], rollingTrack(seconds));
+  };
+  await openTripsWith(phone, backend, seed, rider);
+  await cards(phone.page).click();
+}
+
+test("check 10: at age 40 with no override, zone 5 starts at 162 bpm", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  const birthYear = await page.evaluate(() => new Date().getFullYear() - 40);
+  await openRide(phone, backend, 3000, { birthYear });
+  await expect(page.getByTestId("zone-5")).toContainText(/162–180\sbpm/);
+  await phone.screenshot("ride-detail");
+  await page.getByTestId("zone-5").scrollIntoViewIfNeeded();
+  await phone.screenshot("ride-zones");
+  await page.getByTestId("split").nth(4).scrollIntoViewIfNeeded();
+  await phone.screenshot("ride-splits");
+});
+
+test("trips can be starred, searched and filtered offline", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  await openTripsWith(phone, backend, async (store) => {
+    const bikeId = await addBike(store, {
+      name: "Tourer",
+      type: "city",
+      startKm: 0,
+    });
+    const commutes = Array.from({ length: 45 }, (_, index) => ({
+      name: `Commute ${index}`,
+      startedAt: new Date(Date.UTC(2024, 0, 1 + index, 7)).toISOString(),
+      distanceM: 8200,
+    }));
+    await saveTrips(store, [
+      ...commutes,
+      {
+        name: "Over the pass and back by the lake",
+        distanceM: 104_500,
+        movingSec: 15_000,
+        ascentM: 1840,
+        bikeId,
+      },
+      {
+        name: "Café run",
+        notes: "A puncture",
+        startedAt: new Date().toISOString(),
+      },
+    ]);
+  });
+  await expect(cards(page).first()).toContainText("Café run");
+  await phone.setOffline(true);
+  const clear = async () => {
+    await page.getByRole("searchbox").fill("nothing like it");
+    await expect(page.getByText("No trips match.")).toBeVisible();
+    await press(page, "Clear filters");
+  };
+
+  await page
+    .getByRole("checkbox", { name: "Favorite", exact: true })
+    .nth(1)
+    .click();
+  await phone.screenshot("trips");
+  await page.getByRole("checkbox", { name: "Favorites" }).click();
+  await expect(cards(page)).toHaveText([/Over the pass/]);
+  await clear();
+
+  await page.getByRole("searchbox").fill("CAFE puncture");
+  await expect(cards(page)).toHaveText([/Café run/]);
+  await clear();
+
+  await press(page, "Bike");
+  await page.getByRole("radio", { name: "Tourer" }).click();
+  await expect(cards(page)).toHaveText([/Over the pass/]);
+  await clear();
+
+  await press(page, "Distance");
+  await page.getByLabel("At least").fill("8,5");
+  await phone.screenshot("trips-distance");
+  await press(page, "Done");
+  await expect(cards(page)).toHaveText([/Over the pass/]);
+  await clear();
+
+  await press(page, "Dates");
+  const days = page.getByRole("dialog").getByRole("checkbox");
+  await days.last().click();
+  await days.first().click();
+  await phone.screenshot("trips-dates");
+  await press(page, "Done");
+  await expect(cards(page)).toHaveText([/Café run/]);
+  await clear();
+
+  await expect(async () => {
+    await cards(page).last().scrollIntoViewIfNeeded();
+    await expect(cards(page).last()).toContainText("Commute 0", {
+      timeout: 200,
+    });
+  }).toPass({ intervals: [100] });
+});
+
+test("a ride's edits work offline, survive a kill and reach the server", async ({
+  phone,
+  backend,
+}) => {
+  await openRide(phone, backend, 600);
+  await expect(phone.page.getByTestId("zone-1")).toBeVisible();
+  await phone.setOffline(true);
+  await phone.page.getByRole("textbox", { name: "Notes" }).fill("Headwind");
+  await phone.page.getByRole("radio", { name: "Tourer" }).click();
+  await expect(phone.page.getByRole("radio", { name: "Tourer" })).toBeChecked();
+
+  const page = await phone.killAndRelaunch();
+  await openTab(page, "Trips");
+  await cards(page).click();
+  await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue(
+    "Headwind",
+  );
+  await press(page, "Save notes");
+  await press(page, "More");
+  await phone.screenshot("ride-menu");
+  await page.getByRole("button", { name: "Rename" }).click();
+  await page.getByLabel("Name", { exact: true }).fill("<Lake> & back");
+  await press(page, "Save");
+
+  await press(page, "More");
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Export GPX" }).click();
+  const gpx = readFileSync(await (await download).path(), "utf8");
+  expect(gpx.match(/<trkpt/g)).toHaveLength(600);
+  await page.getByRole("dialog").getByLabel("Close").click();
+  await press(page, "Save as route");
+  await expect(page.getByText("Saved to your routes")).toBeVisible();
+
+  await phone.setOffline(false);
+  const name = "<Lake> & back";
+  await expect
+    .poll(() =>
+      backend.onOtherPhone(RIDER, (store) =>
+        Promise.all([store.list("ride"), store.list("route")]),
+      ),
+    )
+    .toMatchObject([
+      [{ name, notes: "Headwind", bikeId: expect.any(String) }],
+      [{ name }],
+    ]);
+});
+
+test("a ride from another phone shows its figures offline, and can be deleted", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  await openTripsWith(phone, backend, (store) => saveTrips(store, [{}]));
+  await expect(cards(page)).toHaveCount(1);
+  await phone.setOffline(true);
+  await cards(page).click();
+  await expect(page.getByText("not on this phone yet")).toBeVisible();
+  await expect(page.getByTestId("ride-avgPower")).toContainText("—");
+  await phone.screenshot("ride-offline");
+  await press(page, "More");
+  await page.getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByText("Delete this ride?")).toBeVisible();
+  await press(page, "Delete");
+  await expect(page.getByText("No trips yet.")).toBeVisible();
+  await phone.screenshot("trips-empty");
+});
