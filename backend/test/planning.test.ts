@@ -47,7 +47,13 @@ describe.skipIf(!hasValhalla)("on the street grid", () => {
     });
 
     it("announces the turns at waypoints, and skips a doubled one", async () => {
-      const stops = [at(8, 10), at(10, 10), at(10, 10), at(10, 11.5), at(10, 11)];
+      const stops = [
+        at(8, 10),
+        at(10, 10),
+        at(10, 10),
+        at(10, 11.5),
+        at(10, 11),
+      ];
       const route = await plan(rider, "waypoints", stops);
       expect(route.turns.map(({ type, street }) => [type, street])).toEqual([
         ["left", "Längsstraße 10"],

@@ -1,4 +1,7 @@
-import { hasSharedData, sharedPath } from "@ride-tracker/core/testing/sharedData";
+import {
+  hasSharedData,
+  sharedPath,
+} from "@ride-tracker/core/testing/sharedData";
 import { describe, expect, it } from "vitest";
 import { installRegion } from "./support/gridRegion";
 import {
@@ -11,7 +14,13 @@ import {
 const REGIONS = [
   {
     file: "north-bayreuth",
-    starts: ["Neudrossenfeld", "Altenplos", "Crottendorf", "Pechgraben", "Dreschenau"],
+    starts: [
+      "Neudrossenfeld",
+      "Altenplos",
+      "Crottendorf",
+      "Pechgraben",
+      "Dreschenau",
+    ],
     query: "weikenreuther strase 17, heinersreuth",
     found: { name: "Weikenreuther Straße 17", locality: "Heinersreuth" },
   },

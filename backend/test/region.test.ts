@@ -129,7 +129,8 @@ describe.skipIf(!hasValhalla)("npm run region", () => {
     const region = await readCurrentRegion(dataDir);
     const engine = new ValhallaEngine(region.directory);
     onTestFinished(() => engine.close());
-    const draw = () => engine.call("tile", { tile: { z: 13, x: 4351, y: 2840 } });
+    const draw = () =>
+      engine.call("tile", { tile: { z: 13, x: 4351, y: 2840 } });
     const interrupted = draw();
     process.kill(engine.pid, "SIGKILL");
     await expect(interrupted).rejects.toMatchObject({ status: 503 });

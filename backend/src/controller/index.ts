@@ -1,5 +1,6 @@
 import { authController } from "./auth";
 import { healthController } from "./health";
+import { regionController } from "./region";
 import { syncController } from "./sync";
 import type { Controller } from "./types";
 
@@ -7,4 +8,5 @@ export const CONTROLLERS: Controller[] = [
   healthController,
   authController,
   syncController,
+  regionController,
 ];

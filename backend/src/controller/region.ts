@@ -47,7 +47,11 @@ function addPlanning(app: App, installed: InstalledRegion): void {
   );
 }
 
-function addSearch(app: App, { db }: Context, installed: InstalledRegion): void {
+function addSearch(
+  app: App,
+  { db }: Context,
+  installed: InstalledRegion,
+): void {
   app.get(
     "/geocode",
     {

@@ -72,29 +72,37 @@ async function eachElement(
 export async function readExtract(file: string): Promise<Extract> {
   const waysAtNode = new Map<number, Tags[]>();
   const roadEnds = new Set<number>();
-  await eachElement(file, { node: false, way: KEYS, relation: false }, (way) => {
-    if (way.type !== "way" || !way.tags) return;
-    const { refs, tags } = way;
-    if (tags.highway) roadEnds.add(refs[0]).add(refs[refs.length - 1]);
-    if (!isSearchable(tags)) return;
-    const middle = refs[refs.length >> 1];
-    waysAtNode.set(middle, [...(waysAtNode.get(middle) ?? []), tags]);
-  });
+  await eachElement(
+    file,
+    { node: false, way: KEYS, relation: false },
+    (way) => {
+      if (way.type !== "way" || !way.tags) return;
+      const { refs, tags } = way;
+      if (tags.highway) roadEnds.add(refs[0]).add(refs[refs.length - 1]);
+      if (!isSearchable(tags)) return;
+      const middle = refs[refs.length >> 1];
+      waysAtNode.set(middle, [...(waysAtNode.get(middle) ?? []), tags]);
+    },
+  );
 
   const features: Feature[] = [];
   let [west, south, east, north] = [180, 90, -180, -90];
-  await eachElement(file, { node: KEYS, way: false, relation: false }, (node) => {
-    if (node.type !== "node") return;
-    const { id, lat, lon } = node;
-    for (const tags of waysAtNode.get(id) ?? [])
-      features.push({ lat, lon, tags });
-    // On a node, `highway` marks a bus stop or a junction, not a street.
-    const tags = node.tags && { ...node.tags, highway: undefined };
-    if (tags && isSearchable(tags)) features.push({ lat, lon, tags });
-    if (!roadEnds.has(id)) return;
-    [west, east] = [Math.min(west, lon), Math.max(east, lon)];
-    [south, north] = [Math.min(south, lat), Math.max(north, lat)];
-  });
+  await eachElement(
+    file,
+    { node: KEYS, way: false, relation: false },
+    (node) => {
+      if (node.type !== "node") return;
+      const { id, lat, lon } = node;
+      for (const tags of waysAtNode.get(id) ?? [])
+        features.push({ lat, lon, tags });
+      // On a node, `highway` marks a bus stop or a junction, not a street.
+      const tags = node.tags && { ...node.tags, highway: undefined };
+      if (tags && isSearchable(tags)) features.push({ lat, lon, tags });
+      if (!roadEnds.has(id)) return;
+      [west, east] = [Math.min(west, lon), Math.max(east, lon)];
+      [south, north] = [Math.min(south, lat), Math.max(north, lat)];
+    },
+  );
   if (west > east) throw new Error("it holds no roads");
   return { bounds: [west, south, east, north], features };
 }

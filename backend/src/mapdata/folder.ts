@@ -27,7 +27,10 @@ export async function readCurrentRegion(
   dataDir: string,
 ): Promise<Region | null> {
   try {
-    const json = await readFile(join(regionsDir(dataDir), POINTER_FILE), "utf8");
+    const json = await readFile(
+      join(regionsDir(dataDir), POINTER_FILE),
+      "utf8",
+    );
     return regionAt(dataDir, pointerSchema.parse(JSON.parse(json)));
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;

@@ -29,7 +29,10 @@ export async function insertPlaces(
 ): Promise<void> {
   const rows = places.map(({ nameTerms, localityTerms, ...place }) => ({
     ...place,
-    terms: [...nameTerms.map((term) => `${term}:1A`), ...localityTerms.map((term) => `${term}:2`)].join(" "),
+    terms: [
+      ...nameTerms.map((term) => `${term}:1A`),
+      ...localityTerms.map((term) => `${term}:2`),
+    ].join(" "),
   }));
   await sql`
     WITH added AS (
@@ -47,7 +50,9 @@ export async function insertPlaces(
 
 export async function markRegionIndexed(db: Db, id: string): Promise<void> {
   await sql`ANALYZE places, place_words`.execute(db);
-  await sql`INSERT INTO indexed_region VALUES (${id}) ON CONFLICT DO NOTHING`.execute(db);
+  await sql`INSERT INTO indexed_region VALUES (${id}) ON CONFLICT DO NOTHING`.execute(
+    db,
+  );
 }
 
 /** Those of `beginnings` with which some term begins. */

@@ -51,7 +51,8 @@ export class InstalledRegion {
     ]);
     if (indexed) return running.region;
     // A load that failed is tried again for the next search.
-    if (indexed === false && running.indexed === loading) running.indexed = this.load(running);
+    if (indexed === false && running.indexed === loading)
+      running.indexed = this.load(running);
     throw new Refusal(
       503,
       "search_loading",

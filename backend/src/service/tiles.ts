@@ -9,14 +9,20 @@ export interface TileAddress {
   y: number;
 }
 
-function touches({ z, x, y }: TileAddress, [west, south, east, north]: Bounds): boolean {
-  const column = (lon: number): number => Math.floor((lon / 360 + 0.5) * 2 ** z);
+function touches(
+  { z, x, y }: TileAddress,
+  [west, south, east, north]: Bounds,
+): boolean {
+  const column = (lon: number): number =>
+    Math.floor((lon / 360 + 0.5) * 2 ** z);
   const row = (lat: number): number =>
     Math.floor(
       (0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)) *
         2 ** z,
     );
-  return x >= column(west) && x <= column(east) && y >= row(north) && y <= row(south);
+  return (
+    x >= column(west) && x <= column(east) && y >= row(north) && y <= row(south)
+  );
 }
 
 /** A vector tile of roads and paths; `null` where there are none. */

@@ -20,11 +20,12 @@ export const LOOP_MAX_KM = 200;
 export const ROUTE_MODES = ["p2p", "waypoints", "loop"] as const;
 export type RouteMode = (typeof ROUTE_MODES)[number];
 
-export const WAYPOINT_COUNTS: Record<RouteMode, { min: number; max: number }> = {
-  p2p: { min: 2, max: 2 },
-  waypoints: { min: 2, max: ROUTE_MAX_WAYPOINTS },
-  loop: { min: 1, max: 1 },
-};
+export const WAYPOINT_COUNTS: Record<RouteMode, { min: number; max: number }> =
+  {
+    p2p: { min: 2, max: 2 },
+    waypoints: { min: 2, max: ROUTE_MAX_WAYPOINTS },
+    loop: { min: 1, max: 1 },
+  };
 
 export const ROUTE_PROFILES = ["city", "road", "gravel"] as const;
 export type RouteProfile = (typeof ROUTE_PROFILES)[number];

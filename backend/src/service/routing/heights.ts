@@ -33,7 +33,11 @@ export class HeightProfile {
     return new HeightProfile(
       raw.map((_, index) => {
         // Narrower towards the ends, which keeps their own heights.
-        const reach = Math.min(SMOOTHING_SAMPLES, index, raw.length - 1 - index);
+        const reach = Math.min(
+          SMOOTHING_SAMPLES,
+          index,
+          raw.length - 1 - index,
+        );
         const around = raw.slice(index - reach, index + reach + 1);
         return around.reduce((sum, height) => sum + height) / around.length;
       }),

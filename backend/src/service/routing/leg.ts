@@ -74,7 +74,8 @@ export function encodeShape(points: readonly Position[]): string {
 
 export function totalLength(legs: Leg[]): number {
   return legs.reduce(
-    (sum, { points }) => sum + points[points.length - 1].alongM - points[0].alongM,
+    (sum, { points }) =>
+      sum + points[points.length - 1].alongM - points[0].alongM,
     0,
   );
 }

@@ -78,7 +78,7 @@ async function findCircuit(rider: Rider, goal: Goal): Promise<Circuit | null> {
     (best && isOnTarget(best, goal) ? SETTLE_MS : GIVE_UP_MS);
 
   async function work(queue: Search[]): Promise<void> {
-    for (let search; !isOver() && (search = queue.shift()); ) {
+    for (let search; !isOver() && (search = queue.shift());) {
       const circuits = await tryTriangle(rider, search);
       for (const circuit of circuits)
         if (!best || flawOf(circuit, goal) < flawOf(best, goal)) best = circuit;
@@ -86,17 +86,14 @@ async function findCircuit(rider: Rider, goal: Goal): Promise<Circuit | null> {
     }
   }
 
-  let searches = Array.from(
-    { length: BEARINGS },
-    (_, index): Search => ({
-      // Five steps at a time, so that a search cut short has still looked all round.
-      bearing: (360 * 5 * index) / BEARINGS,
-      sideM: goal.meters / 3 / TYPICAL_DETOUR,
-      tooSmallM: 0,
-      tooLargeM: Infinity,
-      outlook: 0,
-    }),
-  );
+  let searches = Array.from({ length: BEARINGS }, (_, index): Search => ({
+    // Five steps at a time, so that a search cut short has still looked all round.
+    bearing: (360 * 5 * index) / BEARINGS,
+    sideM: goal.meters / 3 / TYPICAL_DETOUR,
+    tooSmallM: 0,
+    tooLargeM: Infinity,
+    outlook: 0,
+  }));
   for (const count of SEARCHES_PER_ROUND) {
     searches = searches.sort((a, b) => a.outlook - b.outlook).slice(0, count);
     const queue = [...searches];

@@ -41,7 +41,10 @@ async function legsThrough(
 ): Promise<Leg[]> {
   const legs: Leg[] = [];
   for (let index = 1; index < stops.length; index++) {
-    const leg = await findLeg(engine, profile, [stops[index - 1], stops[index]]);
+    const leg = await findLeg(engine, profile, [
+      stops[index - 1],
+      stops[index],
+    ]);
     if (leg) legs.push(leg);
   }
   if (legs.length > 0) return legs;

@@ -28,7 +28,14 @@ interface Edge {
   tunnel?: boolean;
 }
 
-const EDGE_FIELDS = ["length", "names", "surface", "road_class", "use", "tunnel"];
+const EDGE_FIELDS = [
+  "length",
+  "names",
+  "surface",
+  "road_class",
+  "use",
+  "tunnel",
+];
 
 const SURFACE_OF: Partial<Record<string, Surface>> = {
   paved_smooth: "paved",

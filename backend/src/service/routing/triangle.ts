@@ -84,7 +84,12 @@ async function rideTriangle(
   const legs: Leg[] = [];
   let from = start;
   for (const to of [...corners, start]) {
-    const leg = await findLeg(engine, profile, [from, to], [...ridden, ...legs]);
+    const leg = await findLeg(
+      engine,
+      profile,
+      [from, to],
+      [...ridden, ...legs],
+    );
     // Both corners can fall on the same end of a road.
     if (!leg) continue;
     legs.push(leg);
@@ -95,7 +100,10 @@ async function rideTriangle(
 }
 
 /** The triangle without its spurs, then whole: in a valley with one road, the spur is the ride. */
-export async function tryTriangle(rider: Rider, triangle: Triangle): Promise<Circuit[]> {
+export async function tryTriangle(
+  rider: Rider,
+  triangle: Triangle,
+): Promise<Circuit[]> {
   try {
     const whole = await rideTriangle(rider, triangle);
     if (whole.length === 0) return [];
@@ -108,4 +116,3 @@ export async function tryTriangle(rider: Rider, triangle: Triangle): Promise<Cir
     throw error;
   }
 }
-
