@@ -8,6 +8,7 @@ import {
   type OnProgress,
 } from "./reading";
 
+/** A damaged file can put any value in any field. */
 type Message = Partial<Record<string, unknown>>;
 
 /** Earlier times count seconds since the device was switched on. */
@@ -59,7 +60,7 @@ function toTimerEvents(event: Message): TimerEvent[] {
 /** Marks the point after each timer stop, and drops those recorded until it restarts. */
 function applyPauses(points: TrackPoint[], events: TimerEvent[]): TrackPoint[] {
   events.sort((a, b) => a.t - b.t);
-  const lastStart = events.findLast(({ stops }) => !stops)?.t ?? 0;
+  const lastStart = events.filter(({ stops }) => !stops).pop()?.t ?? 0;
   let next = 0;
   let stopped = false;
   let pauseOwed = false;
@@ -91,17 +92,15 @@ export async function readFit(
   for (const slice of sliceFit(bytes)) {
     const messages =
       slice.type === "file" &&
-      (await parser
-        .parseAsync(slice.bytes.buffer as ArrayBuffer)
-        .catch(() => null));
+      (await parser.parseAsync(slice.buffer).catch(() => null));
     if (!messages) {
       cutOff = true;
       break;
     }
     for (const record of messages.records ?? [])
-      addRecord(points, record as unknown as Message);
+      addRecord(points, { ...record });
     for (const event of messages.events ?? [])
-      timerEvents.push(...toTimerEvents(event as unknown as Message));
+      timerEvents.push(...toTimerEvents({ ...event }));
     await onProgress(slice.done);
   }
   return { name: null, points: applyPauses(points, timerEvents), cutOff };

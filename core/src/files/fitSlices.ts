@@ -1,4 +1,9 @@
 import { concatBytes, viewOf } from "../track";
+import {
+  DEVELOPER_FIELDS,
+  readDefinition,
+  type Definition,
+} from "./fitDefinition";
 
 // fit-file-parser decodes only a whole, sound file, and in one go. Finding where
 // messages end lets us hand it a long, chained or cut-off file as small sound ones.
@@ -12,21 +17,9 @@ const CRC_BYTES = 2;
 
 const COMPRESSED_TIME = 0x80;
 const DEFINITION = 0x40;
-const DEVELOPER_FIELDS = 0x20;
-const FIELD_COUNT_AT = 5;
-const FIELD_BYTES = 3;
-const TIMESTAMP_FIELD = 253;
-
-interface Definition {
-  bytes: Uint8Array;
-  dataBytes: number;
-  /** A message with a compressed time leaves this many bytes out. */
-  leadingTimeBytes: number;
-  hasTime: boolean;
-}
 
 export type FitSlice =
-  { type: "file"; bytes: Uint8Array; done: number } | { type: "cutOff" };
+  { type: "file"; buffer: ArrayBuffer; done: number } | { type: "cutOff" };
 
 export function startsFit(bytes: Uint8Array, at = 0): boolean {
   return (
@@ -35,28 +28,12 @@ export function startsFit(bytes: Uint8Array, at = 0): boolean {
   );
 }
 
-function readDefinition(bytes: Uint8Array, start: number): Definition {
-  const definition = { dataBytes: 0, leadingTimeBytes: 0, hasTime: false };
-  let at = start + FIELD_COUNT_AT;
-  const lists = bytes[start] & DEVELOPER_FIELDS ? 2 : 1;
-  for (let list = 0; list < lists; list++) {
-    const count = bytes[at++];
-    for (let index = 0; index < count; index++, at += FIELD_BYTES) {
-      definition.dataBytes += bytes[at + 1];
-      if (list > 0 || bytes[at] !== TIMESTAMP_FIELD) continue;
-      definition.hasTime = true;
-      if (index === 0) definition.leadingTimeBytes = bytes[at + 1];
-    }
-  }
-  return { ...definition, bytes: bytes.subarray(start, at) };
-}
-
-function asFile(messages: Uint8Array[]): Uint8Array {
+function asFile(messages: Uint8Array[]): ArrayBuffer {
   const file = concatBytes([new Uint8Array(SHORT_HEADER), ...messages]);
   file[0] = SHORT_HEADER;
   viewOf(file).setUint32(DATA_SIZE_AT, file.length - SHORT_HEADER, true);
   file.set(SIGNATURE, SIGNATURE_AT);
-  return file;
+  return file.buffer as ArrayBuffer;
 }
 
 /** Slices the messages from `start` to `end`, and returns where the last whole one ends. */
@@ -66,12 +43,13 @@ function* sliceMessages(
   end: number,
 ): Generator<FitSlice, number> {
   const definitions = new Map<number, Definition>();
-  let inherited: Uint8Array[] = [];
+  let parts: Uint8Array[] = [];
   let sliceStart = start;
+  let dataStart = start;
   let at = start;
   const slice = (): FitSlice => ({
     type: "file",
-    bytes: asFile([...inherited, bytes.subarray(sliceStart, at)]),
+    buffer: asFile([...parts, bytes.subarray(dataStart, at)]),
     done: at / bytes.length,
   });
   while (at < end) {
@@ -79,10 +57,11 @@ function* sliceMessages(
     const compressed = (header & COMPRESSED_TIME) !== 0;
     const id = compressed ? (header >> 5) & 3 : header & 15;
     if (!compressed && header & DEFINITION) {
-      const definition = readDefinition(bytes, at);
-      if (at + definition.bytes.length >= end) break;
+      const definition = readDefinition(bytes.subarray(at, end));
+      if (!definition) break;
       definitions.set(id, definition);
-      at += definition.bytes.length;
+      parts.push(bytes.subarray(dataStart, at), definition.narrowed);
+      dataStart = at += definition.length;
       continue;
     }
     const definition = definitions.get(id);
@@ -93,8 +72,8 @@ function* sliceMessages(
     // Compressed times count on from a full one, so a slice starts with that.
     if (at - sliceStart >= SLICE_BYTES && hasTime && !compressed) {
       yield slice();
-      inherited = [...definitions.values()].map((known) => known.bytes);
-      sliceStart = at;
+      parts = [...definitions.values()].map(({ narrowed }) => narrowed);
+      dataStart = sliceStart = at;
     }
     at = next;
   }

@@ -6,6 +6,7 @@ import {
   type Route,
   type Split,
 } from "../contract";
+import { lengthOf } from "../geo";
 import {
   addPoint,
   ascentOf,
@@ -135,8 +136,21 @@ export function importedRide(
   };
 }
 
-export function importedRoute({ name, figures, path }: PreparedImport): Route {
-  const ascentM = figures?.ascentM ?? ascentOf(path.map(({ altM }) => altM));
+export function lengthAndAscent({
+  figures,
+  path,
+}: PreparedImport): Pick<RideFigures, "distanceM" | "ascentM"> {
+  return (
+    figures ?? {
+      distanceM: lengthOf(path),
+      ascentM: ascentOf(path.map(({ altM }) => altM)),
+    }
+  );
+}
+
+export function importedRoute(prepared: PreparedImport): Route {
+  const { name, path } = prepared;
+  const { ascentM } = lengthAndAscent(prepared);
   const route = routeFromPoints(path, { name, ascentM });
   if (!route) throw new RideFileError("noTrack");
   return route;

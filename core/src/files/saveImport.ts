@@ -7,9 +7,11 @@ import {
   type PreparedImport,
 } from "./prepareImport";
 
-export type RideImportResult =
-  | { saved: true; rideId: string }
-  | { saved: false; overlapping: Stored<"ride"> };
+export interface RideImportOptions {
+  bikeId?: Ride["bikeId"];
+  /** Asked when the file seems to be a ride that is saved already. */
+  insists(saved: Stored<"ride">): Promise<boolean>;
+}
 
 /** The saved ride that shares over half of this ride's time, or of its own. */
 async function findOverlappingRide(
@@ -26,23 +28,23 @@ async function findOverlappingRide(
   return row ? getRecord(sql, "ride", row.id) : null;
 }
 
-/** Adds nothing if the ride seems to be saved already, unless the rider insists. */
+/** Returns the new ride's id, or `null` if the rider chose not to add it twice. */
 export async function saveImportAsRide(
   store: Store,
   prepared: PreparedImport,
-  options: { bikeId?: Ride["bikeId"]; insist?: boolean } = {},
-): Promise<RideImportResult> {
-  const ride = importedRide(prepared, options.bikeId);
+  { bikeId, insists }: RideImportOptions,
+): Promise<string | null> {
+  const ride = importedRide(prepared, bikeId);
+  const saved = await store.database.read((sql) =>
+    findOverlappingRide(sql, ride),
+  );
+  if (saved && !(await insists(saved))) return null;
+  const rideId = store.environment.newId();
   const track = encodeTrack(prepared.points);
-  return store.write(async (writer) => {
-    const overlapping = options.insist
-      ? null
-      : await findOverlappingRide(writer.sql, ride);
-    if (overlapping) return { saved: false, overlapping };
-    const rideId = store.environment.newId();
-    await writer.createRide(rideId, ride, track, prepared.original);
-    return { saved: true, rideId };
-  });
+  await store.write((writer) =>
+    writer.createRide(rideId, ride, track, prepared.original),
+  );
+  return rideId;
 }
 
 /** Returns the new route's id. */

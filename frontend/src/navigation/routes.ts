@@ -32,7 +32,7 @@ export type RootParams = {
   RoutePlanner: undefined;
   RouteDetail: { routeId: string };
 
-  Import: undefined;
+  Import: { as: "ride" | "route" } | undefined;
 
   BikeDetail: { bikeId: string };
   BikeForm: { bikeId?: string } | undefined;

@@ -1,6 +1,7 @@
 export { default as common } from "./common.json";
 export { default as errors } from "./errors.json";
 export { default as faults } from "./faults.json";
+export { default as files } from "./files.json";
 export { default as garage } from "./garage.json";
 export { default as guidance } from "./guidance.json";
 export { default as map } from "./map.json";

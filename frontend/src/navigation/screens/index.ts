@@ -24,6 +24,7 @@ export { TripsScreen as Trips } from "./trips/TripsScreen";
 // Routes
 
 // Import
+export { ImportScreen as Import } from "./import/ImportScreen";
 
 // Garage
 export { BikeDetailScreen as BikeDetail } from "./garage/BikeDetailScreen";
