@@ -1,0 +1,54 @@
+// Redraws frontend/assets from the app's mark: `node scripts/drawIcons.js`.
+import { mkdirSync, readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import sharp from "sharp";
+
+const assets = new URL("../frontend/assets/", import.meta.url);
+const mark = JSON.parse(
+  readFileSync(
+    new URL("../frontend/src/constants/mark.json", import.meta.url),
+    "utf8",
+  ),
+);
+const { ground, line, dot } = mark.iconColors;
+
+const circle = ({ cx, cy, r }, fill = "none") =>
+  `<circle cx="${cx}" cy="${cy}" r="${r}" fill="${fill}"/>`;
+
+/** `share` is how much of the picture's width the mark takes. */
+function draw({
+  pixels = 1024,
+  share,
+  fill = "none",
+  rounding = 0,
+  ink = line,
+  dotInk = dot,
+}) {
+  const side = mark.size / share;
+  const from = (mark.size - side) / 2;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${from} ${from} ${side} ${side}">
+    <rect x="${from}" y="${from}" width="${side}" height="${side}" rx="${side * rounding}" fill="${fill}"/>
+    <g fill="none" stroke="${ink}" stroke-width="${mark.strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
+      ${mark.wheels.map((wheel) => circle(wheel)).join("")}<path d="${mark.frame}"/>
+    </g>
+    ${circle(mark.dot, dotInk)}
+  </svg>`;
+}
+
+// Android cuts launcher and splash icons to a circle about 0.6 of their width.
+const PICTURES = {
+  icon: { share: 0.68, fill: ground },
+  "adaptive-icon": { share: 0.48 },
+  favicon: { pixels: 96, share: 0.82, fill: ground, rounding: 0.22 },
+  "notification-icon": { pixels: 96, share: 0.96, dotInk: line },
+  "splash-light": { share: 0.76, ink: ground },
+  "splash-dark": { share: 0.76 },
+};
+
+mkdirSync(assets, { recursive: true });
+for (const [name, picture] of Object.entries(PICTURES)) {
+  const image = sharp(Buffer.from(draw(picture)));
+  // The App Store refuses an icon with an alpha channel.
+  if (name === "icon") image.removeAlpha();
+  await image.toFile(fileURLToPath(new URL(`${name}.png`, assets)));
+}
