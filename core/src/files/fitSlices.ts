@@ -87,8 +87,9 @@ export function* sliceFit(bytes: Uint8Array): Generator<FitSlice> {
     const start = at + bytes[at];
     const size = viewOf(bytes).getUint32(at + DATA_SIZE_AT, true);
     // A device writes the size when it closes the file, which a flat battery prevents.
-    const closed = size > 0 || bytes.length === start + CRC_BYTES;
-    const end = closed ? start + size : Infinity;
+    const afterCrc = start + CRC_BYTES;
+    const empty = afterCrc === bytes.length || startsFit(bytes, afterCrc);
+    const end = size > 0 || empty ? start + size : Infinity;
     const read = yield* sliceMessages(
       bytes,
       start,

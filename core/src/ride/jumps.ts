@@ -95,12 +95,14 @@ export function flushJumpFilter(state: JumpFilterState): TrackPoint[] {
 /** Drops a short opening from which the rest of a whole track is out of reach. */
 export function withoutFalseStart(points: TrackPoint[]): TrackPoint[] {
   const limit = Math.min(MAX_FALSE_START_POINTS, points.length >> 1);
+  const later = points[Math.min(2 * limit, points.length - 1)];
   for (let index = limit; index > 0; index--) {
     const start = points[index];
     if (
       metersBetween(points[index - 1], start) > FALSE_START_JUMP_M &&
       !canReach(points[index - 1], start) &&
-      !canReach(points[0], start)
+      !canReach(points[0], start) &&
+      canReach(start, later)
     ) {
       return points.slice(index);
     }

@@ -66,13 +66,14 @@ function progressKmh(recent: TrackPoint[], point: TrackPoint): number {
   return slowest;
 }
 
-/** Setting off is noticed late; this is the time of the recent point where it began. */
-function departureTime(recent: TrackPoint[], point: TrackPoint): number {
+/** Setting off is noticed late; this is the time of the point where it began. */
+function departureTime(standing: TrackPoint[], point: TrackPoint): number {
   const lead = (from: TrackPoint): number =>
     metersBetween(from, point) -
     ((point.t - from.t) / SECOND_MS) * (RESUME_ABOVE_KMH / KMH_PER_MS);
-  return recent.reduce((best, from) => (lead(from) >= lead(best) ? from : best))
-    .t;
+  return standing.reduce((best, from) =>
+    lead(from) >= lead(best) ? from : best,
+  ).t;
 }
 
 function restartAt(motion: Motion, point: TrackPoint): void {
@@ -120,7 +121,8 @@ export function advance(
   const kmh = measured ?? progressKmh(recent, point);
   if (motion.autoPaused && kmh > RESUME_ABOVE_KMH) {
     motion.autoPaused = false;
-    motion.countedTo = Math.max(motion.countedTo, departureTime(recent, point));
+    const standing = recent.filter(({ t }) => t >= motion.countedTo);
+    motion.countedTo = departureTime(standing, point);
   }
   if (kmh < HOLD_BELOW_KMH) {
     motion.autoPaused ||= point.t - motion.countedTo >= AUTO_PAUSE_AFTER_MS;

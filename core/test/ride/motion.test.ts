@@ -1,0 +1,151 @@
+import { describe, expect, test } from "vitest";
+import { METERS_PER_DEGREE } from "../../src/geo";
+import {
+  addPoint,
+  liveReadings,
+  measureTrack,
+  startMetrics,
+} from "../../src/ride";
+import { rideNorth, seededNoise } from "../support/rides";
+
+function liveAfterEach(points) {
+  const state = startMetrics();
+  return points.map((point) => {
+    addPoint(state, point);
+    return liveReadings(state);
+  });
+}
+
+const stopFor = (sec) => [
+  { sec: 60, kmh: 18 },
+  { sec, kmh: 0 },
+  { sec: 60, kmh: 18 },
+];
+
+describe("auto-pause", () => {
+  test.each([0, -1])(
+    "6 km/h with the speed reported as %i is riding",
+    (speedMs) => {
+      const live = liveAfterEach(
+        rideNorth([{ sec: 600, kmh: 6 }], () => ({ speedMs })),
+      );
+      expect(live.filter(({ autoPaused }) => autoPaused)).toEqual([]);
+      expect(live.at(-1)).toMatchObject({ movingSec: 600, distanceM: 1000 });
+      expect(live.at(-1).speedKmh).toBeCloseTo(6, 0);
+    },
+  );
+
+  test("the timer holds at once, and a stop under 5 s counts when the rider moves on", () => {
+    const live = liveAfterEach(rideNorth(stopFor(4)));
+    expect(live[64]).toMatchObject({ movingSec: 60, autoPaused: false });
+    expect(live.at(-1).movingSec).toBe(124);
+  });
+
+  test("it starts after 5 s, which then do not count", () => {
+    const live = liveAfterEach(rideNorth(stopFor(5)));
+    expect(live[65]).toMatchObject({ autoPaused: true, speedKmh: 0 });
+    expect(live.at(-1)).toMatchObject({ movingSec: 120, distanceM: 600 });
+  });
+
+  test("it ends only above 4 km/h", () => {
+    const live = liveAfterEach(
+      rideNorth([
+        { sec: 20, kmh: 3 },
+        { sec: 10, kmh: 0 },
+        { sec: 20, kmh: 3.5 },
+        { sec: 1, kmh: 4.2 },
+      ]),
+    );
+    expect(live[50]).toMatchObject({ autoPaused: true, movingSec: 20 });
+    expect(live[51]).toMatchObject({ autoPaused: false, movingSec: 21 });
+  });
+
+  test.each([
+    ["the device's speed", {}],
+    ["positions alone", { speedMs: null }],
+  ])("ride 30 min, rest 5, ride 1 is 31 min, by %s", (_, change) => {
+    const legs = [
+      { sec: 1800, kmh: 18 },
+      { sec: 300, kmh: 0 },
+      { sec: 60, kmh: 18 },
+    ];
+    expect(measureTrack(rideNorth(legs, () => change))).toMatchObject({
+      movingSec: 31 * 60,
+      distanceM: 9300,
+      avgKmh: 18,
+    });
+  });
+
+  test.each([1, 2, 3, 4, 5, 6])(
+    "standing with drift and a heart rate adds nothing (seed %i)",
+    (seed) => {
+      const noise = seededNoise(seed);
+      const drift = () => (1.5 * noise()) / METERS_PER_DEGREE;
+      const live = liveAfterEach(
+        rideNorth(stopFor(600), ({ lat, lon, speedMs }, second) => ({
+          speedMs: seed % 2 ? null : 0,
+          hr: 120,
+          altM: 100 + (speedMs ? 0 : 6 * noise() + second / 50),
+          ...(speedMs ? {} : { lat: lat + drift(), lon: lon + drift() }),
+        })),
+      );
+      expect(live[70].autoPaused).toBe(true);
+      expect(live[660]).toEqual(live[70]);
+      expect(live[660].distanceM).toBeLessThan(310);
+      expect(live.at(-1).ascentM).toBe(0);
+      expect(Math.abs(live.at(-1).movingSec - 120)).toBeLessThanOrEqual(5);
+    },
+  );
+
+  test("turning round is not a stop", () => {
+    const out = rideNorth([{ sec: 60, kmh: 18 }], () => ({ speedMs: null }));
+    const back = out.slice(1).map((point, index) => ({
+      ...out[59 - index],
+      t: point.t + 60_000,
+    }));
+    const live = liveAfterEach([...out, ...back]);
+    expect(live.filter(({ autoPaused }) => autoPaused)).toEqual([]);
+    expect(live.at(-1)).toMatchObject({ movingSec: 120, distanceM: 600 });
+  });
+
+  test("a silent receiver reads as a stop of unknown speed", () => {
+    const state = startMetrics();
+    const points = rideNorth([{ sec: 10, kmh: 18 }]);
+    for (const point of points) addPoint(state, point);
+    const after = (sec) => liveReadings(state, points[10].t + sec * 1000);
+    expect(after(3)).toMatchObject({ autoPaused: false, speedKmh: 18 });
+    expect(after(9)).toMatchObject({ autoPaused: true, speedKmh: null });
+  });
+});
+
+describe("a gap between fixes", () => {
+  const across = (gap, change = {}) => {
+    const [before, , after] = stopFor(0);
+    const points = rideNorth([before, gap, after]);
+    points.splice(61, gap.sec - 1);
+    Object.assign(points[61], change);
+    return measureTrack(points);
+  };
+
+  test.each([
+    [{ sec: 120, kmh: 30 }, 240, 1600],
+    [{ sec: 600, kmh: 6 }, 720, 1600],
+  ])("%o is bridged", (gap, movingSec, distanceM) => {
+    expect(across(gap)).toMatchObject({ movingSec, distanceM });
+  });
+
+  test.each([
+    { sec: 120, kmh: 3.9 },
+    { sec: 120, kmh: 81 },
+    { sec: 601, kmh: 20 },
+  ])("%o is paused time", (gap) => {
+    expect(across(gap)).toMatchObject({ movingSec: 120, distanceM: 600 });
+  });
+
+  test.each([2, 120])("a manual pause of %i s is never bridged", (sec) => {
+    expect(across({ sec, kmh: 20 }, { afterPause: true })).toMatchObject({
+      movingSec: 120,
+      distanceM: 600,
+    });
+  });
+});
