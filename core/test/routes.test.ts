@@ -2,7 +2,17 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { ROUTE_MAX_POINTS, routeSchema } from "../src/contract";
 import { METERS_PER_DEGREE, simplifyLine } from "../src/geo";
-import { listRoutes, routeFromPoints } from "../src/routes";
+import {
+  addStop,
+  heightProfileOf,
+  listRoutes,
+  moveStop,
+  NEW_PLAN,
+  removeStop,
+  requestFor,
+  routeFromPoints,
+  stepTarget,
+} from "../src/routes";
 import { openTestStore } from "./support/stores";
 
 const at = (eastM, northM, altM = null) => ({
@@ -73,4 +83,51 @@ it("lists routes newest first, without geometry or deleted ones", async () => {
       syncState: "pending",
     })),
   );
+});
+
+describe("a plan", () => {
+  const stop = (lat) => ({ lat, lon: 0, name: `at ${lat}` });
+  const planOf = (mode, ...lats) =>
+    lats.map(stop).reduce(addStop, { ...NEW_PLAN, mode });
+  const latsOf = (plan) => requestFor(plan)?.waypoints.map(([lat]) => lat);
+
+  it("takes as many stops as its mode has room for", () => {
+    expect(latsOf(planOf("p2p", 1))).toBeUndefined();
+    expect(latsOf(planOf("p2p", 1, 2, 3))).toEqual([1, 3]);
+    expect(latsOf(planOf("loop", 1, 2))).toEqual([2]);
+    const many = lineOf(30, (index) => index);
+    expect(latsOf(planOf("waypoints", ...many))).toHaveLength(20);
+  });
+
+  it("keeps its stops through a look at another mode", () => {
+    const plan = planOf("waypoints", 1, 2, 3);
+    expect(latsOf({ ...plan, mode: "p2p" })).toEqual([1, 3]);
+    expect(latsOf({ ...plan, mode: "loop" })).toEqual([1]);
+    expect(latsOf(removeStop(plan, 0))).toEqual([2, 3]);
+  });
+
+  it("moves the stop that is shown, and forgets its name", () => {
+    const plan = { ...planOf("waypoints", 1, 2, 3), mode: "p2p" };
+    expect(moveStop(plan, 1, { lat: 9, lon: 9 }).stops).toEqual([
+      stop(1),
+      { lat: 9, lon: 9 },
+    ]);
+  });
+
+  it("steps its target through round numbers of the rider's unit", () => {
+    expect(stepTarget(20, 1, "metric")).toBe(25);
+    expect(stepTarget(20, -1, "imperial")).toBeCloseTo(16.09, 2);
+    expect(stepTarget(16.09344, 1, "imperial")).toBeCloseTo(24.14, 2);
+    expect(stepTarget(5, -1, "metric")).toBeNull();
+    expect(stepTarget(200, 1, "metric")).toBeNull();
+  });
+});
+
+it("charts heights evenly, across points that lack one or stand still", () => {
+  const geometry = [at(0, 0, 100), at(0, 0, 100), at(100, 0), at(1000, 0, 200)];
+  const profile = heightProfileOf(geometry.map(Object.values));
+  expect(profile[0].altM).toBe(100);
+  expect(profile[60].distanceM).toBeCloseTo(500);
+  expect(profile[60].altM).toBeCloseTo(150);
+  expect(heightProfileOf(geometry.slice(1, 3).map(Object.values))).toEqual([]);
 });

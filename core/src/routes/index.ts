@@ -1,2 +1,4 @@
 export * from "./fromPoints";
+export * from "./heights";
 export * from "./list";
+export * from "./plan";

@@ -10,6 +10,7 @@ export { default as profile } from "./profile.json";
 export { default as progress } from "./progress.json";
 export { default as recorder } from "./recorder.json";
 export { default as recording } from "./recording.json";
+export { default as routes } from "./routes.json";
 export { default as sensors } from "./sensors.json";
 export { default as signIn } from "./signIn.json";
 export { default as tabs } from "./tabs.json";

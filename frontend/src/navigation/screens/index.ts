@@ -22,6 +22,9 @@ export { TripsScreen as Trips } from "./trips/TripsScreen";
 // Sharing
 
 // Routes
+export { RouteDetailScreen as RouteDetail } from "./routes/RouteDetailScreen";
+export { RoutePlannerScreen as RoutePlanner } from "./routes/RoutePlannerScreen";
+export { RoutesScreen as Routes } from "./routes/RoutesScreen";
 
 // Import
 export { ImportScreen as Import } from "./import/ImportScreen";
