@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { Provider as ReduxProvider } from "react-redux";
 import { CrashBoundary } from "./components/CrashBoundary";
@@ -10,6 +10,7 @@ import { Navigation } from "./navigation/Navigation";
 import { RiderNavigation } from "./navigation/RiderNavigation";
 import { useRecorder } from "./recorder";
 import { reduxStore } from "./state/store";
+import { attachSyncTriggers } from "./sync/triggers";
 
 const isPublicLink =
   Platform.OS === "web" && /^\/[ur]\//.test(window.location.pathname);
@@ -34,6 +35,7 @@ function AccountServices(): null {
 /** Hooks called here outlive sign-outs and crashed screens. */
 function RiderApp(): ReactElement {
   useRecorder();
+  useEffect(attachSyncTriggers, []);
   return (
     <CrashBoundary>
       <AccountProvider>

@@ -37,9 +37,7 @@ test.each([
   ],
   [
     "forgets which edits it has judged",
-    findingOnly((held) =>
-      held.map((each) => ({ ...each, ledger: { ...each.ledger, judged: {} } })),
-    ),
+    findingOnly((held) => held.map((each) => ({ ...each, ledger: {} }))),
   ],
   [
     "hides a restore",

@@ -14,6 +14,8 @@ export interface SyncRecord {
   deleted: boolean;
   /** When each editable field last changed, as the server settled it. */
   stamps: Stamps;
+  /** The phone that wrote each field, and so has seen it even if the reply was lost. */
+  authors?: Record<string, string | undefined>;
   [field: string]: unknown;
 }
 
@@ -25,7 +27,9 @@ export interface Change {
 
 const LAST_STAMP = Date.UTC(9999, 0);
 const stamp = z.int().min(0).max(LAST_STAMP);
-const stamps = z.record(z.string().max(40), stamp);
+const fieldName = z.string().max(40);
+const stamps = z.record(fieldName, stamp);
+const authors = z.record(fieldName, uuid).optional();
 
 function byKind<T>(make: (kind: KindName) => T): Record<KindName, T> {
   const entries = KIND_NAMES.map((kind) => [kind, make(kind)]);
@@ -33,7 +37,7 @@ function byKind<T>(make: (kind: KindName) => T): Record<KindName, T> {
 }
 
 export const RECORD_SCHEMAS = byKind((kind): z.ZodType<SyncRecord> => {
-  const marks = { id: KINDS[kind].id, updatedAt: instant, stamps };
+  const marks = { id: KINDS[kind].id, updatedAt: instant, stamps, authors };
   return z.discriminatedUnion("deleted", [
     z.object({
       ...marks,

@@ -76,6 +76,6 @@ export function toStored<K extends KindName>({
   syncState,
   refusal,
 }: RecordRow): Stored<K> {
-  const { stamps, deleted, ...fields } = record;
+  const { stamps, authors, deleted, ...fields } = record;
   return { ...fields, syncState, refusal } as unknown as Stored<K>;
 }

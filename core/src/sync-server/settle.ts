@@ -5,13 +5,8 @@ import {
   type SyncRecord,
 } from "../contract";
 
-/** What the server remembers about a record so that it can judge the next change. */
-export interface Ledger {
-  /** Each phone's latest edit that was judged; one sent again is skipped. */
-  judged: Record<string, number>;
-  /** The phone that wrote each field, and so has seen it even if the reply was lost. */
-  authors: Record<string, string | undefined>;
-}
+/** Each phone's latest edit of a record that was judged; one sent again is skipped. */
+export type Ledger = Record<string, number>;
 
 export interface Settled {
   record: SyncRecord;
@@ -50,10 +45,10 @@ function judgeEdit(
   sender: Sender,
 ): Win | null {
   const { phoneId: author, now } = sender;
-  if (edits[field] <= (held.ledger.judged[author] ?? 0)) return null;
+  if (edits[field] <= (held.ledger[author] ?? 0)) return null;
   const current = held.record.stamps[field] ?? 0;
   const seen = sent.stamps[field] ?? 0;
-  const sawCurrent = seen >= current || held.ledger.authors[field] === author;
+  const sawCurrent = seen >= current || held.record.authors?.[field] === author;
   const time = onServerClock(edits[field], sender);
   const stamp = Math.max(time, current + 1, Math.min(seen + 1, now));
 
@@ -87,16 +82,20 @@ function judgeCopy(
   const seen = sent.stamps[field] ?? 0;
   if (seen > now + CLOCK_TOLERANCE_MS) return null;
   const stamps = { [field]: Math.max(seen, current + 1) };
-  if (field !== PRIVACY_FIELD) return seen > current ? { stamps } : null;
+  const author = sent.authors?.[field];
+  if (field !== PRIVACY_FIELD)
+    return seen > current ? { stamps, author } : null;
   if (!sent[field]) {
     const outranked = held[field]
       ? (held.stamps[PUBLISHED_OVER] ?? 0)
       : current;
-    return seen > outranked ? { stamps } : null;
+    return seen > outranked
+      ? { stamps, author: seen > current ? author : undefined }
+      : null;
   }
   const publishedOver = Math.min(sent.stamps[PUBLISHED_OVER] ?? 0, seen);
   return seen > current && (held[field] || publishedOver >= current)
-    ? { stamps: { ...stamps, [PUBLISHED_OVER]: publishedOver } }
+    ? { stamps: { ...stamps, [PUBLISHED_OVER]: publishedOver }, author }
     : null;
 }
 
@@ -112,25 +111,23 @@ export function settle(
   const updatedAt = toInstant(
     onServerClock(Date.parse(sent.updatedAt), sender),
   );
-  const noLedger = { judged: {}, authors: {} };
   if (sent.deleted)
     return {
       record: { id: sent.id, deleted: true, stamps: {}, updatedAt },
-      ledger: noLedger,
+      ledger: {},
     };
 
   const before = held ?? {
-    record: { ...sent, stamps: {}, updatedAt },
-    ledger: noLedger,
+    record: { ...sent, stamps: {}, authors: {}, updatedAt },
+    ledger: {},
   };
+  const authors = { ...before.record.authors };
   const record: SyncRecord = {
     ...before.record,
     stamps: { ...before.record.stamps },
+    authors,
   };
-  const ledger: Ledger = {
-    judged: { ...before.ledger.judged },
-    authors: { ...before.ledger.authors },
-  };
+  const ledger: Ledger = { ...before.ledger };
   for (const field of editable) {
     record.stamps[field] ??= 0;
     const edited = field in edits;
@@ -138,14 +135,15 @@ export function settle(
       ? judgeEdit(field, before, change, sender)
       : judgeCopy(field, before.record, sent, sender.now);
     if (edited)
-      ledger.judged[sender.phoneId] = Math.max(
-        ledger.judged[sender.phoneId] ?? 0,
+      ledger[sender.phoneId] = Math.max(
+        ledger[sender.phoneId] ?? 0,
         edits[field],
       );
     if (!win) continue;
     record[field] = sent[field];
     Object.assign(record.stamps, win.stamps);
-    ledger.authors[field] = win.author;
+    if (win.author) authors[field] = win.author;
+    else delete authors[field];
   }
   const newest = Math.max(0, ...Object.values(record.stamps));
   if (newest > 0) record.updatedAt = toInstant(newest);

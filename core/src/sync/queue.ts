@@ -16,6 +16,11 @@ const scheduleSchema = z.object({
 /** When to try again after a failed pass. Losing it loses nothing but the count. */
 export type RetrySchedule = z.infer<typeof scheduleSchema>;
 
+/** Anything that is not a schedule, as from corrupt storage, is no schedule. */
+export function toRetrySchedule(saved: unknown): RetrySchedule | null {
+  return scheduleSchema.safeParse(saved).data ?? null;
+}
+
 export interface QueueStatus {
   syncing: boolean;
   schedule: RetrySchedule | null;
@@ -47,8 +52,7 @@ export class RetryQueue {
   private readonly unsubscribe: () => void;
 
   constructor(private readonly options: QueueOptions) {
-    this.schedule =
-      scheduleSchema.safeParse(options.savedSchedule).data ?? null;
+    this.schedule = toRetrySchedule(options.savedSchedule);
     this.unsubscribe = options.store.subscribe(({ origin }) => {
       if (origin === "rider") void this.sync("change");
     });
@@ -65,12 +69,10 @@ export class RetryQueue {
     return (this.passes ??= this.runPasses());
   }
 
-  /** Resolves when the pass under way, if any, has ended. */
-  async stop(): Promise<void> {
+  stop(): void {
     this.stopped = true;
     this.unsubscribe();
     this.cancelTimer?.();
-    await this.passes;
   }
 
   private remainingMs(): number {

@@ -14,25 +14,33 @@ const synced = (record: SyncRecord): RecordRow => ({
   refusal: null,
 });
 
-/** The server's record, with this phone's value and stamp for each of `kept`. */
+/** `remote`'s entries, with `local`'s, or its lack of one, for each of `kept`. */
+function overlay<T>(
+  kept: string[],
+  local: Record<string, T> = {},
+  remote: Record<string, T> = {},
+): Record<string, T> {
+  const entries = { ...remote };
+  for (const field of kept) {
+    if (field in local) entries[field] = local[field];
+    else delete entries[field];
+  }
+  return entries;
+}
+
+/** The server's record, with this phone's state of each of `kept`. */
 function keeping(
   kept: string[],
   local: SyncRecord,
   remote: SyncRecord,
 ): SyncRecord {
   if (kept.length === 0) return remote;
-  const record: SyncRecord = {
-    ...remote,
-    stamps: { ...remote.stamps },
-    updatedAt: local.updatedAt,
+  return {
+    ...(overlay([...kept, "updatedAt"], local, remote) as SyncRecord),
+    // A stamp says what the edit replaced, so a newer one must not slip under it.
+    stamps: overlay(kept, local.stamps, remote.stamps),
+    authors: overlay(kept, local.authors, remote.authors),
   };
-  for (const field of kept) {
-    record[field] = local[field];
-    // The stamp says what the edit replaced, so a newer one must not slip under it.
-    if (field in local.stamps) record.stamps[field] = local.stamps[field];
-    else delete record.stamps[field];
-  }
-  return record;
 }
 
 /** The row after the server has judged `sent`. An edit made meanwhile stays owed. */

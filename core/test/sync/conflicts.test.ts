@@ -118,3 +118,20 @@ test("two phones that set the same week's goal make one", async () => {
   ]);
   expect(await b.store.list("goal")).toEqual(await a.store.list("goal"));
 });
+
+test("after a restore, a slow phone still overwrites its own edit whose reply it lost", async () => {
+  const { twoPhones, syncAll, repository, server } = syncWorld();
+  const { a, b, id } = await twoPhones(-YEAR_MS);
+  const restore = repository.backUp();
+  await a.edit(id, { name: "First" });
+  a.carry = (request) =>
+    server.transport(request).then(() => Promise.reject(new Error("reset")));
+  await expect(a.sync()).rejects.toThrow();
+  a.carry = server.transport;
+  await b.sync();
+  restore();
+  await b.sync();
+  await a.edit(id, { name: "Second" });
+  await syncAll(a, b);
+  expect((await b.ride(id)).name).toBe("Second");
+});

@@ -101,7 +101,7 @@ test("Retry-After is honoured, by the timer and by saves", async () => {
 test("the backoff survives a restart", async () => {
   const { phone, queue, clock, wait } = await rideSavedDuringOutage();
   await wait(DAY);
-  await queue.stop();
+  queue.stop();
   await wait(DAY);
   await phone
     .startQueue(JSON.parse(JSON.stringify(phone.schedule)))
@@ -121,7 +121,7 @@ test.each([
   async (saved) => {
     const { phone, queue, wait, heal, state } = await rideSavedDuringOutage();
     await wait(MINUTE);
-    await queue.stop();
+    queue.stop();
     heal();
     await phone.startQueue(saved).sync("background");
     expect(await state()).toBe("synced");
@@ -131,7 +131,7 @@ test.each([
 test("a stopped queue sends nothing more", async () => {
   const { phone, queue, wait, uploadTimes } = await rideSavedDuringOutage();
   await wait(0);
-  await queue.stop();
+  queue.stop();
   await phone.save();
   await wait(DAY);
   expect(uploadTimes()).toHaveLength(1);

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SyncPill } from "../components/sync/SyncPill";
 import { COLUMN_WIDTH } from "../constants/theme";
 import { LivePill } from "./screens/recording/LivePill";
 
@@ -7,6 +8,7 @@ import { LivePill } from "./screens/recording/LivePill";
 export function Pills(): ReactNode {
   return (
     <View style={styles.pills}>
+      <SyncPill />
       <LivePill />
     </View>
   );

@@ -14,6 +14,10 @@ jest.mock("expo-notifications", () => ({
   scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
   dismissNotificationAsync: jest.fn(async () => undefined),
 }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));

@@ -13,6 +13,7 @@ export { default as recording } from "./recording.json";
 export { default as routes } from "./routes.json";
 export { default as sensors } from "./sensors.json";
 export { default as signIn } from "./signIn.json";
+export { default as sync } from "./sync.json";
 export { default as tabs } from "./tabs.json";
 export { default as trips } from "./trips.json";
 export { default as units } from "./units.json";

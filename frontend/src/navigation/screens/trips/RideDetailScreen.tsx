@@ -11,6 +11,7 @@ import {
   TitleBlock,
   useContentStyle,
 } from "../../../components";
+import { RideSyncNote } from "../../../components/sync/RideSyncNote";
 import { space } from "../../../constants/theme";
 import { useRecord } from "../../../hooks/useStoreQuery";
 import { useFormat } from "../../../i18n";
@@ -35,6 +36,7 @@ function RideDetail({ ride }: { ride: Stored<"ride"> }): ReactNode {
     <View style={styles.header}>
       <TitleBlock overline={date} title={ride.name} />
       <RideFigures ride={ride} />
+      <RideSyncNote ride={ride} />
       <RideButtons ride={ride} />
       <TrackSections ride={ride} />
       <RideBike ride={ride} />

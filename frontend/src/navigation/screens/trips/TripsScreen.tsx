@@ -15,6 +15,9 @@ import {
   Text,
   useContentStyle,
 } from "../../../components";
+import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
+import { StaleNotice } from "../../../components/sync/StaleNotice";
+import { SyncBadge } from "../../../components/sync/SyncBadge";
 import { TripCard } from "../../../components/TripCard";
 import { useTrips } from "../../../hooks/useTrips";
 import type { RouteProps } from "../../routes";
@@ -28,7 +31,9 @@ const Trip = memo(function Trip({ ride }: { ride: Stored<"ride"> }) {
       ride={ride}
       onPress={() => navigation.navigate("RideDetail", { rideId: ride.id })}
       corner={<FavoriteStar ride={ride} variant="bare" />}
-    />
+    >
+      <SyncBadge state={ride.syncState} />
+    </TripCard>
   );
 });
 
@@ -60,6 +65,8 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
         onChangeText={(search) => change({ search })}
       />
       <TripFilters filter={filter} onChange={change} />
+      <StaleNotice />
+      <CarryOverOffer />
       <ErrorNotice error={trips.error} onRetry={trips.refetch} />
     </View>
   );

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, Icon, Pill, Text } from "..";
+import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useFormat } from "../../i18n";
+import { requestSync } from "../../sync/queue";
+
+/** Says what has not reached the server. A quick edit that goes straight through shows nothing. */
+export function SyncPill(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { owed, syncing, schedule } = useSyncStatus();
+  if (!owed) return null;
+  const { pendingRides, pendingChanges, failedRides, failedChanges } = owed;
+  const waiting = schedule !== null && pendingRides + pendingChanges > 0;
+  if (!waiting && failedRides + failedChanges === 0) return null;
+
+  const waitingTitle = pendingRides
+    ? t("sync.pill.ridesWaiting", { count: pendingRides })
+    : t("sync.pill.changesWaiting", { count: pendingChanges });
+  const failedTitle = failedRides
+    ? t("sync.pill.ridesFailed", { count: failedRides })
+    : t("sync.pill.changesFailed", { count: failedChanges });
+  const idleLine = waiting
+    ? t("sync.pill.nextTry", { time: format.date(schedule.nextTryAt, "time") })
+    : t("sync.pill.safe");
+
+  return (
+    <Pill
+      height={52}
+      right={
+        <Button
+          size="small"
+          variant="plain"
+          label={t("common.retry")}
+          busy={syncing}
+          onPress={() => requestSync("retry")}
+        />
+      }
+    >
+      <Icon
+        name={waiting ? "cloud-upload-outline" : "cloud-alert-outline"}
+        size={20}
+        color={waiting ? "text" : "danger"}
+      />
+      <View role="status" testID="sync-pill" style={styles.lines}>
+        <Text variant="chip">{waiting ? waitingTitle : failedTitle}</Text>
+        <Text variant="caption" color="secondary">
+          {syncing ? t("sync.pill.syncing") : idleLine}
+        </Text>
+      </View>
+    </Pill>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { flex: 1 } });

@@ -1,0 +1,4 @@
+import { defineBackgroundWork } from "../device/backgroundWork";
+import { syncNow } from "./queue";
+
+defineBackgroundWork(() => syncNow("background"));
