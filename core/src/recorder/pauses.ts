@@ -8,6 +8,8 @@ const LONGEST_DELAY_MS = 2 * MINUTE_MS;
 export interface Pause {
   from: number;
   to: number | null;
+  /** The last fix before it, if that was on the phone's clock: what lies between is only late. */
+  lastFixAt: number | null;
 }
 
 /** The stretches between pauses. Fixes arrive late, so each is sorted in by its own time. */
@@ -28,6 +30,21 @@ export function startLegs(at: number): Legs {
   return { current: 0, beganAt: at, pauses: [] };
 }
 
+export function beginPause(
+  legs: Legs,
+  at: number,
+  lastFixAt: number | undefined,
+  heardAt: number,
+): void {
+  const onPhoneClock =
+    lastFixAt !== undefined && heardAt - lastFixAt <= LONGEST_DELAY_MS;
+  legs.pauses.push({
+    from: at,
+    to: null,
+    lastFixAt: onPhoneClock ? lastFixAt : null,
+  });
+}
+
 function wasTakenBefore(
   moment: number,
   { point, arrivedAt }: Arrival,
@@ -42,9 +59,11 @@ function wasTakenBefore(
 
 /** Gives a fix its leg, or `null` if it was taken during a pause. Changes `legs`. */
 export function assignLeg(legs: Legs, arrival: Arrival): Sighting | null {
+  const { t } = arrival.point;
   while (legs.pauses.length > 0) {
-    const { from, to } = legs.pauses[0];
-    if (wasTakenBefore(from, arrival) || arrival.point.t === from) break;
+    const { from, to, lastFixAt } = legs.pauses[0];
+    const wasAwaited = t > (lastFixAt ?? Infinity) && t <= from;
+    if (wasAwaited || t === from || wasTakenBefore(from, arrival)) break;
     if (to === null || wasTakenBefore(to, arrival)) return null;
     legs.pauses.shift();
     legs.current++;

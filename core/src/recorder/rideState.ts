@@ -14,7 +14,7 @@ import {
 import type { TrackPoint } from "../track";
 import type { Shield } from "./attachments";
 import type { Arrival } from "./fix";
-import { assignLeg, startLegs, type Legs } from "./pauses";
+import { assignLeg, beginPause, startLegs, type Legs } from "./pauses";
 import {
   flushTimeline,
   inRidingOrder,
@@ -107,7 +107,7 @@ export function changeStatus(
 ): void {
   const { pauses } = ride.legs;
   if (ride.status === "recording" && status !== "recording")
-    pauses.push({ from: at, to: null });
+    beginPause(ride.legs, at, lastMark(ride.timeline)?.t, ride.heardAt);
   if (ride.status !== "recording" && status === "recording") {
     pauses[pauses.length - 1].to = at;
     ride.heardAt = at;

@@ -286,16 +286,19 @@ describe("pauses", () => {
     ).toEqual([steady[130].t]);
   });
 
-  test("a batch that arrives after Stop counts up to Stop", async () => {
-    const recorder = await startedRecorder();
-    await feed(recorder, steady.slice(0, 280));
-    await recorder.stop(steady[290].t);
-    await recorder.receive(steady.slice(280), steady[300].t);
-    expect(await saved(recorder)).toMatchObject({
-      movingSec: 290,
-      pointCount: 291,
-    });
-  });
+  test.each([0, HOUR])(
+    "a batch that arrives after Stop, %i ms late, counts up to Stop",
+    async (lateMs) => {
+      const recorder = await startedRecorder();
+      await feed(recorder, steady.slice(0, 280));
+      await recorder.stop(steady[290].t);
+      await recorder.receive(steady.slice(280), steady[300].t + lateMs);
+      expect(await saved(recorder)).toMatchObject({
+        movingSec: 290,
+        pointCount: 291,
+      });
+    },
+  );
 
   test("a cached fix from the pause, delivered after Resume, bridges nothing", async () => {
     const fixes = ridden([[900, 24]]);

@@ -1,0 +1,57 @@
+import { execFile } from "node:child_process";
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import { promisify } from "node:util";
+import { expect, onTestFinished, test } from "vitest";
+import { bundleProgram } from "../../scripts/bundle.js";
+
+const program = await bundleProgram("crash-campaign");
+const campaign = (path, ...options) =>
+  promisify(execFile)(process.execPath, [path, "--seed", "1", ...options]);
+
+/** A copy of the whole program, recorder included, with one line gone wrong. */
+function withBug(sound, buggy) {
+  const source = readFileSync(program, "utf8");
+  expect(source).toMatch(sound);
+  const path = `${program}.planted-${process.pid}.js`;
+  writeFileSync(path, source.replace(sound, buggy));
+  onTestFinished(() => rmSync(path));
+  return path;
+}
+
+test("a short campaign of kills, failing writes and power cuts breaks no promise", async () => {
+  const tally = JSON.parse((await campaign(program, "--runs", "12")).stdout);
+  expect(tally.kills.riding + tally.kills.ending + tally.kills.ended).toBe(12);
+  expect(tally.failedWrites).toBeGreaterThan(150);
+  expect(tally).toMatchObject({ powerCuts: 12, failures: 0 });
+});
+
+test.each([
+  {
+    bug: "commits that come too seldom",
+    only: "kills",
+    change: [/BATCH_MS = 10 \*/, "BATCH_MS = 40 *"],
+    verdict: /More than the last 10 s were lost/,
+  },
+  {
+    bug: "a batch forgotten when its write fails",
+    only: "writes",
+    change: [
+      /this\.unwritten\.push\(batch\d*\)/,
+      "this.unwritten.length = 0; $&",
+    ],
+    verdict: /differ from the undisturbed/,
+  },
+  {
+    bug: "a Save that commits before the ride is written",
+    only: "power",
+    change: [
+      /await clearJournal\((\w+)\.sql\);/,
+      '$& await $1.sql.exec("COMMIT; BEGIN");',
+    ],
+    verdict: /The ride is gone/,
+  },
+])("catches $bug", async ({ only, change, verdict }) => {
+  await expect(
+    campaign(withBug(...change), "--runs", "60", "--only", only),
+  ).rejects.toThrow(verdict);
+});
