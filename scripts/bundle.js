@@ -12,7 +12,9 @@ const WORKSPACE_OF_PROGRAM = {
   "sync-campaign": "tools",
 };
 
-const REQUIRE_IN_ESM = `import { createRequire as createBundleRequire } from "node:module";
+// Bundled CommonJS libraries still call `require` for Node's own modules.
+const BANNER = `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from "node:module";
 const require = createBundleRequire(import.meta.url);`;
 
 /** Bundles a program if its sources changed, and returns the bundle's path. */
@@ -31,7 +33,7 @@ export async function bundleProgram(name) {
     write: false,
     platform: "node",
     format: "esm",
-    banner: { js: REQUIRE_IN_ESM },
+    banner: { js: BANNER },
     // The root's own dependencies carry binaries, so they stay installed packages.
     external: Object.keys({
       ...manifest.dependencies,
@@ -41,7 +43,7 @@ export async function bundleProgram(name) {
   // Several commands may start at once; none may load half a file.
   const unfinished = `${path}.${process.pid}`;
   mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(unfinished, outputFiles[0].contents);
+  writeFileSync(unfinished, outputFiles[0].contents, { mode: 0o755 });
   renameSync(unfinished, path);
   return path;
 }

@@ -37,6 +37,8 @@ export class Database {
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
       PRAGMA fullfsync = ON;
+      -- After a kill SQLite rereads the whole log, so a short one recovers sooner.
+      PRAGMA wal_autocheckpoint = 256;
       PRAGMA foreign_keys = ON;
     `);
     const database = new Database(driver);

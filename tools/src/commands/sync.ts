@@ -1,5 +1,3 @@
-import { ApiClient, fixedToken, httpTransport } from "@ride-tracker/core/api";
-import { countOwed, syncOnce } from "@ride-tracker/core/sync";
 import { Command } from "commander";
 import { openStoreIn } from "../nodeStore";
 import { printJson } from "../program";
@@ -25,6 +23,10 @@ export const syncCommand = new Command("sync")
         throw new Error(
           "The --api address must start with http:// or https://.",
         );
+      // Loaded here, so that the other commands start without an HTTP client.
+      const { ApiClient, fixedToken, httpTransport } =
+        await import("@ride-tracker/core/api");
+      const { countOwed, syncOnce } = await import("@ride-tracker/core/sync");
       const store = await openStoreIn(data);
       try {
         await syncOnce(

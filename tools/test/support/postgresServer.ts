@@ -1,0 +1,7 @@
+import { startThrowawayPostgres } from "../../src/throwawayPostgres";
+
+export default async function setUp() {
+  const { url, stop } = await startThrowawayPostgres();
+  process.env.TEST_DATABASE_URL = url;
+  return stop;
+}
