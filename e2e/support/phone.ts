@@ -1,22 +1,11 @@
 import { chromium } from "@playwright/test";
 import { once } from "node:events";
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
+import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { CHROMIUM_HINT, findChromium } from "../../scripts/chromium.js";
 import { installFakeGps } from "./fakeGps";
 
 const SCREENSHOTS = fileURLToPath(new URL("../screenshots", import.meta.url));
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-function findChromium() {
-  const path =
-    process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(delimiter)
-      .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)))
-      .find(existsSync);
-  if (!path) throw new Error("Put Chromium on PATH, or set CHROMIUM_PATH.");
-  return path;
-}
 
 /** The app in a phone-sized Chromium whose storage outlives the process. `page` is new after each launch. */
 export class Phone {
@@ -34,8 +23,10 @@ export class Phone {
   }
 
   async launch(path = "/") {
+    const executablePath = findChromium();
+    if (!executablePath) throw new Error(CHROMIUM_HINT);
     const context = await chromium.launchPersistentContext(this.profile, {
-      executablePath: findChromium(),
+      executablePath,
       args: ["--enable-unsafe-swiftshader"],
       baseURL: this.origins[0],
       viewport: { width: 390, height: 844 },
@@ -74,7 +65,15 @@ export class Phone {
         ? route.abort("internetdisconnected")
         : route.fallback();
     await this.context.route("**", onlyAppFiles);
-    await this.page.goto(path, { waitUntil: "networkidle" });
+    await this.page.goto(path);
+    // The first control appears once SQLite's own files have loaded too.
+    await this.page.getByRole("button").first().waitFor();
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.page.waitForFunction(() =>
+      [...document.scripts].every(
+        ({ src }) => !src || performance.getEntriesByName(src).length > 0,
+      ),
+    );
     await this.context.setOffline(true);
     await this.context.unroute("**", onlyAppFiles);
   }
