@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
+import mark from "./src/constants/mark.json";
 
 const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
 
@@ -10,9 +11,15 @@ const config: ExpoConfig = {
   version: "0.1.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: mark.iconColors.ground,
+    },
     permissions: [
       // Location batches arrive as persisted jobs; without this the first one crashes the app.
       "android.permission.RECEIVE_BOOT_COMPLETED",
@@ -24,7 +31,7 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
-  web: { output: "single" },
+  web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     [
       "expo-location",
@@ -69,7 +76,19 @@ const config: ExpoConfig = {
     "expo-background-task",
     "expo-font",
     "expo-localization",
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/notification-icon.png" }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 200,
+        backgroundColor: mark.iconColors.paper,
+        dark: {
+          image: "./assets/splash-dark.png",
+          backgroundColor: mark.iconColors.ground,
+        },
+      },
+    ],
     "expo-sqlite",
     "expo-web-browser",
   ],
