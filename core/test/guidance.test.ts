@@ -1,15 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import {
+  cueBetween,
   guide,
   prepareCourse,
   readGuidance,
   startGuidance,
 } from "../src/guidance";
-import { placeAt, walk } from "./support/plane";
-
-/** "0,0 500,0" is a line from the origin to 500 m east of it. */
-const path = (text) => text.split(" ").map((at) => at.split(",").map(Number));
+import { path, placeAt, walk } from "./support/plane";
 
 const STRAIGHT = path("0,0 3000,0");
 const LOOP = path("0,0 1000,0 1000,1000 0,1000 0,0");
@@ -239,4 +237,19 @@ describe("turns", () => {
     ]);
     expect([typesOf(wobbly), typesOf(curve)]).toEqual([["arrive"], ["arrive"]]);
   });
+});
+
+test("each turn, each leaving and the arrival is cued once", () => {
+  const way = "0,0 300,0 300,-200 400,-200 400,0 1000,0 1000,1000 1000,1200";
+  const readings = ride(courseOf(path("0,0 1000,0 1000,1000")), at5(way), {
+    wobble: (second) => [6 * Math.sin(second * 2), 6 * Math.cos(second * 2)],
+  });
+  const cues = readings.map((now, at) => cueBetween(readings[at - 1], now));
+  expect(cues.filter(Boolean)).toEqual([
+    "offCourse",
+    "backOnCourse",
+    "turnAhead",
+    "turnAhead",
+    "arrived",
+  ]);
 });

@@ -3,6 +3,11 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../src/geo";
 /** Meters east and north of an origin. */
 export type Spot = [east: number, north: number];
 
+/** "0,0 500,0" is a line from the origin to 500 m east of it. */
+export function path(text: string): Spot[] {
+  return text.split(" ").map((at) => at.split(",").map(Number) as Spot);
+}
+
 export function placeAt([east, north]: Spot, origin = { lat: 50, lon: 11.5 }) {
   const lat = origin.lat + north / METERS_PER_DEGREE;
   const scale = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);

@@ -22,11 +22,11 @@ function detailOf(guidance: Guidance): string {
 }
 
 /** With the screen locked, a notification says what the overlay would show. */
-export function alertRider(cue: Cue, guidance: Guidance): void {
+export async function alertRider(cue: Cue, guidance: Guidance): Promise<void> {
   if (cue === "backOnCourse") return clearGuidanceAlert();
   if (cue === "offCourse") Vibration.vibrate(OFF_COURSE_PATTERN_MS);
   if (AppState.currentState === "active") return;
-  void notify({
+  await notify({
     id: NOTIFICATION_ID,
     channel:
       cue === "offCourse"

@@ -10,6 +10,7 @@ import {
 } from "@ride-tracker/core/guidance";
 import type { LiveRide, PointObserver } from "@ride-tracker/core/recorder";
 import type { Store } from "@ride-tracker/core/store";
+import { adoptProfilePreferences } from "../i18n/profilePreferences";
 import { alertRider } from "./alerts";
 
 /** Stored with the ride, so that guidance carries on after a kill and repeats no alert. */
@@ -39,6 +40,7 @@ export const routeFollower: PointObserver<Following> = {
     if (loaded?.store === store && loaded.routeId === routeId) return;
     forgetRoute();
     if (!routeId) return;
+    await adoptProfilePreferences(store);
     const route = await store.get("route", routeId);
     loaded = {
       store,
@@ -58,7 +60,7 @@ export const routeFollower: PointObserver<Following> = {
     const state = guide(course, before?.state ?? startGuidance(), fix);
     const guidance = readGuidance(course, state);
     const cue = cueBetween(before?.guidance, guidance);
-    if (cue) alertRider(cue, guidance);
+    if (cue) alertRider(cue, guidance).catch(console.warn);
     return { state, guidance };
   },
 };

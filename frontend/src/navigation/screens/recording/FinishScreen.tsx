@@ -18,10 +18,11 @@ import { useDraft } from "../../../hooks/useDraft";
 import { rideControls } from "../../../recorder";
 import { useAppSelector } from "../../../state/store";
 import type { RouteProps } from "../../routes";
+import { RideFigures } from "../trips/RideFigures";
 import { DiscardRide } from "./DiscardRide";
 import { reportFailure } from "./reportFailure";
 import { BikeChoice } from "./RideChoices";
-import { RideFigures, RideHeadline, RideOutline } from "./RideSummary";
+import { RideHeadline, RideOutline } from "./RideSummary";
 import { RideWarnings } from "./RideWarnings";
 
 type Navigation = RouteProps<"Finish">["navigation"];
@@ -124,7 +125,7 @@ function Finish({
       <RideWarnings />
       {!empty && (
         <>
-          <RideFigures ride={ride} />
+          {ride.figures && <RideFigures ride={ride.figures} />}
           <Section title={t("recording.finish.name")}>
             <Input
               variant="bare"

@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionBar, Button, Screen } from "../../../components";
 import { rideControls } from "../../../recorder";
+import { RideFigures } from "../trips/RideFigures";
 import { DiscardRide } from "./DiscardRide";
 import { reportFailure } from "./reportFailure";
-import { RideFigures, RideHeadline, RideOutline } from "./RideSummary";
+import { RideHeadline, RideOutline } from "./RideSummary";
 
 export function RecoveryOffer({ ride }: { ride: LiveRide }): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export function RecoveryOffer({ ride }: { ride: LiveRide }): ReactNode {
             : "recording.recovery.emptyMessage",
         )}
       />
-      <RideFigures ride={ride} />
+      {ride.figures && <RideFigures ride={ride.figures} />}
       <RideOutline />
       {!kept && <DiscardRide />}
     </Screen>

@@ -2,7 +2,7 @@ import type { LiveRide } from "@ride-tracker/core/recorder";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Metric, MetricGrid, SerifLine, Text } from "../../../components";
+import { SerifLine, Text } from "../../../components";
 import { RideMap } from "../../../components/map";
 import { radius } from "../../../constants/theme";
 import { useFormat } from "../../../i18n";
@@ -24,43 +24,6 @@ export function RideHeadline({
       <SerifLine role="heading">{headline}</SerifLine>
       {message ? <Text color="secondary">{message}</Text> : null}
     </View>
-  );
-}
-
-export function RideFigures({
-  ride: { figures },
-}: {
-  ride: LiveRide;
-}): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!figures) return null;
-  const always = [
-    ["distance", format.distance(figures.distanceM, 2)],
-    ["time", format.duration(figures.movingSec)],
-    ["ascent", format.height(figures.ascentM)],
-    ["avgSpeed", format.speed(figures.avgKmh)],
-    ["maxSpeed", format.speed(figures.maxKmh)],
-    ["calories", format.energy(figures.kcal)],
-  ] as const;
-  const sensed = [
-    ["avgHeartRate", format.heartRate(figures.avgHr)],
-    ["maxHeartRate", format.heartRate(figures.maxHr)],
-    ["avgPower", format.power(figures.avgPowerW)],
-  ] as const;
-  return (
-    <MetricGrid>
-      {[...always, ...sensed.filter(([, figure]) => figure.unit)].map(
-        ([name, figure]) => (
-          <Metric
-            key={name}
-            testID={`summary-${name}`}
-            label={t(`recording.${name}`)}
-            figure={figure}
-          />
-        ),
-      )}
-    </MetricGrid>
   );
 }
 

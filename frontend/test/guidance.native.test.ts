@@ -1,0 +1,106 @@
+import { routeFromPoints } from "@ride-tracker/core/routes";
+import { path, placeAt } from "@ride-tracker/core/testing/plane";
+import { factoryReset, relaunch } from "./support/phone";
+
+const mockShown = [];
+jest.mock("../src/device/notifications", () => ({
+  notify: async ({ title, body }) => void mockShown.push(`${title}: ${body}`),
+  dismissNotification: async () => void mockShown.push("dismissed"),
+}));
+
+// It would register its hooks again after each relaunch, and nothing is rendered here.
+jest.mock("@testing-library/react-native", () => ({}));
+
+const ROUTE_ID = "7b1e4a52-3c0d-4f6e-9a11-2d5c8e7f0a33";
+const CORNERS = path("0,0 600,0 600,400").map((spot) => ({
+  ...placeAt(spot),
+  altM: null,
+}));
+
+/** A runtime that the system starts for the location task alone. */
+function launchLocked() {
+  relaunch();
+  const { AppState, Vibration } = require("react-native");
+  AppState.currentState = "background";
+  require("../src/recorder/locationTask");
+  return {
+    vibrate: jest.spyOn(Vibration, "vibrate").mockImplementation(),
+    ridePath: require("./support/ridePath").ridePath,
+    recorder: () => require("../src/recorder/recorders").fedRecorder(),
+  };
+}
+
+async function startOnRoute(profile = {}) {
+  require("react-native").AppState.currentState = "active";
+  const { store } = await require("./support/accounts").signInOnboarded();
+  await store.write(async (writer) => {
+    await writer.update("profile", "me", profile);
+    await writer.create(
+      "route",
+      ROUTE_ID,
+      routeFromPoints(CORNERS, { name: "Corner", ascentM: null }),
+    );
+  });
+  await require("../src/recorder").rideControls.start({ routeId: ROUTE_ID });
+}
+
+beforeEach(() => {
+  factoryReset();
+  require("./support/locationService").resetLocationService();
+  mockShown.length = 0;
+  jest.spyOn(Date, "now").mockReturnValue(Date.UTC(2025, 5, 14, 7));
+});
+afterEach(() => jest.restoreAllMocks());
+
+test("with the screen locked, leaving the route vibrates and notifies once, across restarts", async () => {
+  await startOnRoute();
+  await launchLocked().ridePath("0,0 200,0 200,-75");
+  expect(mockShown).toEqual([]);
+
+  const second = launchLocked();
+  await second.ridePath("200,-80 200,-120");
+  expect(second.vibrate).toHaveBeenCalledTimes(1);
+  const third = launchLocked();
+  await third.ridePath("205,-120 300,-120 300,0");
+  expect(third.vibrate).not.toHaveBeenCalled();
+  expect(mockShown).toEqual([
+    "Off course: Head back to the route.",
+    "dismissed",
+  ]);
+});
+
+test("turns and the arrival reach a locked screen, in the rider's units", async () => {
+  await startOnRoute({ units: "imperial" });
+  await launchLocked().ridePath("0,0 600,0 600,400");
+  expect(mockShown).toEqual([
+    expect.stringMatching(/^Turn left: In 4\d0\sft · 0\.3\smi left · ETA \d/),
+    expect.stringMatching(/^Reach the end of the route: In 4\d0\sft/),
+    "You have arrived: ",
+  ]);
+});
+
+test("an alert that fails costs neither a point nor the warning on screen", async () => {
+  await startOnRoute();
+  const app = launchLocked();
+  const warn = jest.spyOn(console, "warn").mockImplementation();
+  app.vibrate.mockImplementation(() => {
+    throw new Error("No vibrator");
+  });
+  await app.ridePath("0,0 100,0 100,-200");
+  expect(warn).toHaveBeenCalled();
+  expect((await app.recorder()).ride()).toMatchObject({
+    pointCount: 61,
+    observed: { guidance: { status: "offCourse" } },
+  });
+});
+
+test("deleting the route ends its alerts", async () => {
+  await startOnRoute();
+  const app = launchLocked();
+  await app.ridePath("0,0 100,0");
+  await (
+    await app.recorder()
+  ).store.write((writer) => writer.remove("route", ROUTE_ID));
+  await app.ridePath("100,-5 100,-200");
+  expect(app.vibrate).not.toHaveBeenCalled();
+});
