@@ -1,4 +1,4 @@
-import { metersBetween, type Position } from "../geo";
+import { lengthOf, metersBetween, type Position } from "../geo";
 import { kmhOver, MINUTE_MS, SECOND_MS } from "../ride";
 import type { Arrival } from "./fix";
 
@@ -15,8 +15,9 @@ const LONG_GAP_MS = 10 * MINUTE_MS;
 const CLOCK_SLACK_MS = 2 * SECOND_MS;
 /** Late and repeated batches come in a burst, or between current ones; a clock keeps going. */
 const PATIENCE_MS = 30 * SECOND_MS;
-/** Drift does not hold this speed over several fixes. */
+/** Drift does not keep this speed in one direction over several fixes. */
 const CLEARLY_RIDING_KMH = 10;
+const MIN_STRAIGHTNESS = 0.75;
 const DENSE_STEP_MS = 2 * SECOND_MS;
 const ASSUMED_KMH = 15;
 
@@ -29,7 +30,9 @@ interface Pace {
 function paceOf(marks: readonly Mark[]): Pace | null {
   if (marks.length < FIXES_TO_AGREE) return null;
   const [first, last] = [marks[0], marks[marks.length - 1]];
-  const kmh = kmhOver(metersBetween(first, last), last.t - first.t);
+  const meters = metersBetween(first, last);
+  if (meters < MIN_STRAIGHTNESS * lengthOf(marks)) return null;
+  const kmh = kmhOver(meters, last.t - first.t);
   const stepMs = Math.round((last.t - first.t) / (marks.length - 1));
   return kmh >= CLEARLY_RIDING_KMH && stepMs <= DENSE_STEP_MS
     ? { kmh, stepMs }

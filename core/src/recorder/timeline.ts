@@ -93,6 +93,12 @@ function joinClocks(timeline: Timeline, { point, legBeganAt }: Sighting): void {
   timeline.recent = [];
 }
 
+function repeatsRecent({ recent }: Timeline, { t, lat, lon }: Mark): boolean {
+  return recent.some(
+    (mark) => mark.t === t && mark.lat === lat && mark.lon === lon,
+  );
+}
+
 function holdBehind(
   timeline: Timeline,
   sighting: Sighting,
@@ -101,6 +107,10 @@ function holdBehind(
   const { point } = sighting;
   const last = lastMark(timeline);
   const run = timeline.behind;
+  if (repeatsRecent(timeline, point)) {
+    timeline.behind = [];
+    return [];
+  }
   const newest = run[run.length - 1]?.point;
   if (newest && point.t <= newest.t && point.t >= run[0].point.t) return [];
   if (

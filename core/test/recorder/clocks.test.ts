@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { sampleFix } from "../../src/recorder";
 import {
@@ -124,6 +125,40 @@ describe.each([-HOUR, HOUR])(
 );
 
 describe("real time is left alone", () => {
+  test("under drifting positions, jittery times, gaps and repeated batches", async () => {
+    const second = fc.record({
+      east: fc.integer({ min: -8, max: 8 }),
+      jitterMs: fc.nat(80),
+      event: fc.nat(30),
+      length: fc.integer({ min: 2, max: 40 }),
+    });
+    const seconds = fc.array(second, { minLength: 400, maxLength: 400 });
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(seconds), async (plan) => {
+        const recorder = await startedRecorder();
+        const delivered = [];
+        for (let index = 0; index < plan.length; index++) {
+          const { east, jitterMs, event, length } = plan[index];
+          const { t, lon } = fixes[index];
+          const fix = {
+            ...fixes[index],
+            t: t + jitterMs,
+            lon: lon + east / 74_000,
+            speedMs: -1,
+          };
+          delivered.push(fix);
+          await recorder.receive([fix], fix.t);
+          if (event === 0) index += length;
+          if (event > 25)
+            await recorder.receive(delivered.slice(-length), fix.t);
+        }
+        const { points } = await saved(recorder);
+        expect(points.map(({ t }) => t)).toEqual(delivered.map(({ t }) => t));
+      }),
+      { seed: 5, numRuns: 60, endOnFailure: true },
+    );
+  });
+
   test("a tunnel is bridged", async () => {
     const steady = ridden([[300, 24]]);
     expect(await recorded(steady.toSpliced(100, 90))).toMatchObject({

@@ -16,17 +16,23 @@ const ABANDONED_AFTER_MS = 10 * MINUTE_MS;
 
 const openers = new WeakMap<Store, () => Promise<Recorder>>();
 
-/** So that opening the app at home, hours after the battery died, adds nothing unasked. */
+/** Only then is a recovered ride offered to anyone. */
+async function isOwnerLooking({ store }: Recorder): Promise<boolean> {
+  const onScreen =
+    AppState.currentState === "active" || AppState.currentState === "inactive";
+  return onScreen && (await currentAccount())?.store === store;
+}
+
+/**
+ * Opening the app at home, hours after the battery died, must add nothing unasked.
+ * With nobody looking, a long silence is only a rest, and recording goes on.
+ */
 export async function pauseIfAbandoned(recorder: Recorder): Promise<void> {
   const ride = recorder.ride();
-  // With nobody looking, a long silence is only a rest, and recording must go on.
-  const watched =
-    AppState.currentState === "active" || AppState.currentState === "inactive";
+  if (ride?.status !== "recording" || ride.simulated) return;
   if (
-    ride &&
-    watched &&
-    !ride.simulated &&
-    Date.now() - ride.heardAt > ABANDONED_AFTER_MS
+    Date.now() - ride.heardAt > ABANDONED_AFTER_MS &&
+    (await isOwnerLooking(recorder))
   )
     await recorder.pause(ride.heardAt);
 }

@@ -148,8 +148,9 @@ describe("the account", () => {
 
     await app.ride(21, 32);
     await launchHeadless().ride(32, 41);
+    setClock(4000);
     const welcome = await launch();
-    await welcome.ride(41, 51);
+    await welcome.ride(4000, 4010);
     expect(welcome.shown().ride).toBeNull();
     await welcome.accounts.signIn(session);
     await settle();

@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
-import { openRecorder } from "../openRecorder";
 import { openSqlite } from "../sqlite";
 import { beforeEachWrite, endRide, rideToFinish } from "./scenario";
-import type { Rehearsal, TestBench, Witnessed } from "./testBench";
+import {
+  openUnsynced,
+  type Rehearsal,
+  type TestBench,
+  type Witnessed,
+} from "./testBench";
 
 /**
  * `once`: that write alone fails. `untilRetry`: so does every later one, until the rider
@@ -20,7 +24,7 @@ export async function failWriteAndJudge(
   const { scenario } = rehearsal;
   const file = bench.freshStore();
   let repaired = false;
-  const recorder = await openRecorder(
+  const recorder = await openUnsynced(
     beforeEachWrite(openSqlite(file), (write) => {
       const fails =
         failure === "once" ? write === failingWrite : write >= failingWrite;
