@@ -1,3 +1,4 @@
+import type { SyncRepository } from "@ride-tracker/core/sync-server";
 import Fastify, { type RouteOptions } from "fastify";
 import {
   serializerCompiler,
@@ -9,10 +10,11 @@ import type { Context } from "./context";
 import { CONTROLLERS } from "./controller";
 import type { App } from "./controller/types";
 import type { Db } from "./database/tables";
-import { answerError, notFound } from "./http/errors";
+import { answerError, describeError, notFound } from "./http/errors";
 import { setUpHeaders } from "./http/headers";
 import { serveWebApp } from "./http/webApp";
 import { keepFirstSecret } from "./repository/server";
+import { PostgresSyncRepository } from "./repository/sync";
 import { guard } from "./security/guard";
 import { randomToken } from "./security/hashing";
 
@@ -28,6 +30,7 @@ export interface AppOptions {
   config: Config;
   db: Db;
   now?: () => number;
+  syncRepository?: SyncRepository;
 }
 
 /** Long enough for the largest ride on a poor link, short enough to shed dead connections. */
@@ -50,9 +53,14 @@ export async function buildApp({
   config,
   db,
   now = Date.now,
+  syncRepository = new PostgresSyncRepository(db),
 }: AppOptions): Promise<App> {
   const app = Fastify({
-    logger: { level: "error", stream: process.stderr },
+    logger: {
+      level: "error",
+      stream: process.stderr,
+      serializers: { err: describeError },
+    },
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     connectionTimeout: IDLE_CONNECTION_MS,
     frameworkErrors: answerError,
@@ -60,6 +68,7 @@ export async function buildApp({
   const context: Context = {
     config,
     db,
+    syncRepository,
     now,
     secret: config.secret ?? (await keepFirstSecret(db, randomToken())),
     publicUrl: () => config.publicUrl ?? app.listeningOrigin,

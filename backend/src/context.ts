@@ -1,3 +1,4 @@
+import type { SyncRepository } from "@ride-tracker/core/sync-server";
 import type { Config } from "./config/config";
 import type { Db } from "./database/tables";
 
@@ -5,6 +6,7 @@ import type { Db } from "./database/tables";
 export interface Context {
   config: Config;
   db: Db;
+  syncRepository: SyncRepository;
   /** Milliseconds since 1970. */
   now: () => number;
   /** The same in every process on this database. */

@@ -6,3 +6,4 @@ const fromRoot = (path: string): string =>
 
 export const MIGRATIONS_DIR = fromRoot("backend/migrations");
 export const WEB_BUILD_DIR = fromRoot("frontend/dist");
+export const VALHALLA_HOST = fromRoot("backend/valhalla/host.js");

@@ -21,6 +21,8 @@ export interface Config {
   /** Addresses whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   providers: ProviderConfig[];
+  /** A MapLibre style that replaces the plain base map. */
+  mapStyleUrl?: string;
 }
 
 const isAddress = (text: string): boolean =>
@@ -59,6 +61,9 @@ const settingsSchema = z.object({
     .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
     .optional(),
   MAIL_FROM: z.string().includes("@", "must be an email address").optional(),
+  MAP_STYLE_URL: z
+    .url({ protocol: /^https$/, error: "must be an https:// address" })
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(",").map((entry) => entry.trim()))
@@ -102,5 +107,6 @@ export function readConfig(env: Environment): Config {
       SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : undefined,
     trustedProxies: settings.TRUST_PROXY,
     providers: readProviders(env),
+    mapStyleUrl: settings.MAP_STYLE_URL,
   };
 }

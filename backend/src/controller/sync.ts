@@ -11,7 +11,6 @@ import {
 import { z } from "zod";
 import type { Context } from "../context";
 import { bodyBudget } from "../http/bodyBudget";
-import { PostgresSyncRepository } from "../repository/sync";
 import type { RateLimit } from "../security/rateLimit";
 import { DERIVED_FIELDS } from "../service/derivedFields";
 import { createSyncService } from "../service/sync";
@@ -25,10 +24,7 @@ export const SYNC_RATE_LIMIT: RateLimit = {
 const BYTES = "application/octet-stream";
 
 export function syncController(app: App, context: Context): void {
-  const service = createSyncService(
-    new PostgresSyncRepository(context.db),
-    context.now,
-  );
+  const service = createSyncService(context.syncRepository, context.now);
   app.addContentTypeParser(
     BYTES,
     { parseAs: "buffer" },

@@ -46,7 +46,7 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const { status, code, message, retryAfterSec } = asRefusal(error);
-  if (status >= 500)
+  if (status >= 500 || (error instanceof Refusal && error.cause))
     request.log.error({ err: error, route: request.routeOptions.url });
   if (retryAfterSec) reply.header("retry-after", retryAfterSec);
   const body: ErrorReply = { error: { code, message } };
@@ -55,4 +55,19 @@ export function answerError(
     .header("cache-control", "no-store")
     .type("application/json")
     .send(body);
+}
+
+/** For the log. A database error's other fields hold the values of its query, such as a track. */
+export function describeError({ name, message, stack = "", cause }: Error): {
+  type: string;
+  message: string;
+  stack: string;
+  cause?: object;
+} {
+  return {
+    type: name,
+    message,
+    stack,
+    cause: cause instanceof Error ? describeError(cause) : undefined,
+  };
 }

@@ -6,8 +6,15 @@ import type { App } from "../controller/types";
 
 export async function setUpHeaders(
   app: App,
-  { publicUrl }: Config,
+  { publicUrl, mapStyleUrl }: Config,
 ): Promise<void> {
+  // Only an operator's map style, whose tiles may be anywhere, takes the app to other hosts.
+  const sources = [
+    "'self'",
+    "blob:",
+    "data:",
+    ...(mapStyleUrl ? ["https:"] : []),
+  ];
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -18,9 +25,8 @@ export async function setUpHeaders(
         workerSrc: ["'self'", "blob:"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", "data:"],
-        // `https:` is for a map style that the operator built into the app.
-        connectSrc: ["'self'", "blob:", "data:", "https:"],
-        imgSrc: ["'self'", "blob:", "data:", "https:"],
+        connectSrc: sources,
+        imgSrc: sources,
         baseUri: ["'none'"],
         objectSrc: ["'none'"],
         frameAncestors: ["'none'"],

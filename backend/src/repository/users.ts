@@ -1,12 +1,23 @@
-import type { User } from "@ride-tracker/core/contract";
-import { sql, type Generated } from "kysely";
+import { Refusal, type AccountDetails } from "@ride-tracker/core/contract";
+import type { Generated } from "kysely";
 import type { Db } from "../database/tables";
 
 declare module "../database/tables" {
   interface Tables {
-    users: { id: Generated<string>; email: string; created_at: Date };
+    users: {
+      id: Generated<string>;
+      email: string;
+      created_at: Date;
+      handle: string | null;
+      privacy_secret: Generated<string>;
+    };
   }
 }
+
+const UNIQUE_VIOLATION = "23505";
+
+const accountGone = (): Refusal =>
+  new Refusal(401, "unauthorized", "This account no longer exists.");
 
 /** Returns the id of the account with this email, which is created if there is none. */
 export async function findOrCreateUser(
@@ -23,11 +34,78 @@ export async function findOrCreateUser(
   return id;
 }
 
-export async function readUser(db: Db, id: string): Promise<User> {
-  const { email, created_at, hasProfile } = await db
+export async function readAccount(
+  db: Db,
+  id: string,
+): Promise<Omit<AccountDetails, "publicUrl">> {
+  const profile = db
+    .selectFrom("records")
+    .select("id")
+    .where("user_id", "=", id)
+    .where("kind", "=", "profile");
+  const row = await db
     .selectFrom("users")
-    .select(["email", "created_at", sql<boolean>`false`.as("hasProfile")])
+    .selectAll()
+    .select(({ exists }) => exists(profile).$castTo<boolean>().as("hasProfile"))
     .where("id", "=", id)
-    .executeTakeFirstOrThrow();
-  return { id, email, createdAt: created_at.toISOString(), hasProfile };
+    .executeTakeFirstOrThrow(accountGone);
+  return {
+    user: {
+      id,
+      email: row.email,
+      createdAt: row.created_at.toISOString(),
+      hasProfile: row.hasProfile,
+    },
+    handle: row.handle,
+    privacySecret: row.privacy_secret,
+  };
+}
+
+/** False if another account has it. */
+export async function claimHandle(
+  db: Db,
+  id: string,
+  handle: string,
+): Promise<boolean> {
+  try {
+    await db
+      .updateTable("users")
+      .set({ handle })
+      .where("id", "=", id)
+      .execute();
+    return true;
+  } catch (error) {
+    if ((error as { code?: string }).code === UNIQUE_VIOLATION) return false;
+    throw error;
+  }
+}
+
+/** Every other table of the account's follows by cascade. */
+export async function deleteUser(db: Db, id: string): Promise<void> {
+  await db
+    .with("gone", (query) =>
+      query.deleteFrom("users").where("id", "=", id).returning("email"),
+    )
+    .deleteFrom("sign_in_codes")
+    .where("email", "in", ({ selectFrom }) =>
+      selectFrom("gone").select("email"),
+    )
+    .execute();
+}
+
+/** A transaction that waits for the account's others, and for its deletion. */
+export function withAccountLocked<T>(
+  db: Db,
+  id: string,
+  work: (tx: Db) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (tx) => {
+    await tx
+      .selectFrom("users")
+      .select("id")
+      .where("id", "=", id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(accountGone);
+    return work(tx);
+  });
 }

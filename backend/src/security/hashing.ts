@@ -4,8 +4,8 @@ export function randomToken(): string {
   return randomBytes(32).toString("base64url");
 }
 
-export function sha256(text: string): string {
-  return createHash("sha256").update(text).digest("base64url");
+export function sha256(data: string | Buffer): string {
+  return createHash("sha256").update(data).digest("hex");
 }
 
 /** A hash that only a holder of `secret` can compute. */

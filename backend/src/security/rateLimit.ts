@@ -18,6 +18,26 @@ const keyOf = (
   subject: string,
 ): string => keyedHash(secret, "rate", limit.name, subject);
 
+async function count(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+  cost: number,
+): Promise<{ used: number; waitSec: number }> {
+  const now = context.now();
+  const fresh = {
+    used: cost,
+    expires_at: new Date(now + limit.windowSec * 1000),
+  };
+  const { used, expires_at } = await addToWindow(
+    context.db,
+    keyOf(context, limit, subject),
+    fresh,
+    new Date(now),
+  );
+  return { used, waitSec: Math.ceil((expires_at.getTime() - now) / 1000) };
+}
+
 /** Counts `cost` against `subject`, and refuses with 429 once that is more than the limit. */
 export async function spendAllowance(
   context: Context,
@@ -25,25 +45,29 @@ export async function spendAllowance(
   subject: string,
   cost = 1,
 ): Promise<void> {
-  const now = context.now();
-  const fresh = {
-    used: cost,
-    expires_at: new Date(now + limit.windowSec * 1000),
-  };
-  const window = await addToWindow(
-    context.db,
-    keyOf(context, limit, subject),
-    fresh,
-    new Date(now),
-  );
-  if (window.used <= limit.max) return;
-  const waitSec = Math.ceil((window.expires_at.getTime() - now) / 1000);
+  const { used, waitSec } = await count(context, limit, subject, cost);
+  if (used <= limit.max) return;
   throw new Refusal(
     429,
     "rate_limited",
     `Too many requests. Try again in ${waitSec} seconds.`,
     waitSec,
   );
+}
+
+/** True only the first time that `value` is seen within `windowSec`. */
+export async function isFirstUse(
+  context: Context,
+  value: string,
+  windowSec: number,
+): Promise<boolean> {
+  const { used } = await count(
+    context,
+    { name: "once", max: 1, windowSec },
+    value,
+    1,
+  );
+  return used === 1;
 }
 
 export function restoreAllowance(

@@ -1,3 +1,4 @@
+import type { SocialStart } from "@ride-tracker/core/contract";
 import { errors, jwtVerify, SignJWT } from "jose";
 import type { Context } from "../context";
 
@@ -7,6 +8,10 @@ type Signer = Pick<Context, "secret" | "now">;
 export interface Claims {
   access: { sid: string; proof: string };
   refresh: { sid: string; key: string; generation: number };
+  /** The `state` of a sign-in at a provider. */
+  attempt: SocialStart & { provider: string; nonce: string; startedAt: number };
+  /** What the provider sent the browser back with. */
+  handOff: { attempt: Claims["attempt"]; answer: string };
 }
 
 export function signToken<Kind extends keyof Claims>(

@@ -11,7 +11,7 @@ import {
   insertSession,
   type SessionRef,
 } from "../repository/sessions";
-import { findOrCreateUser, readUser } from "../repository/users";
+import { findOrCreateUser, readAccount } from "../repository/users";
 import { randomToken, sha256 } from "../security/hashing";
 import { readToken, signToken, type Claims } from "../security/tokens";
 
@@ -55,7 +55,7 @@ export async function startSession(
   );
   return {
     ...(await issueTokens(context, { sid, key, generation: 0 })),
-    user: await readUser(db, userId),
+    user: (await readAccount(db, userId)).user,
   };
 }
 

@@ -1,4 +1,6 @@
 import { ApiClient } from "@ride-tracker/core/api";
+import { errorReplySchema } from "@ride-tracker/core/contract";
+import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll } from "vitest";
 import {
@@ -73,4 +75,21 @@ export function backendForTests(
     await database?.close();
   });
   return backend;
+}
+
+/** A failed reply as `"401 unauthorized"`; throws unless it has the error shape. */
+export function refusalOf(response) {
+  return `${response.statusCode} ${errorReplySchema.parse(response.json()).error.code}`;
+}
+
+/** Every row of every table, as text. */
+export async function dumpDatabase(db: Db) {
+  const dump: Record<string, string[]> = {};
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql<{
+      row: string;
+    }>`SELECT t::text AS row FROM ${sql.table(name)} t ORDER BY 1`.execute(db);
+    dump[name] = rows.map(({ row }) => row);
+  }
+  return dump;
 }

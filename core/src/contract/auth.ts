@@ -42,3 +42,26 @@ export const refreshRequestSchema = z.object({
 
 export const sessionSchema = tokensSchema.extend({ user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const providersSchema = z.object({
+  providers: z.array(z.object({ id: z.string(), name: z.string() })),
+});
+export type Provider = z.infer<typeof providersSchema>["providers"][number];
+
+/** The only two places that the browser returns to after a provider's pages. */
+export const APP_RETURN_URL = "bikeridetracker://signed-in";
+export const WEB_RETURN_PATH = "/auth/signed-in";
+
+export const socialStartSchema = z.object({
+  /** The SHA-256, in hex, of a verifier that stays in the app. */
+  challenge: z.string().regex(/^[0-9a-f]{64}$/),
+  returnTo: z.enum(["app", "web"]),
+});
+export type SocialStart = z.infer<typeof socialStartSchema>;
+
+export const socialRequestSchema = z.object({
+  /** From the hand-off. Useless to whoever lacks the verifier. */
+  token: z.string().max(12_000),
+  verifier: z.string().min(32).max(128),
+});
+export type SocialRequest = z.infer<typeof socialRequestSchema>;

@@ -7,5 +7,6 @@ export * from "./progress";
 export * from "./ride";
 export * from "./route";
 export * from "./sensor";
+export * from "./sharing";
 export * from "./sync";
 export * from "./values";

@@ -1,0 +1,69 @@
+import { sql, type Generated } from "kysely";
+import type { Db } from "../database/tables";
+
+export interface NewMedia {
+  user_id: string;
+  checksum: string;
+  shared: boolean;
+  bytes: Buffer;
+}
+
+declare module "../database/tables" {
+  interface Tables {
+    media: NewMedia & { id: Generated<string> };
+  }
+}
+
+/** The same image sent again keeps its id and its one row. */
+export async function insertMedia(db: Db, media: NewMedia): Promise<string> {
+  const { id } = await db
+    .insertInto("media")
+    .values(media)
+    .onConflict((conflict) =>
+      conflict
+        .columns(["user_id", "checksum", "shared"])
+        .doUpdateSet({ shared: media.shared }),
+    )
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export function mediaUsage(
+  db: Db,
+  userId: string,
+): Promise<{ files: number; bytes: number }> {
+  return db
+    .selectFrom("media")
+    .select([
+      sql<number>`count(*)`.as("files"),
+      sql<number>`coalesce(sum(octet_length(bytes)), 0)`.as("bytes"),
+    ])
+    .where("user_id", "=", userId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function findMedia(
+  db: Db,
+  match: { id: string } & ({ user_id: string } | { shared: true }),
+): Promise<Buffer | undefined> {
+  const media = await db
+    .selectFrom("media")
+    .select("bytes")
+    .where(({ and }) => and(match))
+    .executeTakeFirst();
+  return media?.bytes;
+}
+
+export async function deleteMedia(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom("media")
+    .where("id", "=", id)
+    .where("user_id", "=", userId)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}

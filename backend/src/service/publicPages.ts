@@ -1,0 +1,116 @@
+import {
+  handle,
+  type PublicProfile,
+  type PublicRide,
+  type SharedRide,
+} from "@ride-tracker/core/contract";
+import {
+  publicDay,
+  publicFigures,
+  visibleLines,
+} from "@ride-tracker/core/privacy";
+import { levelOf } from "@ride-tracker/core/progress";
+import { decodeTrack } from "@ride-tracker/core/track";
+import { z } from "zod";
+import type { Context } from "../context";
+import {
+  findPublishedProfile,
+  findPublishedRide,
+  keepOutline,
+  listPublishedRides,
+  riddenMeters,
+  type Outline,
+  type PublishedRide,
+} from "../repository/publicRides";
+
+export const RIDES_PER_PAGE = 6;
+
+async function makeOutline(
+  { db, syncRepository }: Context,
+  published: PublishedRide,
+): Promise<Outline | undefined> {
+  const bytes = await syncRepository.file(
+    published.userId,
+    published.id,
+    "track",
+  );
+  if (!bytes) return undefined;
+  const track = decodeTrack(bytes);
+  const outline = {
+    date: publicDay(published.ride.startedAt, track[0]?.lon ?? 0),
+    lines: visibleLines(track, published.privacySecret),
+  };
+  await keepOutline(db, published, outline);
+  return outline;
+}
+
+async function toPublicRide(
+  context: Context,
+  published: PublishedRide,
+): Promise<PublicRide | undefined> {
+  const { id, ride, privacySecret } = published;
+  const outline = published.outline ?? (await makeOutline(context, published));
+  return (
+    outline && {
+      id,
+      name: ride.name,
+      ...publicFigures(ride, privacySecret),
+      ...outline,
+    }
+  );
+}
+
+/** `undefined` alike for a ride that is private, deleted or unknown. */
+export async function readSharedRide(
+  context: Context,
+  link: string,
+): Promise<SharedRide | undefined> {
+  const { db } = context;
+  const id = z.uuid().toLowerCase().safeParse(link).data;
+  const published = id && (await findPublishedRide(db, id));
+  if (!published) return undefined;
+  const ride = await toPublicRide(context, published);
+  const profile = await findPublishedProfile(db, "users.id", published.userId);
+  const rider = profile
+    ? { displayName: profile.displayName, handle: profile.handle }
+    : null;
+  return ride && { ...ride, rider };
+}
+
+export async function readPublicProfile(
+  context: Context,
+  link: string,
+  page: number,
+): Promise<PublicProfile | undefined> {
+  const { db, now } = context;
+  const name = handle.safeParse(link).data;
+  const profile =
+    name && (await findPublishedProfile(db, "users.handle", name));
+  if (!profile) return undefined;
+  const { totalM, yearM } = await riddenMeters(
+    db,
+    profile.userId,
+    new Date(now()).getUTCFullYear(),
+  );
+  const listed = await listPublishedRides(
+    db,
+    profile.userId,
+    page * RIDES_PER_PAGE,
+    RIDES_PER_PAGE + 1,
+  );
+  const rides = await Promise.all(
+    listed
+      .slice(0, RIDES_PER_PAGE)
+      .map((published) => toPublicRide(context, published)),
+  );
+  return {
+    displayName: profile.displayName,
+    handle: name,
+    level: levelOf(totalM / 1000).level,
+    // Down, so that the total never shows a level's threshold before the level.
+    totalKm: Math.floor(totalM / 1000),
+    yearKm: Math.floor(yearM / 1000),
+    rides: rides.filter((ride) => ride !== undefined),
+    more: listed.length > RIDES_PER_PAGE,
+  };
+}
