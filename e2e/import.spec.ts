@@ -1,0 +1,122 @@
+import { ApiClient, fixedToken, httpTransport } from "@ride-tracker/core/api";
+import { addBike } from "@ride-tracker/core/garage";
+import { loadRideOriginal } from "@ride-tracker/core/sync";
+import { fitFile } from "@ride-tracker/core/testing/fitFiles";
+import { gpx, gpxTrack } from "@ride-tracker/core/testing/gpxFiles";
+import { sensorRide } from "@ride-tracker/core/testing/rides";
+import { expect, test } from "./support/fixtures";
+import { openTab, press, RIDER, signUp } from "./support/rider";
+
+const points = sensorRide(600);
+const cards = (page) => page.getByTestId("trip-card");
+
+async function openImport(page) {
+  await openTab(page, "Trips");
+  await page
+    .getByRole("button", { name: /^Import/ })
+    .first()
+    .click();
+}
+
+async function choose(page, name, content) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: /^Choose .* file$/ }).click();
+  const buffer = Buffer.from(content);
+  await (await chooser).setFiles({ name, mimeType: "", buffer });
+}
+
+test("check 11: a GPX imported as a ride appears in Trips with splits", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  await backend.onOtherPhone(RIDER, (store) =>
+    addBike(store, { name: "Tourer", type: "city", startKm: 0 }),
+  );
+  await signUp(phone, backend);
+  await phone.setOffline(true);
+  await openImport(page);
+  await phone.screenshot("import-empty");
+  await choose(page, "ride.GPX", gpxTrack(points, "Lake loop"));
+  await page.getByRole("radio", { name: "Tourer" }).click();
+  await phone.screenshot("import-review");
+  await press(page, "Import ride");
+  await press(page, "Back");
+
+  await expect(cards(page)).toContainText([/Lake loop.*4\.5\skm/]);
+  await cards(page).click();
+  await expect(page.getByTestId("split")).toHaveCount(5);
+  await expect(page.getByTestId("split").first()).toContainText("2:13");
+});
+
+test("a cut-off FIT imports with a warning, syncs with its bytes, and is not added twice unasked", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  const cutOff = fitFile(points).subarray(0, -1000);
+  await signUp(phone, backend);
+  await openImport(page);
+  await choose(page, "Commute.fit", cutOff);
+  await expect(page.getByText("Part of this file is unreadable")).toBeVisible();
+  await phone.screenshot("import-cut-off");
+  await press(page, "Import ride");
+  await press(page, "Back");
+  const { accessToken } = await backend.sessionOf(RIDER);
+  const api = new ApiClient(
+    httpTransport(backend.url),
+    fixedToken(accessToken),
+  );
+  const originalsOnServer = () =>
+    backend.onOtherPhone(RIDER, async (store) => {
+      const rides = await store.list("ride");
+      const files = rides.map(({ id }) => loadRideOriginal(store, api, id));
+      return (await Promise.all(files)).map((bytes) => [...bytes]);
+    });
+  await expect
+    .poll(originalsOnServer, { timeout: 60_000 })
+    .toEqual([[...cutOff]]);
+
+  await openImport(page);
+  await choose(page, "copy.gpx", gpxTrack(points));
+  await press(page, "Import ride");
+  await expect(page.getByRole("alertdialog")).toContainText("“Commute”");
+  await phone.screenshot("import-duplicate");
+  await press(page, "Cancel");
+  await press(page, "Import ride");
+  await press(page, "Import anyway");
+  await press(page, "Back");
+  await expect(cards(page)).toHaveCount(2);
+});
+
+test("bad files name their cause, and a large one without times becomes a route", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  await signUp(phone, backend);
+  await openImport(page);
+  for (const [content, message] of [
+    [Buffer.alloc(21 * 1024 * 1024), "the limit of 20 MB"],
+    ["Dear diary", "not a GPX or FIT file"],
+    [gpx('<wpt lat="1" lon="1"/>'), "File has no track."],
+  ]) {
+    await choose(page, "file.gpx", content);
+    await expect(page.getByRole("alert")).toContainText(message);
+  }
+  await phone.screenshot("import-refused");
+
+  const untimed = sensorRide(40_000).map((point) => ({ ...point, t: null }));
+  const progress = page
+    .getByRole("progressbar", { name: "Reading the file" })
+    .waitFor();
+  await choose(page, "plan.gpx", gpxTrack(untimed, "Long way north"));
+  await progress;
+  await expect(page.getByRole("radio", { name: /^Ride/ })).toBeDisabled();
+  await phone.screenshot("import-route");
+  await press(page, "Import route");
+  await press(page, "Back");
+  await expect(cards(page)).toHaveCount(0);
+  await openTab(page, "Routes");
+  await expect(page.getByText("Long way north")).toBeVisible();
+});
