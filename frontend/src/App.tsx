@@ -5,6 +5,7 @@ import { CrashBoundary } from "./components/CrashBoundary";
 import { AccountProvider } from "./context/AccountContext";
 import { LookProvider } from "./context/LookProvider";
 import { QueryProvider } from "./context/QueryProvider";
+import { useAccountDetails } from "./hooks/useAccountDetails";
 import { useReminderNotifications } from "./hooks/useReminderNotifications";
 import { Navigation } from "./navigation/Navigation";
 import { RiderNavigation } from "./navigation/RiderNavigation";
@@ -29,6 +30,8 @@ function PublicViewer(): ReactElement {
 /** Hooks that need the account, and no screen. */
 function AccountServices(): null {
   useReminderNotifications();
+  // Fetched while there is a connection, for sharing at the end of a ride without one.
+  useAccountDetails();
   return null;
 }
 

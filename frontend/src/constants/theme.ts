@@ -90,6 +90,15 @@ export const ZONE_COLORS = [
   "#C93838",
 ];
 
+/** A poster's plain backgrounds, each with the color of what is drawn on it. */
+export const POSTER_COLORS = {
+  black: { paper: "#0A0A0A", ink: "#FFFFFF" },
+  white: { paper: "#FAFAFA", ink: "#000000" },
+  blue: { paper: "#1747C8", ink: "#FFFFFF" },
+  green: { paper: "#0E5A3C", ink: "#FFFFFF" },
+  orange: { paper: "#FF6A1F", ink: "#000000" },
+};
+
 export const space = { gutter: 20, card: 16, row: 14, section: 24 };
 export const radius = {
   row: 12,

@@ -12,6 +12,7 @@ export { default as recorder } from "./recorder.json";
 export { default as recording } from "./recording.json";
 export { default as routes } from "./routes.json";
 export { default as sensors } from "./sensors.json";
+export { default as share } from "./share.json";
 export { default as signIn } from "./signIn.json";
 export { default as sync } from "./sync.json";
 export { default as tabs } from "./tabs.json";

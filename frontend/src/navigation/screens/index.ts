@@ -20,6 +20,8 @@ export { RideDetailScreen as RideDetail } from "./trips/RideDetailScreen";
 export { TripsScreen as Trips } from "./trips/TripsScreen";
 
 // Sharing
+export { PosterEditorScreen as PosterEditor } from "./share/PosterEditorScreen";
+export { ShareScreen as Share } from "./share/ShareScreen";
 
 // Routes
 export { RouteDetailScreen as RouteDetail } from "./routes/RouteDetailScreen";

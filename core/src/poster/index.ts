@@ -1,0 +1,3 @@
+export * from "./kept";
+export * from "./metrics";
+export * from "./trackPath";
