@@ -180,7 +180,7 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
   await press(page, "More");
   await page.getByRole("button", { name: "Delete" }).click();
   await expect(page.getByText("Delete this ride?")).toBeVisible();
-  await press(page, "Delete");
+  await page.getByLabel("Delete", { exact: true }).click();
   await expect(page.getByText("No trips yet.")).toBeVisible();
   await phone.screenshot("trips-empty");
 });
