@@ -8,7 +8,7 @@ export const START = Date.UTC(2026, 5, 6, 8);
 export const HOUR = 3_600_000;
 
 /** One fix a second, due east. Each stretch is `[seconds, km/h]`. */
-export function ridden(stretches, extra = (_second) => ({})) {
+export function ridden(stretches, extra = () => ({})) {
   const fixes = [];
   let east = 0;
   const add = (speedMs) =>

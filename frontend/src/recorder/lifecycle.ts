@@ -24,7 +24,8 @@ function sessionExpired(): boolean {
 async function followAccount(): Promise<void> {
   const account = await currentAccount();
   const own = account && (await recorderOf(account));
-  const fed = await fedRecorder();
+  // Another account's unreadable store must not hide this one's ride.
+  const fed = await fedRecorder().catch(() => null);
   // An expired session is no choice of the rider's, so the ride goes on behind Welcome.
   if (fed !== own && !sessionExpired()) {
     await fed?.pause();

@@ -3,6 +3,7 @@ import {
   type LocationAccess,
   type Recorder,
 } from "@ride-tracker/core/recorder";
+import { AppState } from "react-native";
 import { shallowEqual } from "react-redux";
 import { readLocationAccess } from "../device/locationAccess";
 import { recordingMirrored } from "../state/recordingSlice";
@@ -44,7 +45,8 @@ class Mirror {
   }
 
   publish(): void {
-    if (!this.mounted) return;
+    // Drawing for a locked screen only drains the battery; the return to the app catches up.
+    if (!this.mounted || AppState.currentState === "background") return;
     const { recorder, access } = this;
     const now = rideClock(recorder);
     const ride = recorder?.ride(now) ?? null;

@@ -147,3 +147,13 @@ test("a long rest with no UI does not stop the recording", async () => {
     startedAt: START,
   });
 });
+
+test("a locked screen records without drawing, and catches up on return", async () => {
+  const app = await startedRide();
+  await app.moveTo("background");
+  const before = app.shown();
+  await app.ride(1, 31);
+  expect(app.shown()).toBe(before);
+  await app.moveTo("active");
+  expect(app.shown().outline).toHaveLength(30);
+});
