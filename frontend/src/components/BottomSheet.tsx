@@ -1,89 +1,103 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   Animated,
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { Modal, Portal } from "react-native-paper";
+import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, radius, space, useTheme } from "../constants/theme";
-import { NATIVE_DRIVER, useSlideIn } from "../hooks/useMotion";
+import { useHardwareBack } from "../hooks/useHardwareBack";
+import { NATIVE_DRIVER, useEntrance } from "../hooks/useMotion";
 import { RoundButton } from "./Button";
 import { Text } from "./Text";
 
 const CLOSING_DRAG = 80;
 const CLOSING_FLICK = 800;
 
-type BottomSheetProps = PropsWithChildren<{
-  visible: boolean;
-  title: string;
-  onClose: () => void;
-}>;
+type SheetProps = PropsWithChildren<{ title: string; onClose: () => void }>;
 
 export function BottomSheet({
   visible,
   ...sheet
-}: BottomSheetProps): ReactNode {
-  const { t } = useTranslation();
+}: SheetProps & { visible: boolean }): ReactNode {
+  if (!visible) return null;
   return (
     <Portal>
-      <Modal
-        visible={visible}
-        onDismiss={sheet.onClose}
-        overlayAccessibilityLabel={t("common.close")}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-      >
-        <Sheet {...sheet} />
-      </Modal>
+      <Sheet {...sheet} />
     </Portal>
   );
 }
 
-function Sheet({
-  title,
-  onClose,
-  children,
-}: Omit<BottomSheetProps, "visible">): ReactNode {
+// Not Paper's Modal: on iOS its surface can neither fill the screen nor shrink for the keyboard.
+function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const offset = useSlideIn(240);
+  const { opacity, translateY } = useEntrance(240);
+  const [dragged] = useState(() => new Animated.Value(0));
+  useHardwareBack(onClose);
   const drag = useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
         .activeOffsetY(8)
         .onUpdate(({ translationY }) =>
-          offset.setValue(Math.max(0, translationY)),
+          dragged.setValue(Math.max(0, translationY)),
         )
         .onEnd(({ translationY, velocityY }) => {
           if (translationY > CLOSING_DRAG || velocityY > CLOSING_FLICK)
             onClose();
-          Animated.spring(offset, {
+          Animated.spring(dragged, {
             toValue: 0,
             damping: 22,
             stiffness: 220,
             useNativeDriver: NATIVE_DRIVER,
           }).start();
         }),
-    [offset, onClose],
+    [dragged, onClose],
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.stage]}
+    >
+      <Animated.View
+        aria-hidden
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.backdrop, opacity },
+        ]}
+      >
+        <Pressable
+          testID="backdrop"
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
       <Animated.View
         role="dialog"
+        aria-modal
         aria-label={title}
         style={[
           styles.sheet,
           {
             backgroundColor: colors.card,
             marginTop: insets.top + space.section,
-            transform: [{ translateY: offset }],
+            transform: [{ translateY }, { translateY: dragged }],
           },
         ]}
       >
@@ -126,9 +140,7 @@ function Sheet({
 }
 
 const styles = StyleSheet.create({
-  wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1, pointerEvents: "box-none", shadowOpacity: 0 },
-  stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  stage: { justifyContent: "flex-end", overflow: "hidden" },
   sheet: {
     flexShrink: 1,
     width: "100%",

@@ -48,11 +48,14 @@ export function ConfirmHost({ children }: PropsWithChildren): ReactNode {
   };
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>{children}</Portal.Host>
+      <View aria-hidden={Boolean(open)} style={styles.screen}>
+        <Portal.Host>{children}</Portal.Host>
+      </View>
       {open && (
         <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
           <View
             role="alertdialog"
+            aria-modal
             aria-label={open.title}
             style={styles.content}
           >
@@ -82,6 +85,7 @@ export function ConfirmHost({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   dialog: {
     width: "86%",
     maxWidth: 360,

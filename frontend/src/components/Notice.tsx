@@ -36,27 +36,29 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors.field }]}
     >
-      <Icon
-        name={icon ?? TONES[tone].icon}
-        size={20}
-        color={TONES[tone].color}
-      />
-      <View style={styles.body}>
-        {title ? <Text variant="rowTitle">{title}</Text> : null}
-        <Text variant="small">{message}</Text>
-        {actions.length > 0 && (
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                size="small"
-                variant="outline"
-                {...action}
-              />
-            ))}
-          </View>
-        )}
+      <View style={styles.message}>
+        <Icon
+          name={icon ?? TONES[tone].icon}
+          size={20}
+          color={TONES[tone].color}
+        />
+        <View style={styles.words}>
+          {title ? <Text variant="rowTitle">{title}</Text> : null}
+          <Text variant="small">{message}</Text>
+        </View>
       </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              size="small"
+              variant="outline"
+              {...action}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -175,14 +177,24 @@ export function EmptyBox({
 }
 
 const styles = StyleSheet.create({
+  // Actions sit beside a short message and wrap under a long one.
   notice: {
     flexDirection: "row",
-    gap: 10,
+    flexWrap: "wrap",
+    alignItems: "center",
+    rowGap: 10,
     padding: space.row,
     borderRadius: radius.row,
   },
-  body: { flex: 1, gap: 2 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 8 },
+  message: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: 10 },
+  words: { flexShrink: 1, gap: 2 },
+  actions: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 8,
+    marginLeft: 30,
+  },
   page: {
     flexGrow: 1,
     alignItems: "center",

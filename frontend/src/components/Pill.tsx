@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import { useTheme, type ColorName } from "../constants/theme";
-import { useSlideIn } from "../hooks/useMotion";
+import { useEntrance } from "../hooks/useMotion";
 import { Touchable } from "./Touchable";
 
 interface PillProps {
@@ -24,7 +24,7 @@ export function Pill({
   children,
 }: PropsWithChildren<PillProps>): ReactNode {
   const { colors, raised } = useTheme();
-  const translateY = useSlideIn(24);
+  const { opacity, translateY } = useEntrance(24);
   return (
     <Animated.View
       style={[
@@ -34,6 +34,7 @@ export function Pill({
           minHeight: height,
           borderRadius: height / 2,
           backgroundColor: colors[fill],
+          opacity,
           transform: [{ translateY }],
         },
       ]}

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { useContext, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, space, useTheme } from "../constants/theme";
+import { PillRoom } from "../context/PillRoom";
 import { useKeyboardOpen } from "../hooks/useKeyboardOpen";
 import { RoundButton } from "./Button";
 import { TitleBlock, type TitleBlockProps } from "./Headings";
@@ -22,7 +22,8 @@ const BACK_ICONS = {
   down: "chevron-down",
 } as const;
 const ROOM_FOR_BUTTONS = 68;
-const ROOM_FOR_PILLS = 140;
+/** Always kept free, so that a page does not jump when the first pill comes. */
+const ROOM_FOR_ONE_PILL = 68;
 
 export interface ScreenProps extends Partial<TitleBlockProps> {
   /** The floating button at the top left. Tabs have none. */
@@ -42,17 +43,17 @@ export interface ScreenProps extends Partial<TitleBlockProps> {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-const useIsTab = (): boolean =>
-  useContext(BottomTabBarHeightContext) !== undefined;
-
 /** The page's column and margins, as the `contentContainerStyle` of a list in a `bare` screen. */
 export function useContentStyle({
   hasButtons,
   hasFooter,
 }: { hasButtons?: boolean; hasFooter?: boolean } = {}): ViewStyle {
   const insets = useSafeAreaInsets();
-  const isTab = useIsTab();
-  const bottom = isTab ? ROOM_FOR_PILLS : insets.bottom + space.section;
+  const pillRoom = useContext(PillRoom);
+  const isTab = pillRoom !== null;
+  const bottom = isTab
+    ? Math.max(pillRoom, ROOM_FOR_ONE_PILL) + 12
+    : insets.bottom + space.section;
   return {
     ...styles.column,
     flexGrow: 1,
@@ -62,7 +63,7 @@ export function useContentStyle({
 }
 
 export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
-  const isTab = useIsTab();
+  const isTab = useContext(PillRoom) !== null;
   const {
     back = isTab ? false : "back",
     layout = "scroll",

@@ -1,13 +1,13 @@
 import { LibreCaslonText_400Regular } from "@expo-google-fonts/libre-caslon-text/400Regular";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { SERIF_FONT, useTheme } from "../constants/theme";
-import "../i18n";
+import { useFormat } from "../i18n";
 
 /** What every shared component needs above it. */
 export function LookProvider({ children }: PropsWithChildren): ReactNode {
@@ -15,6 +15,11 @@ export function LookProvider({ children }: PropsWithChildren): ReactNode {
   const [fontLoaded, fontError] = useFonts({
     [SERIF_FONT]: LibreCaslonText_400Regular,
   });
+  const { locale } = useFormat();
+  useEffect(() => {
+    // Screen readers choose their voice by it.
+    if (Platform.OS === "web") document.documentElement.lang = locale;
+  }, [locale]);
   return (
     <GestureHandlerRootView
       style={[styles.root, { backgroundColor: colors.page }]}

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Makes Android's back button step back inside a screen of several pages. */
+/** Makes Android's back button close a sheet or turn back a page, instead of leaving the screen. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
   useEffect(() => {
     if (!onBack || Platform.OS !== "android") return;

@@ -9,17 +9,31 @@ export function useReducedMotion(): boolean {
   return usePaperTheme().animation.scale === 0;
 }
 
-/** An offset that slides from `distance` to 0 on mounting. */
-export function useSlideIn(distance: number): Animated.Value {
+type Motion = Animated.Value | Animated.AnimatedInterpolation<number>;
+
+/** Fades in and slides up from `distance` on mounting. */
+export function useEntrance(distance: number): {
+  opacity: Motion;
+  translateY: Motion;
+} {
   const reduced = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(reduced ? 0 : distance));
+  const [entrance] = useState(() => {
+    const opacity = new Animated.Value(reduced ? 1 : 0);
+    return {
+      opacity,
+      translateY: opacity.interpolate({
+        inputRange: [0, 1],
+        outputRange: [distance, 0],
+      }),
+    };
+  });
   useEffect(() => {
-    Animated.timing(offset, {
-      toValue: 0,
+    Animated.timing(entrance.opacity, {
+      toValue: 1,
       duration: 250,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: NATIVE_DRIVER,
     }).start();
-  }, [offset]);
-  return offset;
+  }, [entrance]);
+  return entrance;
 }

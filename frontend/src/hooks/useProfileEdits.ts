@@ -2,7 +2,7 @@ import { PROFILE_ID, type Profile } from "@ride-tracker/core/contract";
 import type { UseMutationResult } from "@tanstack/react-query";
 import { useStoreMutation } from "./useStoreMutation";
 
-/** If a profile has arrived from another phone meanwhile, only the answered questions replace its values. */
+/** Saving again, after going back a page, changes only the answers. */
 export function useCreateProfile(): UseMutationResult<void, Error, Profile> {
   return useStoreMutation((store, profile: Profile) =>
     store.write(async (writer) => {

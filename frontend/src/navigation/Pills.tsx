@@ -5,9 +5,18 @@ import { COLUMN_WIDTH } from "../constants/theme";
 import { LivePill } from "./screens/recording/LivePill";
 
 /** Floats above the tab bar. Each pill draws nothing while it has nothing to say. */
-export function Pills(): ReactNode {
+export function Pills({
+  bottom,
+  onHeight,
+}: {
+  bottom: number;
+  onHeight: (height: number) => void;
+}): ReactNode {
   return (
-    <View style={styles.pills}>
+    <View
+      style={[styles.pills, { bottom }]}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
       <SyncPill />
       <LivePill />
     </View>
@@ -17,7 +26,6 @@ export function Pills(): ReactNode {
 const styles = StyleSheet.create({
   pills: {
     position: "absolute",
-    bottom: "100%",
     width: "100%",
     maxWidth: COLUMN_WIDTH,
     alignSelf: "center",

@@ -3,10 +3,11 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "../components";
+import { PillRoom } from "../context/PillRoom";
 import { Pills } from "./Pills";
 import { screenNamed } from "./registered";
 import type { TabParams } from "./routes";
@@ -15,51 +16,56 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS: [keyof TabParams, IconName][] = [
   ["Home", "home-variant"],
-  ["Trips", "view-agenda"],
+  ["Trips", "clipboard-text-clock"],
   ["Routes", "map"],
   ["Garage", "wrench"],
   ["Profile", "account"],
 ];
 
-function tabBar(props: BottomTabBarProps): ReactNode {
-  return (
-    <View>
-      <Pills />
-      <BottomTabBar {...props} />
-    </View>
-  );
-}
-
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
+  const [barHeight, setBarHeight] = useState(0);
+  const [pillRoom, setPillRoom] = useState(0);
+  const tabBar = (props: BottomTabBarProps): ReactNode => (
+    <>
+      <Pills bottom={barHeight} onHeight={setPillRoom} />
+      <View
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+      >
+        <BottomTabBar {...props} />
+      </View>
+    </>
+  );
   return (
-    <Tab.Navigator
-      tabBar={tabBar}
-      screenOptions={{
-        headerShown: false,
-        tabBarShowLabel: false,
-        tabBarLabelPosition: "below-icon",
-        tabBarIconStyle: styles.icon,
-      }}
-    >
-      {TABS.map(([name, icon]) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={screenNamed(name)}
-          options={{
-            tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: ({ focused }) => (
-              <Icon
-                name={icon}
-                size={27}
-                color={focused ? "accent" : "faint"}
-              />
-            ),
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <PillRoom value={pillRoom}>
+      <Tab.Navigator
+        tabBar={tabBar}
+        screenOptions={{
+          headerShown: false,
+          tabBarShowLabel: false,
+          tabBarLabelPosition: "below-icon",
+          tabBarIconStyle: styles.icon,
+        }}
+      >
+        {TABS.map(([name, icon]) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screenNamed(name)}
+            options={{
+              tabBarAccessibilityLabel: t(`tabs.${name}`),
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={icon}
+                  size={27}
+                  color={focused ? "accent" : "faint"}
+                />
+              ),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+    </PillRoom>
   );
 }
 

@@ -25,7 +25,7 @@ export function TextField<Values extends FieldValues>({
         aria-label={label}
         {...input}
         ref={field.ref}
-        value={field.value ?? ""}
+        value={String(field.value ?? "")}
         invalid={fieldState.invalid}
         onChangeText={field.onChange}
         onBlur={(event) => {

@@ -14,6 +14,7 @@ import {
   Text,
 } from "../../../components";
 import { ServiceReminders } from "../../../components/ServiceReminders";
+import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
 import { useProgress } from "../../../hooks/useProgress";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
@@ -55,7 +56,7 @@ function Standing({
   return (
     <RowGroup>
       <Row
-        icon="stairs-up"
+        icon="signal-cellular-3"
         label={t("progress.level", { level: level.level })}
         detail={text.toNextLevel(progress)}
         onPress={onPress}
@@ -95,6 +96,7 @@ export function HomeScreen({ navigation }: RouteProps<"Home">): ReactNode {
         {(data) => <WeeklyGoal progress={data} />}
       </Loaded>
       <StartRide />
+      <CarryOverOffer dismissible />
       <ServiceReminders />
       {progress.data && (
         <Standing progress={progress.data} onPress={openAchievements} />

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: 16,
+    gap: 20,
   },
-  line: { fontSize: 26, lineHeight: 33, maxWidth: 300 },
+  line: { fontSize: 30, lineHeight: 37, maxWidth: 268 },
 });

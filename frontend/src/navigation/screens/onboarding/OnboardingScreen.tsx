@@ -11,6 +11,8 @@ import { PermissionStep } from "./PermissionStep";
 import { QuestionStep } from "./QuestionStep";
 import { PERMISSIONS, QUESTIONS } from "./steps";
 
+const PAGES = QUESTIONS.length + PERMISSIONS.length;
+
 interface Answers {
   page: number;
   values: Partial<Profile>;
@@ -42,9 +44,7 @@ function Steps({
   hasProfile: boolean;
 }): ReactNode {
   const { draft, setDraft, clearDraft } = answers;
-  // Fixed at first sight, so that saving the profile does not renumber the pages.
-  const [questions] = useState(() => (hasProfile ? [] : QUESTIONS));
-  const [page, setPage] = useState(hasProfile ? 0 : (draft?.page ?? 0));
+  const [reached, setPage] = useState(draft?.page ?? 0);
   const [schema] = useState(() => typedProfileSchema(Date.now()));
   const form = useSchemaForm(schema, {
     displayName: "",
@@ -56,7 +56,10 @@ function Steps({
   });
   const create = useCreateProfile();
   const finish = useFinishOnboarding();
-  const question = questions.at(page);
+  // A profile from another phone, even one that arrives midway, answers every question.
+  const first = hasProfile && create.isIdle ? QUESTIONS.length : 0;
+  const page = Math.max(reached, first);
+  const question = QUESTIONS.at(page);
 
   useEffect(() => {
     if (!question) return;
@@ -70,14 +73,13 @@ function Steps({
     return unsubscribe;
   }, [form, page, question, setDraft]);
 
-  const steps = questions.length + PERMISSIONS.length;
   const position = {
-    step: page + 1,
-    steps,
-    onBack: page > 0 ? () => setPage(page - 1) : undefined,
+    step: page - first + 1,
+    steps: PAGES - first,
+    onBack: page > first ? () => setPage(page - 1) : undefined,
   };
   const next = (): void =>
-    page + 1 < steps ? setPage(page + 1) : finish.mutate();
+    page + 1 < PAGES ? setPage(page + 1) : finish.mutate();
   const saveProfile = form.handleSubmit(
     (profile) =>
       create.mutate(profile, {
@@ -94,7 +96,7 @@ function Steps({
       <PermissionStep
         key={page}
         {...position}
-        permission={PERMISSIONS[page - questions.length]}
+        permission={PERMISSIONS[page - QUESTIONS.length]}
         error={finish.error}
         onNext={next}
       />
@@ -107,7 +109,7 @@ function Steps({
       question={question}
       busy={create.isPending}
       error={create.error}
-      onNext={page + 1 < questions.length ? next : () => saveProfile()}
+      onNext={page + 1 < QUESTIONS.length ? next : () => saveProfile()}
     />
   );
 }

@@ -11,6 +11,7 @@ import {
   TitleBlock,
   useSchemaForm,
 } from "../../../components";
+import { space } from "../../../constants/theme";
 import { useRequestCode } from "../../../hooks/useEmailSignIn";
 import { CodeStep } from "./CodeStep";
 
@@ -29,7 +30,7 @@ export function SignInScreen(): ReactNode {
   if (sentTo)
     return <CodeStep email={sentTo} onBack={() => setSentTo(undefined)} />;
   return (
-    <Screen contentStyle={{ gap: 16 }}>
+    <Screen contentStyle={{ gap: space.card }}>
       <Mark size={88} />
       <TitleBlock title={t("signIn.title")} hint={t("signIn.hint")} />
       <TextField
