@@ -1,5 +1,6 @@
 import FitParser from "fit-file-parser";
-import type { TrackPoint } from "../track";
+import { MAX_TRACK_POINTS, type TrackPoint } from "../track";
+import { RideFileError } from "./errors";
 import { sliceFit } from "./fitSlices";
 import {
   blankPoint,
@@ -101,6 +102,7 @@ export async function readFit(
       addRecord(points, { ...record });
     for (const event of messages.events ?? [])
       timerEvents.push(...toTimerEvents({ ...event }));
+    if (points.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
     await onProgress(slice.done);
   }
   return { name: null, points: applyPauses(points, timerEvents), cutOff };

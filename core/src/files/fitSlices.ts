@@ -9,6 +9,7 @@ import {
 // messages end lets us hand it a long, chained or cut-off file as small sound ones.
 
 const SLICE_BYTES = 32 * 1024;
+const MAX_SLICE_BYTES = 1024 * 1024;
 const SHORT_HEADER = 12;
 const DATA_SIZE_AT = 4;
 const SIGNATURE_AT = 8;
@@ -56,25 +57,27 @@ function* sliceMessages(
     const header = bytes[at];
     const compressed = (header & COMPRESSED_TIME) !== 0;
     const id = compressed ? (header >> 5) & 3 : header & 15;
-    if (!compressed && header & DEFINITION) {
-      const definition = readDefinition(bytes.subarray(at, end));
-      if (!definition) break;
-      definitions.set(id, definition);
-      parts.push(bytes.subarray(dataStart, at), definition.narrowed);
-      dataStart = at += definition.length;
-      continue;
-    }
+    const defines = !compressed && (header & DEFINITION) !== 0;
     const definition = definitions.get(id);
-    if (!definition || (!compressed && header & DEVELOPER_FIELDS)) break;
-    const { dataBytes, leadingTimeBytes, hasTime } = definition;
-    const next = at + 1 + dataBytes - (compressed ? leadingTimeBytes : 0);
-    if (next > end) break;
-    // Compressed times count on from a full one, so a slice starts with that.
-    if (at - sliceStart >= SLICE_BYTES && hasTime && !compressed) {
+    // Compressed times count on from a full one, so a slice should start with that.
+    const hasFullTime = !compressed && !defines && definition?.hasTime;
+    if (at - sliceStart >= (hasFullTime ? SLICE_BYTES : MAX_SLICE_BYTES)) {
       yield slice();
       parts = [...definitions.values()].map(({ narrowed }) => narrowed);
       dataStart = sliceStart = at;
     }
+    if (defines) {
+      const next = readDefinition(bytes.subarray(at, end));
+      if (!next) break;
+      definitions.set(id, next);
+      parts.push(bytes.subarray(dataStart, at), next.narrowed);
+      dataStart = at += next.length;
+      continue;
+    }
+    if (!definition || (!compressed && header & DEVELOPER_FIELDS)) break;
+    const { dataBytes, leadingTimeBytes } = definition;
+    const next = at + 1 + dataBytes - (compressed ? leadingTimeBytes : 0);
+    if (next > end) break;
     at = next;
   }
   yield slice();

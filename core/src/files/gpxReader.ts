@@ -12,6 +12,7 @@ import { decodeXml, localName, textOf, walkXml } from "./xml";
 
 const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);
 const ELEMENTS_PER_TURN = 500;
+const MAX_TIME_LENGTH = 64;
 
 /** By local name, in the point itself or in any maker's extension. */
 const READINGS = new Map<
@@ -34,7 +35,7 @@ function toNumber(text: string | null | undefined): number {
 }
 
 function toTime(text: string): number {
-  const time = text.trim().toUpperCase();
+  const time = text.trim().slice(0, MAX_TIME_LENGTH).toUpperCase();
   // GPX times are UTC, where ISO 8601 would read one without a zone as local.
   const hasZone = /:.*[Z+-]/.test(time);
   const ms = parseISO(hasZone ? time : `${time}Z`).getTime();

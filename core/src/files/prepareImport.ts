@@ -19,7 +19,7 @@ import {
 } from "../ride";
 import { routeFromPoints } from "../routes";
 import type { NewRide } from "../store";
-import { MAX_TRACK_POINTS, type TrackPoint } from "../track";
+import type { TrackPoint } from "../track";
 import { RideFileError } from "./errors";
 import { parseRideFile, type RideFile } from "./parse";
 import type { OnProgress } from "./reading";
@@ -64,7 +64,6 @@ async function measure(
   onProgress: OnProgress,
 ): Promise<Pick<PreparedImport, "figures" | "points"> | null> {
   const candidates = withoutFalseStart(inTimeOrder(timed));
-  if (candidates.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
   const jumps = startJumpFilter();
   const metrics = startMetrics();
   const points: TrackPoint[] = [];

@@ -73,6 +73,18 @@ test.each([
   await expect(importOf(content)).rejects.toMatchObject({ code });
 });
 
+test("a FIT of millions of empty records is refused after the first million", async () => {
+  const emptyRecord = Buffer.from([0x40, 0, 0, 20, 0, 0]);
+  const header = fitFile([]).subarray(0, 14);
+  const file = Buffer.concat([header, emptyRecord], LIMIT);
+  await expect(importOf(file)).rejects.toMatchObject({ code: "tooLong" });
+});
+
+test("a time of a million colons is no time", async () => {
+  const odd = points.with(9, { ...points[9], t: ":".repeat(1_000_000) });
+  expect((await importOf(gpxTrack(odd))).points).toHaveLength(points.length);
+});
+
 test("32 levels are allowed", async () => {
   const file = gpxTrack(points).replace("<trk>", `${nested("a", 31)}<trk>`);
   expect((await importOf(file)).points).toEqual(points);

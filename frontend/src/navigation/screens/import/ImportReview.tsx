@@ -60,7 +60,6 @@ export function ImportReview({
             date: format.date(saved.startedAt, "day"),
           }),
           confirmLabel: t("files.importAnyway"),
-          danger: false,
         }),
     });
     if (rideId) navigation.replace("RideDetail", { rideId });
@@ -101,6 +100,7 @@ export function ImportReview({
           message={t("files.cutOff")}
         />
       )}
+      {!hasTimes && <Notice message={t("files.errors.noTimes")} />}
       <Section title={t("files.saveAs")}>
         <OptionCards<Kind>
           label={t("files.saveAs")}
@@ -111,7 +111,7 @@ export function ImportReview({
               value: "ride",
               icon: "bike",
               label: t("files.ride"),
-              hint: t(hasTimes ? "files.rideHint" : "files.errors.noTimes"),
+              hint: t("files.rideHint"),
               disabled: !hasTimes,
             },
             {
