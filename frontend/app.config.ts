@@ -1,8 +1,24 @@
+/// <reference types="node" />
 import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import mark from "./src/constants/mark.json";
+import prompts from "./src/i18n/en/permissionPrompts.json";
 
 const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
+
+/** iOS shows its permission prompts itself, so their translations go into the build. */
+function translatedPrompts(): Record<string, { ios: Record<string, string> }> {
+  const folder = join(__dirname, "src/i18n");
+  return Object.fromEntries(
+    readdirSync(folder).flatMap((language) => {
+      const file = join(folder, language, "permissionPrompts.json");
+      if (!existsSync(file)) return [];
+      return [[language, { ios: JSON.parse(readFileSync(file, "utf8")) }]];
+    }),
+  );
+}
 
 const config: ExpoConfig = {
   name: "Bike Ride Tracker",
@@ -12,7 +28,8 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID },
+  locales: translatedPrompts(),
+  ios: { bundleIdentifier: APP_ID, infoPlist: prompts },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -39,10 +56,6 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
-        locationWhenInUsePermission:
-          "Your location draws your ride and measures its distance and speed.",
-        locationAlwaysAndWhenInUsePermission:
-          "This keeps a ride recording while the screen is locked.",
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
@@ -52,14 +65,11 @@ const config: ExpoConfig = {
       {
         // `isBackgroundEnabled` would only bar phones without Bluetooth LE from installing.
         modes: ["central"],
-        bluetoothAlwaysPermission:
-          "Bluetooth connects your heart rate, speed, cadence and power sensors.",
       },
     ],
     [
       "expo-image-picker",
       {
-        photosPermission: "A photo you choose becomes a poster's background.",
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -67,7 +77,6 @@ const config: ExpoConfig = {
     [
       "expo-media-library",
       {
-        savePhotosPermission: "This saves your ride posters to your photos.",
         granularPermissions: [],
       },
     ],

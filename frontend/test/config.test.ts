@@ -51,6 +51,7 @@ test("iOS asks for what the app uses, each with a reason of its own", () => {
     "NSPhotoLibraryUsageDescription",
   ]);
   for (const [, reason] of prompts) expect(reason).not.toMatch(/PRODUCT_NAME/);
+  expect(ios.infoPlist).toMatchObject(config.locales.en.ios);
   expect(ios.entitlements).toEqual({});
 });
 
@@ -85,4 +86,19 @@ test("the location task's jobs may persist, whatever other libraries ask for", (
   expect(config.android.permissions).toContain(
     "android.permission.RECEIVE_BOOT_COMPLETED",
   );
+});
+
+test("a build never shares Metro's cache with one that had the simulator", () => {
+  const cacheVersion = (simulator) =>
+    execFileSync("node", ["-p", "require('./metro.config').cacheVersion"], {
+      cwd: frontend,
+      env: { ...process.env, EXPO_PUBLIC_SIMULATOR: simulator },
+      encoding: "utf8",
+    });
+  expect(cacheVersion("1")).not.toBe(cacheVersion(undefined));
+});
+
+test("no translated prompt has a quote, which Expo would write unescaped", () => {
+  for (const locale of Object.values(config.locales))
+    expect(Object.values(locale.ios).join()).not.toMatch(/["\\]/);
 });

@@ -1,5 +1,6 @@
 import { ApiClient, type TokenVault } from "@ride-tracker/core/api";
 import type { Session } from "@ride-tracker/core/contract";
+import { oneAtATime } from "@ride-tracker/core/recorder";
 import { transport } from "../api/client";
 import { accountWiped } from "../state/actions";
 import { reduxStore, whenRehydrated } from "../state/store";
@@ -18,7 +19,6 @@ export type SessionState =
   | { status: "open"; account: Account | null; expired: boolean };
 
 let state: SessionState = { status: "opening" };
-let lastInLine: Promise<unknown> = Promise.resolve();
 const listeners = new Set<() => void>();
 
 export function sessionState(): SessionState {
@@ -50,11 +50,7 @@ function publish(next: SessionState): void {
 }
 
 /** One change at a time, so that a late refresh cannot cross a sign-out. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = lastInLine.then(work);
-  lastInLine = result.catch(() => undefined);
-  return result;
-}
+const inTurn = oneAtATime();
 
 async function endSession(userId: string, expired: boolean): Promise<void> {
   await changeDeviceState((device) => {
