@@ -1,20 +1,18 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { sampleFix } from "../../src/recorder";
 import {
   feed,
   HOUR,
   recorded,
   ridden,
+  sample,
   saved,
   shifted,
   START,
   startedRecorder,
 } from "../support/recording";
 
-const fixes = Array.from({ length: 600 }, (_, second) =>
-  sampleFix(START, second),
-);
+const fixes = sample(600);
 const withStep = (at, ms) => [
   ...fixes.slice(0, at),
   ...shifted(fixes.slice(at), ms),

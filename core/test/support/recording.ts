@@ -1,4 +1,4 @@
-import { Recorder } from "../../src/recorder";
+import { Recorder, sampleFix } from "../../src/recorder";
 import { readRideFile } from "../../src/store";
 import { decodeTrack } from "../../src/track";
 import { placeAt } from "./plane";
@@ -70,3 +70,10 @@ export async function recorded(fixes, options) {
   await feed(recorder, fixes, options);
   return saved(recorder);
 }
+
+export const sample = (seconds) =>
+  Array.from({ length: seconds }, (_, second) => sampleFix(START, second));
+
+/** What a new process would find: only what was committed. */
+export const afterKill = (recorder, attachments) =>
+  Recorder.open(recorder.store, attachments);
