@@ -1,12 +1,7 @@
+import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
-import { fileURLToPath } from "node:url";
-import { existsSync } from "node:fs";
 import defaults from "../valhalla/config.json";
-
-export const VALHALLA_HOST = fileURLToPath(
-  new URL("../valhalla/host.js", import.meta.url),
-);
 
 const zoomOfRoadClass = defaults.loki.service_defaults.mvt_min_zoom_road_class;
 export const MIN_ZOOM = Math.min(...zoomOfRoadClass);

@@ -143,6 +143,8 @@ describe.skipIf(!hasValhalla)("on the street grid", () => {
       ["mhülen", "Mühlenstraße"],
       ["Querstraße 12", "Querstraße 12"],
       ["gitterdorf", "Gitterdorf"],
+      ["höhenr", "Höhenried"],
+      ["schloss", "Schloss Höhenried"],
       ["Hohenreid", "Höhenried"],
       ["'); Südring & | ! :* \\ %", "Südring"],
     ])("finds %s", async (query, name) => {

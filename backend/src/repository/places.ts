@@ -98,7 +98,7 @@ function tsquery(
     .join("&");
 }
 
-/** Best first: the house asked for, the whole name, a match within the name, then by distance. */
+/** Best first: the house asked for, the whole name, a match within the name (a town's first), then by distance. */
 export async function searchPlaces(
   db: Db,
   { words, houseNumbers, near, limit }: PlaceSearch,
@@ -129,6 +129,7 @@ export async function searchPlaces(
       ) AS nearest
       WHERE (SELECT count(*) FROM matching) = ${CANDIDATES} AND ${matches}))
     ORDER BY coalesce(${house}) IS NULL, ${isName} DESC, ${inName} DESC,
+      (kind = 'settlement' AND word_count = ${words.length} AND ${inName}) DESC,
       ((location[0] - ${near.lon}) * ${eastScale}) ^ 2 + (location[1] - ${near.lat}) ^ 2
     LIMIT ${limit}`.execute(db);
   return rows;

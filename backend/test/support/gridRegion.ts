@@ -54,6 +54,7 @@ export function gridExtract() {
   way([node(30, 10), node(31, 10)], street("Inselweg"));
 
   node(10, 10, { place: "village", name: "Gitterdorf" });
+  node(10.2, 10.2, { tourism: "attraction", name: "Schloss Höhenried" });
   node(19, 19, { place: "village", name: "Höhenried" });
   const address = (number) => ({
     "addr:street": "Mühlenstraße",

@@ -2,7 +2,7 @@ import { plannedRouteSchema } from "@ride-tracker/core/contract";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { afterAll } from "vitest";
+import { afterAll, beforeAll, vi } from "vitest";
 import { findGraphBuilder } from "../../src/valhalla";
 import { backendForTests, refusalOf } from "./backend";
 
@@ -12,6 +12,8 @@ export const hasValhalla = findGraphBuilder() !== null;
 /** One backend for all tests of a file, on a data folder that `install` may fill first. */
 export function backendWithRegion(install = (dataDir: string) => void dataDir) {
   let dataDir;
+  // The round-trip search settles for less when time runs out; a slow machine must not change the result.
+  beforeAll(() => void vi.useFakeTimers({ toFake: ["performance"] }));
   afterAll(() => rmSync(dataDir, { recursive: true, force: true }));
   return backendForTests(() => {
     dataDir = mkdtempSync(join(tmpdir(), "ride-region-"));

@@ -1,5 +1,6 @@
 import type { Place } from "@ride-tracker/core/contract";
 import type { Position } from "@ride-tracker/core/geo";
+import { setImmediate } from "node:timers/promises";
 import type { Db } from "../../database/tables";
 import {
   knownBeginnings,
@@ -11,6 +12,8 @@ import { addressWordsOf, isHouseNumber, isTelling, spellingsOf } from "./words";
 
 const MAX_RESULTS = 8;
 const MAX_WORDS = 8;
+/** Two letters begin a large part of the index, so such words cost the most. */
+const MAX_SHORT_WORDS = 2;
 const MAX_SPELLINGS = 20;
 /** Such as a district and a country, which the index does not know. */
 const MAX_IGNORED_LAST_WORDS = 2;
@@ -41,6 +44,19 @@ async function* readingsOf(db: Db, words: string[]): AsyncGenerator<Reading> {
   }
 }
 
+function searchWordsOf(query: string): string[] {
+  let shortWords = 0;
+  return addressWordsOf(query)
+    .filter(isTelling)
+    .filter(
+      (word) =>
+        word.length > 2 ||
+        isHouseNumber(word) ||
+        ++shortWords <= MAX_SHORT_WORDS,
+    )
+    .slice(0, MAX_WORDS);
+}
+
 function toPlace({ kind, name, locality, house, lat, lon }: FoundPlace): Place {
   if (house) {
     const [number, lat, lon] = house;
@@ -55,7 +71,7 @@ export async function suggestPlaces(
   query: string,
   near: Position,
 ): Promise<Place[]> {
-  const typed = addressWordsOf(query).filter(isTelling).slice(0, MAX_WORDS);
+  const typed = searchWordsOf(query);
   const houseNumbers = typed.filter(isHouseNumber);
   for await (const words of readingsOf(db, typed)) {
     if (words.length === 0 || words.some((word) => word.spellings.length === 0))
@@ -63,6 +79,8 @@ export async function suggestPlaces(
     const search = { words, houseNumbers, near, limit: MAX_RESULTS };
     const found = await searchPlaces(db, search);
     if (found.length > 0) return found.map(toPlace);
+    // The embedded database answers on this thread; other requests get their turn.
+    await setImmediate();
   }
   return [];
 }

@@ -1,6 +1,7 @@
 import { Refusal } from "@ride-tracker/core/contract";
 import { fork, type ChildProcess } from "node:child_process";
-import { VALHALLA_HOST, valhallaConfig } from "../../valhalla";
+import { VALHALLA_HOST } from "../../paths";
+import { valhallaConfig } from "../../valhalla";
 
 const CALL_TIMEOUT_MS = 30_000;
 

@@ -18,6 +18,7 @@ import {
   SearchField,
   showToast,
 } from "../../../components";
+import { radius, useTheme } from "../../../constants/theme";
 import { currentPosition } from "../../../device/locationAccess";
 import { usePlanning } from "../../../hooks/usePlanning";
 import { PlaceSuggestions } from "./PlaceSuggestions";
@@ -37,6 +38,7 @@ interface PlannerProps {
 
 export function Planner({ plan, onChange, onSaved }: PlannerProps): ReactNode {
   const { t } = useTranslation();
+  const { raised } = useTheme();
   const planning = usePlanning(plan);
   const { route, busy } = planning;
   const stops = stopsOf(plan);
@@ -68,12 +70,14 @@ export function Planner({ plan, onChange, onSaved }: PlannerProps): ReactNode {
       layout="bare"
       onBack={searching ? () => setTyped("") : undefined}
       topCenter={
-        <SearchField
-          label={t("routes.planner.search")}
-          maxLength={GEOCODE_MAX_LENGTH}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <View style={[raised, styles.search]}>
+          <SearchField
+            label={t("routes.planner.search")}
+            maxLength={GEOCODE_MAX_LENGTH}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
       }
       topRight={
         <RoundButton
@@ -126,4 +130,7 @@ export function Planner({ plan, onChange, onSaved }: PlannerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { borderRadius: radius.row + 1 },
+});
