@@ -4,8 +4,10 @@ import { describe, expect, test, vi } from "vitest";
 import { EmptyRideError } from "../../src/recorder";
 import { Store } from "../../src/store";
 import {
+  afterKill,
   feed,
   recorded,
+  sample,
   saved,
   START,
   startedRecorder,
