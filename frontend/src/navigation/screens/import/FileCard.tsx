@@ -14,6 +14,7 @@ export function FileCard({
   const { t } = useTranslation();
   const format = useFormat();
   const { name, figures } = prepared;
+  const date = figures && format.date(figures.startedAt, "dayTime");
   const { distanceM, ascentM } = useMemo(
     () => lengthAndAscent(prepared),
     [prepared],
@@ -22,9 +23,9 @@ export function FileCard({
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Text variant="metric">{name}</Text>
-        {figures && (
+        {date && (
           <Text variant="small" color="secondary">
-            {format.date(figures.startedAt, "dayTime")}
+            {date}
           </Text>
         )}
       </View>
