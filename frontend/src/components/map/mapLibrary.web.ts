@@ -7,9 +7,10 @@ let loading: Promise<MapLibrary> | null = null;
 async function load(): Promise<MapLibrary> {
   const library = await import("maplibre-gl");
   // Put there by publishMapWorker.js.
-  library.setWorkerUrl(`/map/worker-${library.getVersion()}.mjs`);
-  // Starts the worker now and keeps it between maps, when there may be no connection.
-  library.prewarm();
+  const worker = await fetch(`/map/worker-${library.getVersion()}.mjs`);
+  if (!worker.ok) throw new Error("The map's worker could not be loaded.");
+  // Held in memory, because the first map may open with no connection.
+  library.setWorkerUrl(URL.createObjectURL(await worker.blob()));
   return library;
 }
 

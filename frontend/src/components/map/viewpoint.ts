@@ -1,7 +1,7 @@
 import type { LngLat, LngLatBounds } from "@maplibre/maplibre-react-native";
 import type { Position } from "@ride-tracker/core/geo";
 
-export const FOLLOW_ZOOM = 15;
+export const FOLLOW_ZOOM = 14.5;
 export const FOLLOW_GLIDE_MS = 400;
 export const WHOLE_WORLD: LngLatBounds = [-160, -55, 160, 70];
 

@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState, StyleSheet, View } from "react-native";
 import { Dot, Icon, Pill, RoundButton, Text } from "../../../components";
-import { preloadMap } from "../../../components/map";
 import { clearGuidanceAlert } from "../../../guidance/alerts";
 import { guidanceOf } from "../../../guidance/routeFollower";
 import { useFormat } from "../../../i18n";
@@ -12,7 +11,7 @@ import { useAppSelector } from "../../../state/store";
 import { reportFailure } from "./reportFailure";
 import { isMoving, phaseOf } from "./ridePhase";
 
-/** What the tabs do for a ride even before there is one, or without being asked. */
+/** Opens the offer of a recovered ride, and clears alerts that the screen now shows itself. */
 function useRideUpkeep(recovered: boolean): void {
   const navigation = useNavigation();
   useEffect(() => {
@@ -20,7 +19,6 @@ function useRideUpkeep(recovered: boolean): void {
       navigation.navigate("Ride", { screen: "Recording" }, { pop: true });
   }, [recovered, navigation]);
   useEffect(() => {
-    preloadMap();
     const appState = AppState.addEventListener("change", (status) => {
       if (status === "active") clearGuidanceAlert();
     });

@@ -1,5 +1,4 @@
 import type { LiveRide } from "@ride-tracker/core/recorder";
-import { listRoutes } from "@ride-tracker/core/routes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -11,7 +10,7 @@ import {
 } from "../../../components";
 import { BikeChips } from "../../../components/BikeChips";
 import { useBikes } from "../../../hooks/useBikes";
-import { useStoreQuery } from "../../../hooks/useStoreQuery";
+import { useRoutes } from "../../../hooks/useRoutes";
 import { useFormat } from "../../../i18n";
 import { rideControls } from "../../../recorder";
 import { reportFailure } from "./reportFailure";
@@ -37,11 +36,7 @@ function RouteChoice({
 }: Pick<LiveRide, "routeId"> & { onChosen: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const routes = useStoreQuery({
-    key: ["routes"],
-    kinds: ["route"],
-    read: (store) => store.database.read(listRoutes),
-  });
+  const routes = useRoutes();
   return (
     <Section title={t("recording.choices.route")}>
       <Loaded query={routes}>

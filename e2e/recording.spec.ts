@@ -1,0 +1,208 @@
+import { parseRideFile } from "@ride-tracker/core/files";
+import { metersBetween } from "@ride-tracker/core/geo";
+import { measureTrack } from "@ride-tracker/core/ride";
+import { loadRideTrack } from "@ride-tracker/core/sync";
+import {
+  hasSharedData,
+  sharedPath,
+} from "@ride-tracker/core/testing/sharedData";
+import { rollingTrack } from "@ride-tracker/core/testing/trips";
+import { readFileSync } from "node:fs";
+import { apiOf } from "./support/api";
+import { expect, test } from "./support/fixtures";
+import {
+  button,
+  fixesStandingAt,
+  fixesThrough,
+  saveRide,
+  startRide,
+  stopRide,
+} from "./support/recording";
+import { openTab, RIDER, signUp } from "./support/rider";
+
+const TWO_KM = fixesThrough("0,0 600,0 900,400 900,1300");
+
+const tile = (phone, name) => phone.page.getByTestId(`live-${name}`);
+const text = (phone, words) =>
+  phone.page.getByText(words, { exact: true }).filter({ visible: true });
+
+/** The account's only ride, with its track, as a second phone gets it from the server. */
+async function rideOnServer(backend) {
+  const api = await apiOf(backend, RIDER);
+  return backend.onOtherPhone(RIDER, async (store) => {
+    const rides = await store.list("ride");
+    expect(rides).toHaveLength(1);
+    return { ...rides[0], track: await loadRideTrack(store, api, rides[0].id) };
+  });
+}
+
+const longestStepM = (track) =>
+  Math.max(
+    ...track.slice(1).map((point, at) => metersBetween(track[at], point)),
+  );
+
+/** The track is the only black on a light map. */
+function trackPixels(phone) {
+  return phone.page.locator("canvas").evaluate((map) => {
+    const copy = new OffscreenCanvas(map.width, map.height).getContext("2d");
+    copy.drawImage(map, 0, 0);
+    const { buffer } = copy.getImageData(0, 0, map.width, map.height).data;
+    return new Uint32Array(buffer).filter((abgr) => abgr === 0xff000000).length;
+  });
+}
+
+function setPageHidden(phone, hidden) {
+  return phone.page.evaluate(
+    (value) => {
+      Object.defineProperty(document, "visibilityState", {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event("visibilitychange"));
+    },
+    hidden ? "hidden" : "visible",
+  );
+}
+
+test.beforeEach(({ phone, backend }) => signUp(phone, backend));
+
+// A browser has no lock screen, so the app is sent to the background while the fixes go on.
+test("check 2: 2 km ridden with the screen locked is one continuous track", async ({
+  phone,
+  backend,
+}) => {
+  await startRide(phone);
+  await setPageHidden(phone, true);
+  await phone.ride(TWO_KM);
+  await setPageHidden(phone, false);
+  await expect(tile(phone, "distance")).toHaveText(/(1\.99|2\.0[01]) km/);
+  await phone.screenshot("recording");
+
+  await saveRide(phone, "Locked");
+  await expect(text(phone, "Synced")).toBeVisible();
+  const { track, distanceM } = await rideOnServer(backend);
+  expect(Math.abs(distanceM - 2000)).toBeLessThan(20);
+  expect(track).toHaveLength(TWO_KM.length);
+  expect(longestStepM(track)).toBeLessThan(6);
+});
+
+test("check 3: a stop of 10 s auto-pauses, and moving time does not grow", async ({
+  phone,
+}) => {
+  await startRide(phone);
+  await phone.ride(TWO_KM.slice(0, 61));
+  await expect(tile(phone, "time")).toHaveText(/1:00$/);
+  await expect(text(phone, "Auto-paused")).toBeHidden();
+
+  await phone.ride(fixesStandingAt(TWO_KM[60], 10));
+  // A measured speed of zero shows that it is the stop, and not a lack of fixes.
+  await expect(tile(phone, "speed")).toHaveText(/0\.0 km\/h/);
+  await expect(text(phone, "Auto-paused")).toBeVisible({ timeout: 2000 });
+  const held = await tile(phone, "time").textContent();
+  expect(held).toMatch(/1:0[0-3]$/);
+  await phone.ride(fixesStandingAt(TWO_KM[60], 60));
+  await expect(tile(phone, "time")).toHaveText(held);
+  await phone.screenshot("auto-paused");
+
+  await phone.ride(TWO_KM.slice(61, 91));
+  await expect(text(phone, "Auto-paused")).toBeHidden();
+  await expect(tile(phone, "time")).toHaveText(/1:(2[7-9]|3[0-3])$/);
+});
+
+test("check 4: a ride saved offline is pending, and syncs when back online", async ({
+  phone,
+  backend,
+}) => {
+  const fixes = hasSharedData
+    ? (
+        await parseRideFile(
+          readFileSync(sharedPath("rides/wahoo-bolt-short.fit")),
+        )
+      ).points
+    : rollingTrack(600);
+  await phone.setOffline(true);
+  await startRide(phone);
+  await phone.ride(fixes);
+  await expect.poll(() => trackPixels(phone)).toBeGreaterThan(100);
+  await phone.screenshot("recording-offline");
+  await saveRide(phone, "Airplane mode");
+  await expect(text(phone, "Pending · safe on this phone")).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect(text(phone, "Synced")).toBeVisible({ timeout: 5000 });
+  const ride = await rideOnServer(backend);
+  expect(ride.name).toBe("Airplane mode");
+  expect(ride.track.length).toBeGreaterThan(fixes.length * 0.99);
+  expect(ride.distanceM / measureTrack(fixes).distanceM).toBeCloseTo(1, 2);
+});
+
+test("check 5: after a kill in mid-ride, Resume is offered with the points kept", async ({
+  phone,
+  backend,
+}) => {
+  await startRide(phone);
+  await phone.setOffline(true);
+  await phone.ride(TWO_KM.slice(0, 206));
+  await expect(tile(phone, "distance")).toHaveText(/1\.0[23] km/);
+  await phone.killAndRelaunch();
+
+  await expect(text(phone, "Your ride is safe.")).toBeVisible();
+  // At most the last 10 s, which is 50 m, are lost.
+  await expect(phone.page.getByTestId("ride-distance")).toHaveText(/1\.0 km/);
+  await expect(button(phone, "Save")).toBeVisible();
+  await phone.screenshot("recovery");
+  await button(phone, "Resume").click();
+  await phone.ride(TWO_KM.slice(206));
+  await saveRide(phone);
+
+  await phone.setOffline(false);
+  await expect(text(phone, "Synced")).toBeVisible();
+  const { track, distanceM } = await rideOnServer(backend);
+  expect(track.length).toBeGreaterThanOrEqual(TWO_KM.length - 10);
+  expect(longestStepM(track)).toBeLessThan(56);
+  expect(Math.abs(distanceM - 2000)).toBeLessThan(60);
+});
+
+test("a ride left on Finish comes back with its name, and is saved once", async ({
+  phone,
+}) => {
+  await startRide(phone);
+  await phone.ride(TWO_KM);
+  await stopRide(phone);
+  const name = () => phone.page.getByRole("textbox", { name: "Ride name" });
+  await name().fill("To the lake");
+  await phone.screenshot("finish");
+  await phone.killAndRelaunch();
+  await expect(name()).toHaveValue("To the lake");
+
+  await button(phone, "Share").click();
+  await expect(phone.page).toHaveURL(/\/app\/trips\/[\w-]+\/share$/);
+  await phone.killAndRelaunch();
+  await expect(button(phone, "Start")).toBeVisible();
+  await openTab(phone.page, "Trips");
+  await expect(text(phone, "To the lake")).toHaveCount(1);
+});
+
+test("a simulated ride runs under the live pill, and can be stopped and discarded by keyboard", async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await button(phone, "Simulate a ride").click();
+  await expect(tile(phone, "heartRate")).toHaveText(/\d+ bpm/);
+  await button(phone, "Minimize").click();
+  await button(phone, "Pause").click();
+  await phone.screenshot("live-pill");
+  await button(phone, "Paused. Open your ride.").click();
+
+  await button(phone, "Hold to stop").press("Enter");
+  await button(phone, "Keep riding").press("Enter");
+  await button(phone, "Hold to stop").press("Enter");
+  await button(phone, "Stop").press("Enter");
+  await button(phone, "Discard ride").press("Enter");
+  await button(phone, "Cancel").press("Enter");
+  await button(phone, "Discard ride").press("Enter");
+  await button(phone, "Discard").press("Enter");
+  await expect(button(phone, "Start")).toBeVisible();
+  await openTab(page, "Trips");
+  await expect(page.getByText("No trips yet")).toBeVisible();
+});
