@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { Provider as ReduxProvider } from "react-redux";
 import { CrashBoundary } from "./components/CrashBoundary";
+import { preloadMap } from "./components/map";
 import { AccountProvider } from "./context/AccountContext";
 import { LookProvider } from "./context/LookProvider";
 import { QueryProvider } from "./context/QueryProvider";
@@ -39,6 +40,7 @@ function AccountServices(): null {
 function RiderApp(): ReactElement {
   useRecorder();
   useEffect(attachSyncTriggers, []);
+  useEffect(preloadMap, []);
   return (
     <CrashBoundary>
       <AccountProvider>
