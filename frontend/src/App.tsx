@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { Provider as ReduxProvider } from "react-redux";
+import { handOffToOpener } from "./account/browserSignIn";
 import { CrashBoundary } from "./components/CrashBoundary";
 import { preloadMap } from "./components/map";
 import { AccountProvider } from "./context/AccountContext";
@@ -14,6 +15,7 @@ import { useRecorder } from "./recorder";
 import { reduxStore } from "./state/store";
 import { attachSyncTriggers } from "./sync/triggers";
 
+const isSignInWindow = handOffToOpener();
 const isPublicLink =
   Platform.OS === "web" && /^\/[ur]\//.test(window.location.pathname);
 
@@ -51,7 +53,8 @@ function RiderApp(): ReactElement {
   );
 }
 
-export function App(): ReactElement {
+export function App(): ReactElement | null {
+  if (isSignInWindow) return null;
   return (
     <ReduxProvider store={reduxStore}>
       <LookProvider>

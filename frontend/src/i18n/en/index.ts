@@ -1,3 +1,4 @@
+export { default as account } from "./account.json";
 export { default as common } from "./common.json";
 export { default as errors } from "./errors.json";
 export { default as faults } from "./faults.json";
@@ -19,3 +20,4 @@ export { default as tabs } from "./tabs.json";
 export { default as trips } from "./trips.json";
 export { default as units } from "./units.json";
 export { default as validation } from "./validation.json";
+export { default as viewer } from "./viewer.json";

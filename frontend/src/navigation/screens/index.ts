@@ -39,5 +39,6 @@ export { GarageScreen as Garage } from "./garage/GarageScreen";
 export { SensorsScreen as Sensors } from "./sensors/SensorsScreen";
 
 // Account and public pages
-
-export {};
+export { DeleteAccountScreen as DeleteAccount } from "./account/DeleteAccountScreen";
+export { PublicProfileScreen as PublicProfile } from "./public/PublicProfileScreen";
+export { PublicRideScreen as PublicRide } from "./public/PublicRideScreen";

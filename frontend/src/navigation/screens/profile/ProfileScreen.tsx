@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
+  Button,
   Identity,
   Loaded,
   Metric,
@@ -13,6 +14,8 @@ import { useAccount } from "../../../context/AccountContext";
 import { useProfile } from "../../../hooks/useProfile";
 import { useProgress } from "../../../hooks/useProgress";
 import { useFormat } from "../../../i18n";
+import type { RouteProps } from "../../routes";
+import { PublicProfileGroup } from "../account/PublicProfileGroup";
 import { SettingGroups } from "./SettingGroups";
 import { SignOut } from "./SignOut";
 
@@ -44,7 +47,9 @@ function Totals(): ReactNode {
   );
 }
 
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({
+  navigation,
+}: RouteProps<"Profile">): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   return (
@@ -56,6 +61,7 @@ export function ProfileScreen(): ReactNode {
               <Identity name={profile.displayName} detail={user.email} />
               <Totals />
               <SettingGroups profile={profile} />
+              <PublicProfileGroup profile={profile} />
             </>
           ) : (
             <Notice
@@ -66,6 +72,11 @@ export function ProfileScreen(): ReactNode {
         }
       </Loaded>
       <SignOut />
+      <Button
+        variant="dangerLink"
+        label={t("account.delete")}
+        onPress={() => navigation.navigate("DeleteAccount")}
+      />
     </Screen>
   );
 }

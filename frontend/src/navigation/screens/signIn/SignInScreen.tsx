@@ -13,6 +13,7 @@ import {
 } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useRequestCode } from "../../../hooks/useEmailSignIn";
+import { ProviderButtons } from "../account/ProviderButtons";
 import { CodeStep } from "./CodeStep";
 
 const emailSchema = codeRequestSchema.pick({ email: true });
@@ -50,6 +51,7 @@ export function SignInScreen(): ReactNode {
         busy={request.isPending}
         onPress={() => send()}
       />
+      <ProviderButtons />
       <Text variant="caption" center>
         {t("signIn.smallPrint")}
       </Text>

@@ -1,0 +1,46 @@
+import { handleRequestSchema } from "@ride-tracker/core/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  TextField,
+  useSchemaForm,
+} from "../../../components";
+import { useChooseHandle } from "../../../hooks/useChooseHandle";
+
+export function HandleSheet({
+  current,
+  onClose,
+}: {
+  current: string | null;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(handleRequestSchema, { handle: current ?? "" });
+  const choose = useChooseHandle();
+  const save = form.handleSubmit(({ handle }) =>
+    choose.mutate(handle, { onSuccess: onClose }),
+  );
+  return (
+    <BottomSheet visible title={t("account.chooseHandle")} onClose={onClose}>
+      <TextField
+        form={form}
+        name="handle"
+        label={t("account.handle")}
+        hint={t(current ? "account.handleChangeHint" : "account.handleHint")}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => save()}
+      />
+      <ErrorNotice title={t("profile.notSaved")} error={choose.error} />
+      <Button
+        label={t("common.save")}
+        busy={choose.isPending}
+        onPress={() => save()}
+      />
+    </BottomSheet>
+  );
+}
