@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { placeAt } from "../support/plane";
 import {
   feed,
   HOUR,
@@ -155,6 +156,17 @@ describe("real time is left alone", () => {
       }),
       { seed: 5, numRuns: 60, endOnFailure: true },
     );
+  });
+
+  test("drift on both sides of a rest does not pass for riding", async () => {
+    const drifting = [0, 8, -8, 8, 14, 17.5, 10, 25, 15, 31.5].map(
+      (east, second) => ({
+        t: START + second * 1000 + (second < 5 ? 0 : HOUR),
+        ...placeAt([east, 0]),
+      }),
+    );
+    const { points } = await recorded(drifting);
+    expect(points.map(({ t }) => t)).toEqual(drifting.map(({ t }) => t));
   });
 
   test("a tunnel is bridged", async () => {
