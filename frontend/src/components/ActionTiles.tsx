@@ -55,11 +55,10 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   tile: {
     flexGrow: 1,
-    minHeight: 108,
     alignItems: "center",
-    justifyContent: "center",
     gap: 6,
-    padding: 8,
+    paddingHorizontal: 6,
+    paddingVertical: 22,
     borderRadius: radius.tile,
     borderWidth: 1,
   },

@@ -1,10 +1,18 @@
 import { Children, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import type { ColorName } from "../constants/theme";
 import type { Figure } from "../i18n";
 import { Text } from "./Text";
 
 const UNIT_SIZES = { live: 26, hero: 22, ring: 18, stat: 15, metric: 13 };
+// A phone shrinks a long figure to fit. A browser would cut its digits, so there the unit wraps.
+const FIGURE_LINES = Platform.OS === "web" ? undefined : 1;
 
 interface FigureTextProps {
   figure: Figure | string;
@@ -21,7 +29,12 @@ export function FigureText({
   const { value, unit } =
     typeof figure === "string" ? { value: figure, unit: undefined } : figure;
   return (
-    <Text variant={size} color={color} numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      variant={size}
+      color={color}
+      numberOfLines={FIGURE_LINES}
+      adjustsFontSizeToFit
+    >
       {value}
       {unit ? (
         <Text

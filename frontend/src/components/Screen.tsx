@@ -3,6 +3,7 @@ import { useContext, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -24,6 +25,8 @@ const BACK_ICONS = {
 const ROOM_FOR_BUTTONS = 68;
 /** Always kept free, so that a page does not jump when the first pill comes. */
 const ROOM_FOR_ONE_PILL = 68;
+/** Lets a keyboard scroll a web page that has no controls. */
+const SCROLL_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
 
 export interface ScreenProps extends Partial<TitleBlockProps> {
   /** The floating button at the top left. Tabs have none. */
@@ -124,6 +127,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
         {layout === "scroll" ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={SCROLL_TAB_INDEX}
             contentContainerStyle={contentStyle}
           >
             {content}

@@ -5,8 +5,9 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Icon, type IconName } from "../components";
+import { COLUMN_WIDTH } from "../constants/theme";
 import { PillRoom } from "../context/PillRoom";
 import { Pills } from "./Pills";
 import { screenNamed } from "./registered";
@@ -16,7 +17,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS: [keyof TabParams, IconName][] = [
   ["Home", "home-variant"],
-  ["Trips", "clipboard-text-clock"],
+  ["Trips", "clock-time-four"],
   ["Routes", "map"],
   ["Garage", "wrench"],
   ["Profile", "account"],
@@ -24,6 +25,7 @@ const TABS: [keyof TabParams, IconName][] = [
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
+  const margin = Math.max(0, useWindowDimensions().width - COLUMN_WIDTH) / 2;
   const [barHeight, setBarHeight] = useState(0);
   const [pillRoom, setPillRoom] = useState(0);
   const tabBar = (props: BottomTabBarProps): ReactNode => (
@@ -44,6 +46,7 @@ export function Tabs(): ReactNode {
           headerShown: false,
           tabBarShowLabel: false,
           tabBarLabelPosition: "below-icon",
+          tabBarStyle: { paddingHorizontal: margin },
           tabBarIconStyle: styles.icon,
         }}
       >

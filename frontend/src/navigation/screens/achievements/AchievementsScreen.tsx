@@ -44,7 +44,9 @@ function LevelBlock({ progress }: { progress: Progress }): ReactNode {
       />
       <Text variant="small" color="secondary" center>
         {nextKm === null
-          ? t("progress.topLevel")
+          ? t("progress.topLevelTotal", {
+              total: format.kilometersDone(km).text,
+            })
           : t("progress.nextLevel", {
               total: format.kilometersDone(km).text,
               level: level + 1,

@@ -56,7 +56,7 @@ function Standing({
   return (
     <RowGroup>
       <Row
-        icon="signal-cellular-3"
+        icon="chevron-triple-up"
         label={t("progress.level", { level: level.level })}
         detail={text.toNextLevel(progress)}
         onPress={onPress}

@@ -14,7 +14,7 @@ export function WeeklyGoal({
   const format = useFormat();
   const today = format.date(now, "weekday");
   const leftKm = goal.targetKm - goal.doneKm;
-  const done = format.kilometersDone(goal.doneKm, 1);
+  const done = format.kilometersDone(goal.doneKm, goal.doneKm < 1000 ? 1 : 0);
   const target = format.kilometers(goal.targetKm).text;
   const standing =
     leftKm > 0
