@@ -111,7 +111,16 @@ describe("progress", () => {
 
   test("starting at the far end is no arrival", () => {
     const readings = ride(courseOf(STRAIGHT), at5("3000,0 2500,0"));
-    expect(statuses(readings)).toEqual(["onCourse"]);
+    expect(statuses(readings)).toEqual(["onCourse", "wrongWay"]);
+  });
+
+  test("setting off the wrong way round a loop is said, until the rider turns", () => {
+    const statusAfter = (way) => ride(courseOf(LOOP), at5(way)).at(-1).status;
+    expect(statusAfter("0,0 0,250")).toBe("wrongWay");
+    expect(statusAfter("0,0 0,250 0,190")).toBe("onCourse");
+    const last = ride(courseOf(LOOP), at5("0,0 0,600 0,0 300,0")).at(-1);
+    expect(last).toMatchObject({ status: "onCourse" });
+    expect(last.remainingM).toBeCloseTo(3700, -1);
   });
 
   test.each([

@@ -3,7 +3,8 @@ import type { Guidance } from "./guidance";
 /** About twenty seconds ahead, at a brisk pace. */
 const ANNOUNCE_TURN_M = 150;
 
-export type Cue = "offCourse" | "backOnCourse" | "turnAhead" | "arrived";
+export type Cue =
+  "offCourse" | "wrongWay" | "backOnCourse" | "turnAhead" | "arrived";
 
 function closeTurnAt(guidance: Guidance | undefined): number | null {
   const turn = guidance?.nextTurn;
@@ -15,14 +16,12 @@ export function cueBetween(
   before: Guidance | undefined,
   now: Guidance,
 ): Cue | null {
-  if (
-    now.status !== before?.status &&
-    (now.status === "offCourse" || now.status === "arrived")
-  )
-    return now.status;
+  const { status } = now;
+  const newsworthy = status !== "finding" && status !== "onCourse";
+  if (newsworthy && status !== before?.status) return status;
   const turnAt = closeTurnAt(now);
   if (turnAt !== null && turnAt !== closeTurnAt(before)) return "turnAhead";
-  return before?.status === "offCourse" && now.status !== "offCourse"
-    ? "backOnCourse"
-    : null;
+  const wasAstray =
+    before?.status === "offCourse" || before?.status === "wrongWay";
+  return wasAstray && !newsworthy ? "backOnCourse" : null;
 }

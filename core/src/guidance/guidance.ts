@@ -1,7 +1,12 @@
 import { bearingBetween, metersBetween, type Position } from "../geo";
 import type { Course, CourseTurn } from "./course";
 import { rollingSpeed, samplePace, type Odometer } from "./pace";
-import { advance, type Progress, type Standing } from "./progress";
+import {
+  advance,
+  isGoingBackwards,
+  type Progress,
+  type Standing,
+} from "./progress";
 import { firstIndexWhere } from "./search";
 
 const OFF_COURSE_MS = 10_000;
@@ -30,7 +35,7 @@ export interface GuidanceState extends Progress {
 }
 
 export interface Guidance {
-  status: "finding" | "onCourse" | "offCourse" | "arrived";
+  status: "finding" | "onCourse" | "wrongWay" | "offCourse" | "arrived";
   /** `null` unless on course. */
   nextTurn: (CourseTurn & { inM: number }) | null;
   remainingM: number;
@@ -43,6 +48,7 @@ export function startGuidance(): GuidanceState {
     match: null,
     rival: null,
     followedM: 0,
+    backedM: 0,
     standing: "away",
     awaySince: null,
     offCourse: false,
@@ -108,6 +114,8 @@ export function readGuidance(course: Course, state: GuidanceState): Guidance {
     const status = state.offCourse ? "offCourse" : "finding";
     return { status, nextTurn: null, remainingM, remainingSec };
   }
+  if (isGoingBackwards(state))
+    return { status: "wrongWay", nextTurn: null, remainingM, remainingSec };
   const { alongM } = state.match;
   const turn =
     course.turns[

@@ -19,6 +19,8 @@ export interface Progress {
   rival: (Match & { sinceM: number }) | null;
   /** Meters of the route ridden forwards. */
   followedM: number;
+  /** Meters just ridden backwards, up to a limit, less those made good since. */
+  backedM: number;
 }
 
 /** `near`: beside some part of the route, but not yet known to be following it. */
@@ -29,12 +31,14 @@ const LOOK_AHEAD_M = 150;
 /** Roads wind, so the route between two places is longer than the straight line. */
 const WINDING = 1.5;
 /** Riding against the route weighs like being this far from it. */
-const WRONG_WAY_M = 60;
+const AGAINST_WEIGHT_M = 60;
 /** Of a pass's distance along the route from where the rider was expected. */
 const SURPRISE_WEIGHT = 0.15;
 /** Progress leaps only after another part of the route has been followed this far. */
 const CONVINCING_M = 100;
 const GPS_WOBBLE_M = 20;
+const WRONG_WAY_AFTER_M = 45;
+const MOST_BACKED_M = 70;
 /** A rider who meets a loop this near its end is on the way to its start. */
 const LOOP_APPROACH_M = 500;
 
@@ -54,7 +58,7 @@ function likeliest(
   for (const pass of passes) {
     const doubt =
       pass.awayM +
-      (WRONG_WAY_M * (1 - agreement(pass, heading))) / 2 +
+      (AGAINST_WEIGHT_M * (1 - agreement(pass, heading))) / 2 +
       surprise(pass);
     if (doubt < lowest) [best, lowest] = [pass, doubt];
   }
@@ -90,7 +94,7 @@ function joining(
   heading: number | null,
 ): Pass | null {
   // Enough to outweigh which side of a road the rider is on, but not their direction.
-  const orderM = WRONG_WAY_M / 2;
+  const orderM = AGAINST_WEIGHT_M / 2;
   const rank = ({ alongM }: Pass): number =>
     alongM >= afterM ? alongM - afterM : course.lengthM + afterM - alongM;
   const first = Math.min(...passes.map(rank));
@@ -120,6 +124,10 @@ function join(
   return "on";
 }
 
+export function isGoingBackwards(progress: Progress): boolean {
+  return progress.backedM >= WRONG_WAY_AFTER_M;
+}
+
 /** Moves `progress` on to a new position. `heading` is the way the rider is going. */
 export function advance(
   course: Course,
@@ -136,6 +144,9 @@ export function advance(
     if (gainedM >= 0 || gainedM < -GPS_WOBBLE_M) {
       progress.match = matchOf(pass, position);
       progress.followedM = Math.max(0, progress.followedM + gainedM);
+      // One wild fix must not be enough.
+      const backedM = progress.backedM - Math.max(gainedM, -GPS_WOBBLE_M);
+      progress.backedM = Math.max(0, Math.min(backedM, MOST_BACKED_M));
     }
     if (agreement(pass, heading) >= 0) {
       progress.rival = null;
@@ -148,7 +159,10 @@ export function advance(
   const followed = rival && continuing(course, rival, position, heading);
   if (followed && fits(followed)) {
     const convinced = Math.abs(followed.alongM - rival.sinceM) >= CONVINCING_M;
-    if (convinced) progress.match = matchOf(followed, position);
+    if (convinced) {
+      progress.match = matchOf(followed, position);
+      progress.backedM = followed.alongM < rival.sinceM ? MOST_BACKED_M : 0;
+    }
     progress.rival = convinced
       ? null
       : { ...matchOf(followed, position), sinceM: rival.sinceM };

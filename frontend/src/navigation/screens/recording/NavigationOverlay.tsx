@@ -25,6 +25,7 @@ const TURN_ICONS: Record<TurnType, IconName> = {
 const STATUS_ICONS: Record<Guidance["status"], IconName> = {
   finding: "navigation-variant",
   onCourse: "navigation-variant",
+  wrongWay: "arrow-u-down-left",
   offCourse: "alert",
   arrived: "flag-checkered",
 };

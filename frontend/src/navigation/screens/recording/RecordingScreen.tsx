@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
 import { ErrorNotice, Screen, Skeleton } from "../../../components";
 import { useStartRide } from "../../../hooks/useStartRide";
 import { rideControls } from "../../../recorder";
@@ -35,7 +36,9 @@ export function RecordingScreen({
   const nothingToShow = ready && !ride && !routeId;
   useEffect(() => {
     if (finished) navigation.replace("Finish");
-    else if (nothingToShow) navigation.goBack();
+    // The ride's mirror stands still behind a permission dialog.
+    else if (nothingToShow && AppState.currentState !== "background")
+      navigation.goBack();
   }, [finished, nothingToShow, navigation]);
 
   if (ride && !finished)
