@@ -28,6 +28,8 @@ const project = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // The app is built to keep its retry and cache timers running.
+  forceExit: true,
   projects: [
     project("ios", ["<rootDir>/test/**/*.test.{ts,tsx}"]),
     project("android", ["<rootDir>/test/**/*.native.test.{ts,tsx}"]),
