@@ -105,6 +105,7 @@ describe.skipIf(!hasValhalla)("on the street grid", () => {
       ["no_road_nearby", "loop", [at(25, 2)], 20],
       ["no_way", "p2p", [GRID_CENTER, GRID_ISLAND]],
       ["no_round_trip", "loop", [GRID_ISLAND], 20],
+      ["no_round_trip", "loop", [GRID_CENTER], 200],
       ["same_place", "p2p", [GRID_CENTER, GRID_CENTER]],
       ["bad_target", "loop", [GRID_CENTER], 20_000],
       ["bad_target", "loop", [GRID_CENTER], -5],

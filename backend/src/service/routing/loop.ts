@@ -18,6 +18,7 @@ const TYPICAL_DETOUR = 1.35;
 const GOOD_ENOUGH_FLAW = 0.05;
 /** Where the roads give out before the target, further circuits follow the first. */
 const MAX_CIRCUITS = 4;
+const FAR_TOO_SHORT = 0.7;
 /** When to settle for the best so far, if it is on target, and when in any case. */
 const SETTLE_MS = 1000;
 const GIVE_UP_MS = 10_000;
@@ -97,8 +98,12 @@ async function findCircuit(rider: Rider, goal: Goal): Promise<Circuit | null> {
   for (const count of SEARCHES_PER_ROUND) {
     searches = searches.sort((a, b) => a.outlook - b.outlook).slice(0, count);
     const queue = [...searches];
+    const before = best;
     await Promise.all(Array.from({ length: AT_ONCE }, () => work(queue)));
-    if (best && flawOf(best, goal) < GOOD_ENOUGH_FLAW) break;
+    if (!best) continue;
+    const roadsGiveOut =
+      best === before && best.lengthM < FAR_TOO_SHORT * goal.meters;
+    if (roadsGiveOut || flawOf(best, goal) < GOOD_ENOUGH_FLAW) break;
   }
   return best;
 }

@@ -11,6 +11,8 @@ import { lengthOf, toPosition } from "@ride-tracker/core/geo";
 
 /** About 2 km: roads bend beyond the bounds of their ends. */
 const MARGIN_DEGREES = 0.02;
+/** No round trip is found that is this many times the region's diagonal. */
+const MAX_DIAGONALS = 10;
 
 export function cannotPlan(code: string, message: string): Refusal {
   return new Refusal(422, code, message);
@@ -37,6 +39,15 @@ export function checkRequest(
     throw cannotPlan(
       "bad_target",
       `A round trip needs a targetKm from ${LOOP_MIN_KM} to ${LOOP_MAX_KM}.`,
+    );
+  const corners = [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+  if (mode === "loop" && km * 1000 > MAX_DIAGONALS * lengthOf(corners))
+    throw cannotPlan(
+      "no_round_trip",
+      "The region installed on this server is too small for a round trip of that length.",
     );
   const isBeyond = (degrees: number, low: number, high: number): boolean =>
     degrees < low - MARGIN_DEGREES || degrees > high + MARGIN_DEGREES;

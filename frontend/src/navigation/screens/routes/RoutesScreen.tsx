@@ -35,7 +35,7 @@ export function RoutesScreen({ navigation }: RouteProps<"Routes">): ReactNode {
         size="medium"
         icon="file-import-outline"
         label={t("routes.import")}
-        onPress={() => navigation.navigate("Import")}
+        onPress={() => navigation.navigate("Import", { as: "route" })}
       />
       <Loaded query={routes}>{() => null}</Loaded>
     </View>
