@@ -1,6 +1,5 @@
 import {
   KIND_NAMES,
-  Refusal,
   type KindName,
   type SyncRecord,
 } from "@ride-tracker/core/contract";
@@ -16,6 +15,7 @@ import type {
 } from "@ride-tracker/core/sync-server";
 import { sql, type Generated, type JSONColumnType } from "kysely";
 import type { Db } from "../database/tables";
+import { withAccountLocked } from "./users";
 
 declare module "../database/tables" {
   interface Tables {
@@ -88,26 +88,13 @@ export class PostgresSyncRepository implements SyncRepository {
     userId: string,
     work: (transaction: AccountTransaction) => Promise<T>,
   ): Promise<T> {
-    return this.db.transaction().execute(async (tx) => {
-      // The account's row is the lock, which also orders this against the account's deletion.
-      const account = await tx
-        .selectFrom("users")
-        .select("id")
-        .where("id", "=", userId)
-        .forNoKeyUpdate()
-        .executeTakeFirst();
-      if (!account)
-        throw new Refusal(
-          401,
-          "unauthorized",
-          "This account no longer exists.",
-        );
-      return work({
+    return withAccountLocked(this.db, userId, (tx) =>
+      work({
         log: (asked) => readLog(tx, userId, asked),
         find: (kind, ids) => findRecords(tx, userId, kind, ids),
         write: (write) => this.write(tx, userId, write),
-      });
-    });
+      }),
+    );
   }
 
   log(userId: string, asked: Commit | null): Promise<CommitLog> {

@@ -33,6 +33,7 @@ export function SyncPill(): ReactNode {
         <Button
           size="small"
           variant="plain"
+          style={styles.retry}
           label={t("common.retry")}
           busy={syncing}
           onPress={() => requestSync("retry")}
@@ -54,4 +55,7 @@ export function SyncPill(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ lines: { flex: 1 } });
+const styles = StyleSheet.create({
+  lines: { flex: 1 },
+  retry: { borderRadius: 22, alignSelf: "center" },
+});
