@@ -1,9 +1,8 @@
 import { buildApp } from "./app";
 import { readConfig } from "./config/config";
 import { openDatabase } from "./database/open";
-import { deleteExpiredRows } from "./repository/server";
+import { doUpkeep, UPKEEP_EVERY_MS } from "./service/upkeep";
 
-const TIDY_EVERY_MS = 10 * 60_000;
 const FINISH_REQUESTS_MS = 5000;
 
 async function serve(): Promise<void> {
@@ -20,10 +19,8 @@ async function serve(): Promise<void> {
   const address = await app.listen({ host: config.host, port: config.port });
 
   const tidy = (): void =>
-    void deleteExpiredRows(db, new Date()).catch((error) =>
-      app.log.error(error),
-    );
-  const tidying = setInterval(tidy, TIDY_EVERY_MS);
+    void doUpkeep(app.context).catch((error) => app.log.error(error));
+  const tidying = setInterval(tidy, UPKEEP_EVERY_MS);
   const stop = async (): Promise<void> => {
     clearInterval(tidying);
     setTimeout(() => app.server.closeAllConnections(), FINISH_REQUESTS_MS);

@@ -39,6 +39,18 @@ test("a public server's settings are read", () => {
   });
 });
 
+test("mail to another machine must be encrypted unless the operator waives it", () => {
+  const urls = [
+    "smtp://mail.test:587",
+    "smtp://127.0.0.1",
+    "smtp://[::1]",
+    "smtp://mail.test?requireTLS=false",
+  ];
+  expect(
+    urls.map((SMTP_URL) => readConfig({ ...mail, SMTP_URL }).smtp.requireTLS),
+  ).toEqual([true, false, false, false]);
+});
+
 test.each([
   [{ HOST: "0.0.0.0" }, "needs SMTP_URL"],
   [{ HOST: "::" }, "needs SMTP_URL"],

@@ -5,6 +5,7 @@ import { describe, expect, test, vi } from "vitest";
 import { openDatabase } from "../src";
 import { migrate } from "../src/database/migrate";
 import { MIGRATIONS_DIR } from "../src/paths";
+import { doUpkeep } from "../src/service/upkeep";
 import { backendForTests } from "./support/backend";
 import { serverUrl, temporaryDir } from "./support/database";
 
@@ -57,16 +58,36 @@ test("migrations apply once, wholly or not at all, and never backwards", async (
 });
 
 describe.skipIf(serverUrl)("the embedded database", () => {
+  test("gives deleted rows' space back and checkpoints in its upkeep", async () => {
+    await rowsOf(
+      sql`CREATE TABLE filler AS SELECT generate_series(1, 5000); DELETE FROM filler`,
+    );
+    const measure = async () =>
+      (
+        await rowsOf(
+          sql`SELECT pg_relation_size('filler') AS bytes, redo_lsn FROM pg_control_checkpoint()`,
+        )
+      )[0];
+    const before = await measure();
+    await doUpkeep(backend.context);
+    const after = await measure();
+    expect(after.bytes).toBeLessThan(before.bytes);
+    expect(after.redo_lsn).not.toBe(before.redo_lsn);
+  });
+
   test("syncs its log to disk at each commit, even after a first start that was cut short", async () => {
     const dataDir = temporaryDir();
     fs.mkdirSync(join(dataDir, "database.new"));
     fs.writeFileSync(join(dataDir, "database.new", "PG_VERSION"), "");
+    const fsync = vi.spyOn(fs, "fsyncSync");
     const db = await openDatabase({ dataDir });
+    expect(fsync.mock.calls.length).toBeGreaterThan(
+      fs.readdirSync(join(dataDir, "database", "base", "1")).length,
+    );
     const walDir = join(dataDir, "database", "pg_wal");
     const logFiles = fs
       .readdirSync(walDir)
       .map((name) => fs.statSync(join(walDir, name)).ino);
-    const fsync = vi.spyOn(fs, "fsyncSync");
     for (let n = 1; n <= 5; n++) {
       fsync.mockClear();
       await rowsOf(

@@ -1,6 +1,7 @@
 import { sessionSchema } from "@ride-tracker/core/contract";
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import { preferredLanguage } from "../src/i18n";
+import { sendMail } from "../src/service/mail";
 import { backendForTests, dumpDatabase, refusalOf } from "./support/backend";
 import { startMailbox } from "./support/mailbox";
 
@@ -108,6 +109,14 @@ test("one network cannot have mail sent to any number of addresses", async () =>
 test("mail that the SMTP server refuses is reported", async () => {
   backend.app.log.level = "silent";
   expect(refusalOf(await ask("bounce@example.org"))).toBe("502 mail_failed");
+});
+
+test("nothing is sent in the clear where encryption is required", async () => {
+  const mail = { to: "i@example.org", subject: "Code", text: "123456" };
+  await expect(
+    sendMail({ ...mailbox.smtp, requireTLS: true }, mail),
+  ).rejects.toMatchObject({ code: "mail_failed" });
+  expect(mailbox.mails.flatMap(({ to }) => to)).not.toContain(mail.to);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { decodeJwt, UnsecuredJWT } from "jose";
 import { expect, test } from "vitest";
-import { deleteExpiredRows } from "../src/repository/server";
 import { signToken } from "../src/security/tokens";
+import { doUpkeep } from "../src/service/upkeep";
 import { backendForTests, dumpDatabase, refusalOf } from "./support/backend";
 
 const DAY = 24 * 60 * 60_000;
@@ -68,7 +68,7 @@ test("a session ends after a year without use, and its row goes", async () => {
   const kept = await renewed(active);
   backend.clock.now += 200 * DAY;
   expect(refusalOf(await refresh(idle.refreshToken))).toBe("401 session_ended");
-  await deleteExpiredRows(backend.db, new Date(backend.clock.now));
+  await doUpkeep(backend.context);
   expect((await dumpDatabase(backend.db)).sessions).toHaveLength(1);
   await renewed(kept);
 });

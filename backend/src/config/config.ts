@@ -17,7 +17,7 @@ export interface Config {
   publicUrl?: string;
   secret?: string;
   /** Without it, sign-in codes are printed. */
-  smtp?: { url: string; from: string };
+  smtp?: { url: string; from: string; requireTLS: boolean };
   /** Addresses whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   providers: ProviderConfig[];
@@ -79,6 +79,14 @@ function isLoopback(host: string): boolean {
   return isAddress(host) && ipaddr.process(host).range() === "loopback";
 }
 
+/** Codes and the mail password cross no network in the clear, unless the operator says so. */
+function mustEncrypt({ hostname, searchParams }: URL): boolean {
+  return (
+    !isLoopback(hostname.replace(/^\[|\]$/g, "")) &&
+    searchParams.get("requireTLS") !== "false"
+  );
+}
+
 /** Throws one plain sentence about the first setting that is wrong. */
 export function readConfig(env: Environment): Config {
   const settings = parseSettings(settingsSchema, env);
@@ -104,7 +112,13 @@ export function readConfig(env: Environment): Config {
     publicUrl: PUBLIC_URL?.origin,
     secret: settings.SECRET,
     smtp:
-      SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : undefined,
+      SMTP_URL && MAIL_FROM
+        ? {
+            url: SMTP_URL,
+            from: MAIL_FROM,
+            requireTLS: mustEncrypt(new URL(SMTP_URL)),
+          }
+        : undefined,
     trustedProxies: settings.TRUST_PROXY,
     providers: readProviders(env),
     mapStyleUrl: settings.MAP_STYLE_URL,

@@ -34,3 +34,9 @@ export async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   for (const table of EXPIRING_TABLES)
     await db.deleteFrom(table).where("expires_at", "<=", now).execute();
 }
+
+/** What a PostgreSQL server's background processes do: reuse deleted rows' space and trim the log. */
+export async function vacuumAndCheckpoint(db: Db): Promise<void> {
+  await sql`VACUUM ANALYZE`.execute(db);
+  await sql`CHECKPOINT`.execute(db);
+}

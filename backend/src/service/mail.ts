@@ -6,11 +6,12 @@ import type { Config } from "../config/config";
 const TIMEOUT_MS = 10_000;
 
 export async function sendMail(
-  { url, from }: NonNullable<Config["smtp"]>,
+  { url, from, requireTLS }: NonNullable<Config["smtp"]>,
   mail: { to: string; subject: string; text: string },
 ): Promise<void> {
   const transport = createTransport({
     url,
+    requireTLS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,

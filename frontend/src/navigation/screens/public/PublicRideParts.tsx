@@ -20,7 +20,7 @@ export function PublicFigures({ ride }: { ride: PublicRide }): ReactNode {
       />
       <Metric
         label={t("trips.figure.time")}
-        figure={format.roughDuration(ride.movingSec)}
+        figure={format.duration(ride.movingSec)}
       />
       <Metric
         label={t("trips.figure.ascent")}
