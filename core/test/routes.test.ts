@@ -131,3 +131,13 @@ it("charts heights evenly, across points that lack one or stand still", () => {
   expect(profile[60].altM).toBeCloseTo(150);
   expect(heightProfileOf(geometry.slice(1, 3).map(Object.values))).toEqual([]);
 });
+
+it("lists routes without parsing any JSON", async () => {
+  const store = await openTestStore();
+  const steps = await store.database.read((sql) =>
+    listRoutes({ ...sql, all: (query) => sql.all(`EXPLAIN ${query}`) }),
+  );
+  const opcodes = steps.map(({ opcode }) => opcode);
+  expect(opcodes).toContain("ResultRow");
+  expect(opcodes.filter((opcode) => opcode.includes("Func"))).toEqual([]);
+});

@@ -20,8 +20,10 @@ jest.mock("@ride-tracker/core/api", () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
-const press = async (label) =>
-  fireEvent.press(await screen.findByRole("button", { name: label }));
+async function press(label) {
+  const button = await screen.findByRole("button", { name: label });
+  await act(async () => fireEvent.press(button));
+}
 const at = (lat, lon) => ({ nativeEvent: { lngLat: [lon, lat] } });
 
 async function planByTapping() {

@@ -6,7 +6,7 @@ export type RouteSummary = Pick<
   "name" | "mode" | "profile" | "distanceM" | "ascentM"
 > & { id: string; syncState: SyncState };
 
-/** Newest first. SQLite picks the fields, so no geometry reaches JavaScript. */
+/** Newest first. The index `route_list` holds each of these fields, so no geometry is read. */
 export function listRoutes(sql: Sql): Promise<RouteSummary[]> {
   return sql.all<RouteSummary>(
     `SELECT id, sync_state AS syncState, body ->> 'name' AS name,

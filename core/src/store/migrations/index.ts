@@ -1,5 +1,6 @@
 import { records } from "./001-records";
 import { recording } from "./002-recording";
+import { routeList } from "./003-routeList";
 
 /** In order. A released migration never changes; its position is the store's version. */
-export const MIGRATIONS: readonly string[] = [records, recording];
+export const MIGRATIONS: readonly string[] = [records, recording, routeList];
