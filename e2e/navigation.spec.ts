@@ -58,7 +58,7 @@ test("check 7: leaving a planned route by 100 m raises the alert within 15 s", a
   await phone.screenshot("navigation");
 
   await phone.setOffline(true);
-  // The last of these is 100 m out, 10 s after passing 50 m; two more seconds make it certain.
+  // 50 m are passed at second 11 and 100 m reached at second 20; the fixes end at 22.
   const leaving = through("505,0 505,-100 515,-100");
   await phone.ride(leaving.slice(0, 18));
   await expect(overlay).not.toContainText("Off course");

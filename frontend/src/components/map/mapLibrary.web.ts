@@ -11,6 +11,8 @@ async function load(): Promise<MapLibrary> {
   if (!worker.ok) throw new Error("The map's worker could not be loaded.");
   // Held in memory, because the first map may open with no connection.
   library.setWorkerUrl(URL.createObjectURL(await worker.blob()));
+  // Otherwise each map that opens alone would wait for a new worker.
+  library.prewarm();
   return library;
 }
 
