@@ -184,3 +184,32 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
   await expect(page.getByText("No trips yet.")).toBeVisible();
   await phone.screenshot("trips-empty");
 });
+
+test.describe("on a small phone", () => {
+  test.use({ phoneOptions: { viewport: { width: 320, height: 700 } } });
+
+  test("a 10-hour ride draws its speed colors, and only the splits in view", async ({
+    phone,
+    backend,
+  }) => {
+    const { page } = phone;
+    await openRide(phone, backend, 36_000);
+    const coloredPixels = (canvas) => {
+      const { width, height } = canvas;
+      const copy = new OffscreenCanvas(width, height).getContext("2d");
+      copy.drawImage(canvas, 0, 0);
+      const { data } = copy.getImageData(0, 0, width, height);
+      return data.filter(
+        (red, at) => at % 4 === 0 && Math.abs(red - data[at + 2]) > 60,
+      ).length;
+    };
+    await expect
+      .poll(() => page.locator("canvas").evaluate(coloredPixels))
+      .toBeGreaterThan(1000);
+    expect(await page.getByTestId("split").count()).toBeLessThan(60);
+    await page.getByText("Elevation", { exact: true }).scrollIntoViewIfNeeded();
+    await phone.screenshot("long-ride");
+    await page.getByTestId("split").nth(4).scrollIntoViewIfNeeded();
+    await phone.screenshot("long-ride-splits");
+  });
+});

@@ -86,8 +86,11 @@ export function sketchRide(
   return {
     pieces: piecesOf(track, kmhAt),
     speedScale: speedScaleOf(stretches.map(({ speedKmh }) => speedKmh)),
-    profile: stretches.flatMap(({ distanceM, altM }) =>
-      altM === null ? [] : [{ distanceM, altM }],
+    // Spread from 0 to the full distance, so that the axis reads as the ride does.
+    profile: stretches.flatMap(({ altM }, index) =>
+      altM === null || stretches.length < 2
+        ? []
+        : [{ distanceM: (distanceM * index) / (stretches.length - 1), altM }],
     ),
   };
 }

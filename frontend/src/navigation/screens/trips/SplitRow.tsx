@@ -66,12 +66,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
+    gap: 6,
     paddingVertical: 10,
     marginBottom: 6,
   },
-  index: { minWidth: 44 },
-  time: { flex: 3 },
-  speed: { flex: 4 },
-  others: { minWidth: 56, alignItems: "flex-end" },
+  index: { minWidth: 28 },
+  time: { minWidth: "22%" },
+  speed: { flex: 1 },
+  others: { alignItems: "flex-end" },
 });
