@@ -1,11 +1,15 @@
 import { writeGpx } from "@ride-tracker/core/files";
 import {
+  expectDeviceFigures,
+  REAL_RIDES,
+} from "@ride-tracker/core/testing/realRides";
+import {
   hasSharedData,
   sharedPath,
 } from "@ride-tracker/core/testing/sharedData";
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
@@ -127,32 +131,10 @@ test("a file whose points all have one time is refused, and leaves nothing", asy
 });
 
 describe.skipIf(!hasSharedData)("real rides", () => {
-  const { files } = hasSharedData
-    ? JSON.parse(readFileSync(sharedPath("rides/expected.json"), "utf8"))
-    : { files: {} };
-  const withTrack = Object.entries(files).filter(
-    ([, { fromFile }]) => fromFile.points > 0,
-  );
-  const error = (ours, theirs) => Math.abs(ours / theirs - 1);
-
-  test.each(withTrack)(
-    "%s replays to the device's figures",
-    async (name, { device, computed }) => {
-      const replayed = await ride(
-        "replay",
-        sharedPath(`rides/${name}`),
-        "--data",
-        newStore(),
-      );
-      expect(
-        error(replayed.distanceM, device?.distanceM ?? computed.haversineM),
-      ).toBeLessThan(0.01);
-      if (!device) return;
-      expect(error(replayed.movingSec, device.timerSec)).toBeLessThan(0.06);
-      expect(error(replayed.maxKmh, device.maxKmh)).toBeLessThan(0.05);
-      expect(error(replayed.ascentM, device.ascentM)).toBeLessThan(0.4);
-    },
-  );
+  test.each(REAL_RIDES)("%s replays to the device's figures", async (name) => {
+    const path = sharedPath(`rides/${name}`);
+    expectDeviceFigures(name, await ride("replay", path, "--data", newStore()));
+  });
 
   test("an indoor ride has no track", async () => {
     await expect(
