@@ -24,7 +24,6 @@ export interface Progress {
   goal: {
     weekStart: number;
     targetKm: number;
-    adaptiveKm: number;
     doneKm: number;
   };
   streakWeeks: number;
@@ -94,7 +93,6 @@ export async function loadProgress(sql: Sql, now: number): Promise<Progress> {
     goal: {
       weekStart: thisWeek.start,
       targetKm: profile?.goalOverrideKm ?? adaptiveKm,
-      adaptiveKm,
       doneKm: thisWeek.km,
     },
     streakWeeks:

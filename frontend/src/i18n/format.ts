@@ -28,7 +28,6 @@ const DATE_STYLES = {
     minute: "2-digit",
   },
   time: { hour: "numeric", minute: "2-digit" },
-  month: { month: "long" },
   monthYear: { month: "long", year: "numeric" },
   year: { year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
