@@ -26,8 +26,10 @@ export async function bundleProgram(name) {
   if (!isStale(output, [...sources, "package-lock.json"])) return path;
 
   const manifest = JSON.parse(readFileSync(join(root, "package.json"), "utf8"));
-  const { build } = await import("esbuild");
-  const { outputFiles } = await build({
+  // Otherwise esbuild's helper process lives as long as the program does.
+  process.env.ESBUILD_WORKER_THREADS = "0";
+  const { buildSync } = await import("esbuild");
+  const { outputFiles } = buildSync({
     entryPoints: [join(root, workspace, "src", `${name}.ts`)],
     bundle: true,
     write: false,

@@ -12,7 +12,7 @@ import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { PassThrough } from "node:stream";
 import { crc32, deflateRawSync } from "node:zlib";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { SYNC_RATE_LIMIT } from "../src/controller/sync";
 import { spendAllowance } from "../src/security/rateLimit";
 import { backendForTests, startBackend } from "./support/backend";
@@ -201,7 +201,12 @@ test("bodies being received are capped per account, until they end", async () =>
       }),
     ),
   );
-  await expect.poll(() => upload(greedy), { timeout: 10_000 }).toBe(429);
+  for (const body of slow) body.write("x");
+  await vi.waitUntil(
+    () => slow.every((body) => body.readableLength === 0),
+    30_000,
+  );
+  expect(await upload(greedy)).toBe(429);
   expect(await upload(other)).toBe(200);
   slow.forEach((body) => body.end("x"));
   await Promise.all(replies);

@@ -1,3 +1,4 @@
+import { oneAtATime } from "../async";
 import type { KindName, SyncRecord } from "../contract";
 import type { RideFileType } from "../store";
 import type {
@@ -23,7 +24,7 @@ interface Account {
 
 export class InMemoryRepository implements SyncRepository {
   private accounts = new Map<string, Account>();
-  private lastInLine: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   /** Returns the way to restore this moment. */
   backUp(): () => void {
@@ -37,7 +38,7 @@ export class InMemoryRepository implements SyncRepository {
     userId: string,
     work: (transaction: AccountTransaction) => Promise<T>,
   ): Promise<T> {
-    const result = this.lastInLine.then(() =>
+    return this.inTurn(() =>
       work({
         log: (asked) => this.log(userId, asked),
         find: async (kind, ids) =>
@@ -50,8 +51,6 @@ export class InMemoryRepository implements SyncRepository {
         write: async (write) => this.write(userId, write),
       }),
     );
-    this.lastInLine = result.catch(() => undefined);
-    return result;
   }
 
   async log(userId: string, asked: Commit | null): Promise<CommitLog> {

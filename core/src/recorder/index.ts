@@ -9,5 +9,4 @@ export {
   type RideStatus,
 } from "./rideState";
 export * from "./sampleRide";
-export * from "./turns";
 export * from "./warnings";

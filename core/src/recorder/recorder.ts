@@ -1,3 +1,4 @@
+import { oneAtATime } from "../async";
 import { PROFILE_ID } from "../contract";
 import type { Position } from "../geo";
 import type { Store } from "../store";
@@ -13,7 +14,6 @@ import {
   type LiveRide,
   type RideChoice,
 } from "./rideState";
-import { oneAtATime } from "./turns";
 
 export class EmptyRideError extends Error {
   constructor() {

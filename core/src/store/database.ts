@@ -1,3 +1,5 @@
+import { oneAtATime } from "../async";
+
 export type SqlValue = string | number | null | Uint8Array;
 
 export interface Sql {
@@ -23,7 +25,7 @@ export class NewerStoreError extends Error {
  * another's transaction. `work` must not wait for this database again.
  */
 export class Database {
-  private lastInLine: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   private constructor(private readonly driver: SqlDriver) {}
 
@@ -56,9 +58,7 @@ export class Database {
   }
 
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    const result = this.lastInLine.then(() => work(this.driver));
-    this.lastInLine = result.catch(() => undefined);
-    return result;
+    return this.inTurn(() => work(this.driver));
   }
 
   /** All of `work` is on disk when this resolves, and none of it if `work` throws. */

@@ -1,6 +1,6 @@
 import { ApiClient, type TokenVault } from "@ride-tracker/core/api";
 import type { Session } from "@ride-tracker/core/contract";
-import { oneAtATime } from "@ride-tracker/core/recorder";
+import { oneAtATime } from "@ride-tracker/core/async";
 import { transport } from "../api/client";
 import { accountWiped } from "../state/actions";
 import { reduxStore, whenRehydrated } from "../state/store";

@@ -1,4 +1,5 @@
-import { isSilent, isUnderWay, oneAtATime } from "@ride-tracker/core/recorder";
+import { oneAtATime } from "@ride-tracker/core/async";
+import { isSilent, isUnderWay } from "@ride-tracker/core/recorder";
 import { SECOND_MS } from "@ride-tracker/core/ride";
 import { AppState, type AppStateStatus } from "react-native";
 import { currentAccount, onAccountChange, sessionState } from "../account";

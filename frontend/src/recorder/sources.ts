@@ -1,4 +1,5 @@
-import { isUnderWay, oneAtATime } from "@ride-tracker/core/recorder";
+import { oneAtATime } from "@ride-tracker/core/async";
+import { isUnderWay } from "@ride-tracker/core/recorder";
 import { AppState } from "react-native";
 import {
   startLocationUpdates,
