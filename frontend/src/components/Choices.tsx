@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TOUCH_SIZE, radius, useTheme } from "../constants/theme";
+import {
+  TOUCH_SIZE,
+  radius,
+  useTheme,
+  type ColorName,
+} from "../constants/theme";
 import { haptics } from "../device/haptics";
 import { Chip, ChipRow } from "./Chip";
 import { Icon, type IconName } from "./Icon";
@@ -23,6 +28,8 @@ export interface ChoiceProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
+
+const inkOf = (chosen: boolean): ColorName => (chosen ? "onAccent" : "text");
 
 function radioProps<Value>(
   option: Option<Value>,
@@ -49,7 +56,7 @@ export function Segments<Value>(props: ChoiceProps<Value>): ReactNode {
     >
       {props.options.map((option) => {
         const chosen = option.value === props.value;
-        const ink = chosen ? "onAccent" : "text";
+        const ink = inkOf(chosen);
         return (
           <Touchable
             key={String(option.value)}
@@ -104,7 +111,7 @@ export function OptionCards<Value>(props: ChoiceProps<Value>): ReactNode {
     <View role="radiogroup" aria-label={props.label} style={styles.cards}>
       {props.options.map((option) => {
         const chosen = option.value === props.value;
-        const ink = chosen ? "onAccent" : "text";
+        const ink = inkOf(chosen);
         return (
           <Touchable
             key={String(option.value)}
