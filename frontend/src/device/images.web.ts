@@ -12,6 +12,11 @@ export async function captureView(view: View): Promise<Uint8Array> {
   const canvas = await html2canvas(element, {
     scale: WIDTH_PX / element.offsetWidth,
     logging: false,
+    // The view is captured at its own size, however small a preview shows it.
+    onclone(_, copy) {
+      for (let it = copy.parentElement; it; it = it.parentElement)
+        it.style.transform = "none";
+    },
   });
   return toByteArray(canvas.toDataURL("image/jpeg", 0.95).split(",")[1]);
 }

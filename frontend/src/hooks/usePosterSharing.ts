@@ -11,7 +11,9 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { uploadImage } from "../api/media";
+import { showToast } from "../components";
 import { useAccount } from "../context/AccountContext";
 import { shareFile } from "../device/files";
 import type { FileToShare } from "../device/fileTypes";
@@ -37,6 +39,7 @@ export interface PosterSharing {
 }
 
 export function usePosterSharing(ride: PosterRide): PosterSharing {
+  const { t } = useTranslation();
   const { store, api } = useAccount();
   const queryClient = useQueryClient();
   const key = ["keptPoster", ride.id];
@@ -55,6 +58,7 @@ export function usePosterSharing(ride: PosterRide): PosterSharing {
       await uploadImage(api, jpeg);
       await releasePoster(store, ride.id, jpeg);
     },
+    onSuccess: () => showToast(t("share.uploaded")),
     onSettled: refresh,
   });
   const isUploading = useIsMutating({ mutationKey: key }) > 0;

@@ -3,9 +3,9 @@ import type { Position } from "@ride-tracker/core/geo";
 import { trackPath, type PosterMetric } from "@ride-tracker/core/poster";
 import { useMemo, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet, View, type TextStyle } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
-import { Text } from "../../../components";
+import { Text, type TextProps } from "../../../components";
 import { RideMap } from "../../../components/map";
 import { POSTER_COLORS, useTheme } from "../../../constants/theme";
 import { useFormat, type Format } from "../../../i18n";
@@ -16,10 +16,12 @@ export type Backdrop =
   | { kind: "color"; color: PosterColor }
   | { kind: "photo"; uri: string };
 
-/** Every size below is for a poster this wide. */
-const BASE_WIDTH = 320;
-const TRACK_BOX = { width: 248, height: 240, margin: 4 };
-const FOOT = 64;
+/** In points, whatever the preview's size: 1080 by 1920 pixels on most phones. */
+export const POSTER_SIZE = { width: 360, height: 640 };
+const SIDE = 40;
+const FOOT = 72;
+const GAP = 28;
+const STROKE = 4;
 
 const FORMATS = {
   distanceM: "distance",
@@ -34,7 +36,6 @@ const FORMATS = {
 
 interface PosterProps {
   ref: Ref<View>;
-  width: number;
   ride: Ride;
   /** Already without the ride's ends. */
   lines: Position[][];
@@ -46,7 +47,6 @@ interface PosterProps {
 
 export function Poster({
   ref,
-  width,
   ride,
   lines,
   metrics,
@@ -57,43 +57,20 @@ export function Poster({
   const format = useFormat();
   const { colors } = useTheme();
   const [headHeight, setHeadHeight] = useState(0);
-  const scale = width / BASE_WIDTH;
+  const track = useMemo(() => lines.map((points) => ({ points })), [lines]);
+  const trackTop = headHeight + GAP;
   const { paper, ink } =
     backdrop.kind === "map"
       ? { paper: colors.mapLand, ink: colors.text }
       : POSTER_COLORS[backdrop.kind === "color" ? backdrop.color : "black"];
-  const face = (size: number, spacing = 0): TextStyle => ({
-    color: ink,
-    fontSize: size * scale,
-    lineHeight: size * scale * 1.2,
-    letterSpacing: spacing * scale,
-    textAlign: "center",
-  });
-  const track = useMemo(() => lines.map((points) => ({ points })), [lines]);
 
   return (
     <View
       ref={ref}
       collapsable={false}
       aria-label={t("share.editor.preview")}
-      style={{ width, height: (width * 16) / 9, backgroundColor: paper }}
+      style={[POSTER_SIZE, { backgroundColor: paper }]}
     >
-      {backdrop.kind === "map" && headHeight > 0 && (
-        <>
-          <RideMap
-            accessibilityLabel={t("share.editor.map")}
-            style={StyleSheet.absoluteFill}
-            interactive={false}
-            track={track}
-            padding={{
-              top: headHeight + 20 * scale,
-              bottom: FOOT * scale + 16,
-            }}
-            onReady={onBackdropReady}
-          />
-          <Fade color={paper} width={width} height={headHeight + 20 * scale} />
-        </>
-      )}
       {backdrop.kind === "photo" && (
         <>
           <Image
@@ -111,72 +88,78 @@ export function Poster({
           />
         </>
       )}
+      {headHeight > 0 &&
+        (backdrop.kind === "map" ? (
+          <>
+            <RideMap
+              accessibilityLabel={t("share.editor.map")}
+              style={StyleSheet.absoluteFill}
+              interactive={false}
+              track={track}
+              padding={{
+                top: trackTop,
+                bottom: FOOT + 8,
+                left: SIDE,
+                right: SIDE,
+              }}
+              onReady={onBackdropReady}
+            />
+            <Fade color={paper} height={trackTop} />
+          </>
+        ) : (
+          <TrackDrawing lines={lines} color={ink} top={trackTop} />
+        ))}
 
-      <View
-        onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}
-        style={{ paddingTop: 36 * scale, paddingHorizontal: 20 * scale }}
-      >
-        <Text variant="overline" allowFontScaling={false} style={face(11, 1.2)}>
-          {format.date(ride.startedAt)}
-        </Text>
-        <Text
-          variant="cardTitle"
-          allowFontScaling={false}
-          style={[face(22, -0.5), { marginTop: 4 * scale }]}
+      <View style={[styles.body, lines.length === 0 && styles.centered]}>
+        <View
+          style={styles.head}
+          onLayout={({ nativeEvent }) =>
+            setHeadHeight(nativeEvent.layout.height)
+          }
         >
-          {shortened(ride.name)}
-        </Text>
-        <View style={styles.metrics}>
-          {metrics.map((metric) => {
-            const { value, unit } = format[FORMATS[metric]](ride[metric]);
-            return (
-              <View
-                key={metric}
-                style={[styles.metric, { marginTop: 18 * scale }]}
-              >
-                <Text
-                  variant="overline"
-                  allowFontScaling={false}
-                  style={face(11, 1)}
-                >
-                  {t(`share.metrics.${metric}`)}
-                </Text>
-                <Text
-                  variant="stat"
-                  allowFontScaling={false}
-                  style={face(30, -1)}
-                >
-                  {value}
-                  {unit ? (
-                    <Text
-                      variant="rowTitle"
-                      allowFontScaling={false}
-                      style={{ ...face(13), lineHeight: undefined }}
-                    >
-                      {`\u00a0${unit}`}
-                    </Text>
-                  ) : null}
-                </Text>
-              </View>
-            );
-          })}
+          <Print ink={ink} variant="overline">
+            {format.date(ride.startedAt)}
+          </Print>
+          <Print ink={ink} variant="cardTitle">
+            {shortened(ride.name)}
+          </Print>
+          <View style={styles.metrics}>
+            {metrics.map((metric) => {
+              const { value, unit } = format[FORMATS[metric]](ride[metric]);
+              return (
+                <View key={metric} style={styles.metric}>
+                  <Print ink={ink} variant="overline">
+                    {t(`share.metrics.${metric}`)}
+                  </Print>
+                  <View style={styles.figure}>
+                    <Print ink={ink} variant="stat">
+                      {value}
+                    </Print>
+                    {unit ? (
+                      <Print ink={ink} variant="rowTitle">
+                        {unit}
+                      </Print>
+                    ) : null}
+                  </View>
+                </View>
+              );
+            })}
+          </View>
         </View>
       </View>
-      <View style={styles.artwork}>
-        {backdrop.kind !== "map" && (
-          <TrackDrawing lines={lines} color={ink} scale={scale} />
-        )}
-      </View>
-      <View style={[styles.foot, { height: FOOT * scale }]}>
-        <Text
-          variant="rowTitle"
-          allowFontScaling={false}
-          style={[face(14, -0.2), styles.wordmark]}
-        >
+      <View style={styles.foot}>
+        <Print ink={ink} variant="rowTitle">
           {t("common.appName")}
-        </Text>
+        </Print>
       </View>
     </View>
+  );
+}
+
+/** Text that is part of a picture, and so ignores the system's text size. */
+function Print({ ink, ...props }: TextProps & { ink: string }): ReactNode {
+  return (
+    <Text {...props} center allowFontScaling={false} style={{ color: ink }} />
   );
 }
 
@@ -196,53 +179,47 @@ function shortened(name: string): string {
 function TrackDrawing({
   lines,
   color,
-  scale,
+  top,
 }: {
   lines: Position[][];
   color: string;
-  scale: number;
+  top: number;
 }): ReactNode {
-  const { width, height, margin } = TRACK_BOX;
   const path = useMemo(
-    () => trackPath(lines, width, height),
-    [lines, width, height],
+    () =>
+      trackPath(
+        lines,
+        POSTER_SIZE.width - 2 * SIDE,
+        POSTER_SIZE.height - top - FOOT,
+      ),
+    [lines, top],
   );
-  const [outerWidth, outerHeight] = [width + 2 * margin, height + 2 * margin];
   return (
-    <Svg
-      width={outerWidth * scale}
-      height={outerHeight * scale}
-      viewBox={`${-margin} ${-margin} ${outerWidth} ${outerHeight}`}
-      style={styles.drawing}
-    >
-      <Path
-        d={path}
-        fill="none"
-        stroke={color}
-        strokeWidth={4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View style={StyleSheet.absoluteFill}>
+      <Svg {...POSTER_SIZE}>
+        <Path
+          d={path}
+          transform={`translate(${SIDE} ${top})`}
+          fill="none"
+          stroke={color}
+          strokeWidth={STROKE}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
 }
 
 /** Keeps the streets from running through the text. */
-function Fade({
-  color,
-  width,
-  height,
-}: {
-  color: string;
-  width: number;
-  height: number;
-}): ReactNode {
+function Fade({ color, height }: { color: string; height: number }): ReactNode {
+  const { width } = POSTER_SIZE;
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
         <Defs>
           <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.8" stopColor={color} stopOpacity={0.8} />
+            <Stop offset="0.85" stopColor={color} stopOpacity={0.75} />
             <Stop offset="1" stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
@@ -253,15 +230,16 @@ function Fade({
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
+  centered: { justifyContent: "center" },
+  head: { gap: 4, paddingTop: 44, paddingHorizontal: 24 },
   metrics: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  metric: { width: "50%", justifyContent: "flex-end" },
-  artwork: {
-    flex: 1,
-    alignItems: "center",
+  metric: { width: "50%", justifyContent: "flex-end", marginTop: 18 },
+  figure: {
+    flexDirection: "row",
+    alignItems: "baseline",
     justifyContent: "center",
-    paddingTop: "5%",
+    gap: 4,
   },
-  drawing: { flexShrink: 1 },
-  foot: { justifyContent: "center" },
-  wordmark: { fontWeight: "800" },
+  foot: { height: FOOT, justifyContent: "center" },
 });

@@ -9,7 +9,13 @@ import type { Stored } from "@ride-tracker/core/store";
 import { useMutation } from "@tanstack/react-query";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View, useWindowDimensions } from "react-native";
+import {
+  Linking,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+  type ScaledSize,
+} from "react-native";
 import {
   ActionBar,
   Button,
@@ -32,16 +38,16 @@ import { useRecord } from "../../../hooks/useStoreQuery";
 import type { RouteProps } from "../../routes";
 import { BackdropPicker } from "./BackdropPicker";
 import { KeptPoster } from "./KeptPoster";
-import { Poster, type Backdrop } from "./Poster";
+import { POSTER_SIZE, Poster, type Backdrop } from "./Poster";
 
 const NO_LINES: Position[][] = [];
 const PLAIN: Backdrop = { kind: "color", color: "black" };
 const MAP: Backdrop = { kind: "map" };
 
-/** Leaves room for the controls, and keeps both sides of the 9:16 poster whole. */
-function previewWidth(windowHeight: number): number {
-  const width = Math.min(324, Math.max(216, (windowHeight - 400) * (9 / 16)));
-  return Math.round(width / 9) * 9;
+/** Leaves room for the controls below and the close button beside it. */
+function previewScale(window: ScaledSize): number {
+  const byHeight = Math.max(0.6, (window.height - 400) / POSTER_SIZE.height);
+  return Math.min(1, byHeight, (window.width - 132) / POSTER_SIZE.width);
 }
 
 export function PosterEditorScreen({
@@ -64,7 +70,7 @@ export function PosterEditorScreen({
 function PosterEditor({ ride }: { ride: Stored<"ride"> }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const width = previewWidth(useWindowDimensions().height);
+  const scale = previewScale(useWindowDimensions());
   const poster = useRef<View>(null);
   const sharing = usePosterSharing(ride);
   const track = usePosterTrack(ride.id);
@@ -130,16 +136,26 @@ function PosterEditor({ ride }: { ride: Stored<"ride"> }): ReactNode {
         </>
       }
     >
-      <View style={[styles.frame, { borderColor: colors.separator }]}>
-        <Poster
-          ref={poster}
-          width={width}
-          ride={ride}
-          lines={lines}
-          metrics={metrics}
-          backdrop={backdrop}
-          onBackdropReady={() => setDrawn(picture)}
-        />
+      <View
+        style={[
+          styles.frame,
+          {
+            borderColor: colors.separator,
+            width: POSTER_SIZE.width * scale,
+            height: POSTER_SIZE.height * scale,
+          },
+        ]}
+      >
+        <View style={{ transform: [{ scale }] }}>
+          <Poster
+            ref={poster}
+            ride={ride}
+            lines={lines}
+            metrics={metrics}
+            backdrop={backdrop}
+            onBackdropReady={() => setDrawn(picture)}
+          />
+        </View>
       </View>
       <ErrorNotice
         title={t("share.editor.trackFailed")}
@@ -187,6 +203,8 @@ const styles = StyleSheet.create({
   content: { gap: 16, paddingTop: 16 },
   frame: {
     alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
     overflow: "hidden",
     borderWidth: 1,
     borderRadius: radius.tile,

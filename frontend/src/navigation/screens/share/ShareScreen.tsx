@@ -58,9 +58,12 @@ function ShareChoices({
   const gpx = useRideExport("gpx");
   const fit = useRideExport("fit");
   const exportError = gpx.errorMessage ?? fit.errorMessage;
-  const exporting = (file: RideExport): Omit<TileAction, "icon" | "label"> => ({
+  const exporting = (
+    file: RideExport,
+    hint: string,
+  ): Omit<TileAction, "icon" | "label"> => ({
     disabled: file.isPending,
-    hint: file.isPending ? t("share.preparing") : undefined,
+    hint: file.isPending ? t("share.preparing") : hint,
     onPress: () => file.exportRide(ride),
   });
   return (
@@ -73,6 +76,7 @@ function ShareChoices({
           {
             icon: "image-outline",
             label: t("share.poster"),
+            hint: t("share.posterHint"),
             onPress: onPoster,
           },
           {
@@ -82,11 +86,15 @@ function ShareChoices({
             disabled: link.publish.isPending,
             onPress: () => link.publish.mutate(),
           },
-          { icon: "map-marker-path", label: t("share.gpx"), ...exporting(gpx) },
+          {
+            icon: "map-marker-path",
+            label: t("share.gpx"),
+            ...exporting(gpx, t("share.gpxHint")),
+          },
           {
             icon: "file-chart-outline",
             label: t("share.fit"),
-            ...exporting(fit),
+            ...exporting(fit, t("share.fitHint")),
             ...(ride.source !== "fit" && {
               disabled: true,
               hint: t("share.fitOnly"),
