@@ -1,3 +1,4 @@
+import { oneAtATime } from "@ride-tracker/core/async";
 import { Refusal } from "@ride-tracker/core/contract";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Db } from "../database/tables";
@@ -24,7 +25,7 @@ interface Running {
 export class InstalledRegion {
   readonly hasEngine = findGraphBuilder() !== null;
   private running: Running | null = null;
-  private lastLook: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly dataDir: string,
@@ -61,9 +62,8 @@ export class InstalledRegion {
     );
   }
 
-  async close(): Promise<void> {
-    await this.lastLook;
-    await this.stop();
+  close(): Promise<void> {
+    return this.inTurn(() => this.stop());
   }
 
   private async required(): Promise<Running> {
@@ -78,7 +78,7 @@ export class InstalledRegion {
 
   /** One look at a time, so that a slow read cannot bring back a replaced region. */
   private follow(): Promise<Running | null> {
-    const look = this.lastLook.then(async () => {
+    return this.inTurn(async () => {
       const region = await readCurrentRegion(this.dataDir);
       if (region?.id === this.running?.region.id) return this.running;
       const stopped = this.stop();
@@ -90,8 +90,6 @@ export class InstalledRegion {
         indexed: this.load(started, stopped),
       });
     });
-    this.lastLook = look.catch(() => undefined);
-    return look;
   }
 
   private async load(
