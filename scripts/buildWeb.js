@@ -19,10 +19,10 @@ const SOURCES = [
 export async function buildWebIfStale() {
   if (!isStale("frontend/dist/index.html", SOURCES)) return;
   // Built aside, so that an interrupted build never passes for a finished one.
-  const unfinished = join(frontend, ".expo", "web");
+  const unfinished = join(frontend, ".expo", "unfinished");
   runOrExit(
     "npx",
-    ["expo", "export", "--platform", "web", "--output-dir", ".expo/web"],
+    ["expo", "export", "--platform", "web", "--output-dir", ".expo/unfinished"],
     { cwd: frontend, env: { EXPO_PUBLIC_SIMULATOR: "1" } },
   );
   rmSync(join(frontend, "dist"), { recursive: true, force: true });
