@@ -1,21 +1,20 @@
 /// <reference types="node" />
 import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
-import { existsSync, readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
+import { readdirSync, readFileSync } from "node:fs";
+import { basename, join } from "node:path";
 import mark from "./src/constants/mark.json";
-import prompts from "./src/i18n/en/permissionPrompts.json";
+import { permissionPrompts } from "./src/i18n/texts/en.json";
 
 const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
 
 /** iOS shows its permission prompts itself, so their translations go into the build. */
 function translatedPrompts(): Record<string, { ios: Record<string, string> }> {
-  const folder = join(__dirname, "src/i18n");
+  const folder = join(__dirname, "src/i18n/texts");
   return Object.fromEntries(
-    readdirSync(folder).flatMap((language) => {
-      const file = join(folder, language, "permissionPrompts.json");
-      if (!existsSync(file)) return [];
-      return [[language, { ios: JSON.parse(readFileSync(file, "utf8")) }]];
+    readdirSync(folder).map((file) => {
+      const texts = JSON.parse(readFileSync(join(folder, file), "utf8"));
+      return [basename(file, ".json"), { ios: texts.permissionPrompts }];
     }),
   );
 }
@@ -29,7 +28,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: translatedPrompts(),
-  ios: { bundleIdentifier: APP_ID, infoPlist: prompts },
+  ios: { bundleIdentifier: APP_ID, infoPlist: permissionPrompts },
   android: {
     package: APP_ID,
     adaptiveIcon: {

@@ -11,7 +11,7 @@ import {
 import { writeFileSync } from "node:fs";
 import { signIn, signOut } from "../src/account";
 import { App } from "../src/App";
-import { common, errors, faults, tabs, trips } from "../src/i18n/en";
+import { common, errors, faults, tabs, trips } from "../src/i18n/texts/en.json";
 import { navigationRef } from "../src/navigation/Navigation";
 import { signInOnboarded, testSession } from "./support/accounts";
 import { phone, phoneFile } from "./support/phone";

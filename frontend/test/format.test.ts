@@ -1,7 +1,7 @@
 import { ApiFailure, badReply } from "@ride-tracker/core/api";
 import { getLocales } from "expo-localization";
 import { t } from "../src/i18n";
-import { errors } from "../src/i18n/en";
+import { errors } from "../src/i18n/texts/en.json";
 import { errorText } from "../src/i18n/errorText";
 import { createFormat } from "../src/i18n/format";
 import { localeOf, phonePreferences } from "../src/i18n/preferences";

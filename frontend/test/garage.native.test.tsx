@@ -11,7 +11,7 @@ import {
 import { scheduleNotificationAsync } from "expo-notifications";
 import { Platform } from "react-native";
 import { App } from "../src/App";
-import { common, garage, tabs } from "../src/i18n/en";
+import { common, garage, tabs } from "../src/i18n/texts/en.json";
 import { signInOnboarded } from "./support/accounts";
 import { phone } from "./support/phone";
 

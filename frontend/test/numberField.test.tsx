@@ -4,7 +4,7 @@ import { z } from "zod";
 import { NumberField } from "../src/components/form/NumberField";
 import { useSchemaForm } from "../src/components/form/useSchemaForm";
 import { applyPreferences } from "../src/i18n";
-import { validation } from "../src/i18n/en";
+import { validation } from "../src/i18n/texts/en.json";
 
 function openField(
   rule,

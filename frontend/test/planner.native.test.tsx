@@ -7,7 +7,7 @@ import {
   waitFor,
 } from "@testing-library/react-native";
 import { App } from "../src/App";
-import { common, errors, routes, tabs } from "../src/i18n/en";
+import { common, errors, routes, tabs } from "../src/i18n/texts/en.json";
 import { signInOnboarded } from "./support/accounts";
 import { FIXED_ROUTE, fixedRouteApi } from "./support/fixedRouteApi";
 import { phone } from "./support/phone";

@@ -8,7 +8,13 @@ import {
   screen,
 } from "@testing-library/react-native";
 import { App } from "../src/App";
-import { common, onboarding, profile, progress, tabs } from "../src/i18n/en";
+import {
+  common,
+  onboarding,
+  profile,
+  progress,
+  tabs,
+} from "../src/i18n/texts/en.json";
 import {
   signInForTest,
   signInOnboarded,

@@ -9,7 +9,7 @@ import {
 } from "@testing-library/react-native";
 import { AppState, Linking } from "react-native";
 import { App } from "../src/App";
-import { common, recording } from "../src/i18n/en";
+import { common, recording } from "../src/i18n/texts/en.json";
 import { navigationRef } from "../src/navigation/Navigation";
 import { rideControls } from "../src/recorder";
 import { refresh } from "../src/recorder/lifecycle";

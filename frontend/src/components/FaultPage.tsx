@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { space } from "../constants/theme";
-import type { faults } from "../i18n/en";
+import type { faults } from "../i18n/texts/en.json";
 import { PageNotice } from "./Notice";
 
 interface FaultPageProps {

@@ -1,6 +1,6 @@
 import { ApiFailure } from "@ride-tracker/core/api";
 import { t } from ".";
-import { errors } from "./en";
+import { errors } from "./texts/en.json";
 
 const isKnownCode = (code: string): code is keyof typeof errors =>
   Object.hasOwn(errors, code);

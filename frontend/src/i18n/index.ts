@@ -2,7 +2,7 @@ import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { useSyncExternalStore } from "react";
 import { initReactI18next } from "react-i18next";
-import type * as en from "./en";
+import type en from "./texts/en.json";
 import { createFormat, type Format } from "./format";
 import { TRANSLATIONS } from "./languages";
 import { localeOf, phonePreferences, type Preferences } from "./preferences";
@@ -22,9 +22,9 @@ void i18n.use(initReactI18next).init({
   lng: preferences.language,
   fallbackLng: "en",
   resources: Object.fromEntries(
-    Object.entries(TRANSLATIONS).map(([code, areas]) => [
+    Object.entries(TRANSLATIONS).map(([code, translation]) => [
       code,
-      { translation: { ...areas } },
+      { translation },
     ]),
   ),
   initAsync: false,

@@ -1,5 +1,5 @@
 import type { Language } from "@ride-tracker/core/contract";
-import * as en from "./en";
+import en from "./texts/en.json";
 
 export const TRANSLATIONS: Partial<Record<Language, object>> = { en };
 

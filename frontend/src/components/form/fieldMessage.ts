@@ -1,6 +1,6 @@
 import type { FieldError, FieldValues } from "react-hook-form";
 import { t } from "../../i18n";
-import { validation } from "../../i18n/en";
+import { validation } from "../../i18n/texts/en.json";
 import type { SchemaForm } from "./useSchemaForm";
 
 const isKnownKey = (key: string): key is keyof typeof validation =>

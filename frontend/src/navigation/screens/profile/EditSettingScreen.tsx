@@ -11,7 +11,7 @@ import {
 } from "../../../components";
 import { useProfile } from "../../../hooks/useProfile";
 import { useUpdateProfile } from "../../../hooks/useProfileEdits";
-import { profile as texts } from "../../../i18n/en";
+import { profile as texts } from "../../../i18n/texts/en.json";
 import type { RouteProps } from "../../routes";
 import { SettingField, type Setting } from "./SettingField";
 
