@@ -10,27 +10,11 @@ import { useRideExport } from "../src/hooks/useRideExport";
 import "../src/i18n";
 import { fileErrorText } from "../src/navigation/screens/import/fileErrorText";
 import { Providers, signInForTest } from "./support/accounts";
-
-const mockDisk = new Map();
-const mockRead = jest.fn(async (uri) => new Uint8Array(mockDisk.get(uri)));
+import { disk, readBytes } from "./support/expoFileSystem";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: function File(...parts) {
-    const uri = parts.join("/");
-    return {
-      uri,
-      exists: mockDisk.has(uri),
-      size: mockDisk.get(uri)?.length,
-      bytes: () => mockRead(uri),
-      create: () => mockDisk.set(uri, ""),
-      write: (content) => mockDisk.set(uri, content),
-      delete: () => mockDisk.delete(uri),
-    };
-  },
-}));
+jest.mock("expo-file-system", () => require("./support/expoFileSystem"));
 
 const points = sensorRide(200);
 let account;
@@ -39,7 +23,7 @@ beforeAll(async () => {
   account = await signInForTest();
 });
 beforeEach(() => {
-  mockDisk.clear();
+  disk.clear();
   jest.clearAllMocks();
 });
 
@@ -51,7 +35,7 @@ async function mounted(hook) {
 
 async function readingOf(name, bytes) {
   const uri = "file:///cache/picked";
-  if (bytes) mockDisk.set(uri, bytes);
+  if (bytes) disk.set(uri, bytes);
   getDocumentAsync.mockResolvedValue({ assets: bytes && [{ name, uri }] });
   const hook = await mounted(useFileReading);
   await act(() => hook.current.chooseFile());
@@ -64,7 +48,7 @@ async function exported(format, ride) {
   act(() => hook.current.exportRide(ride));
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(calls + 1));
   const [uri, options] = shareAsync.mock.lastCall;
-  return { hook, uri, options, content: mockDisk.get(uri) };
+  return { hook, uri, options, content: disk.get(uri) };
 }
 
 test("a picked Latin-1 GPX is read, and its copy deleted", async () => {
@@ -74,14 +58,14 @@ test("a picked Latin-1 GPX is read, and its copy deleted", async () => {
     name: "Zürich",
     figures: { distanceM: 1500 },
   });
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test("a file over the limit is refused unread", async () => {
   const { error } = await readingOf("film.gpx", new Uint8Array(21 << 20));
   expect(fileErrorText(error)).toBe("File is larger than the limit of 20 MB.");
-  expect(mockRead).not.toHaveBeenCalled();
-  expect(mockDisk.size).toBe(0);
+  expect(readBytes).not.toHaveBeenCalled();
+  expect(disk.size).toBe(0);
 });
 
 test("cancelling the picker changes nothing", async () => {

@@ -90,6 +90,14 @@ describe("a paired strap", () => {
     expect(await heartRateAfter(heartRatePacket(130))).toBe(130);
   });
 
+  test("is left alone while the permission is withdrawn", async () => {
+    androidAllows = false;
+    strap.leave();
+    if (Platform.OS === "ios") bluetooth.setState("Unauthorized");
+    await pass(3 * RETRY_MS);
+    expect(strap.waiting).toBeNull();
+  });
+
   test("comes back when Bluetooth does", async () => {
     bluetooth.setState("PoweredOff");
     expect(await heartRateAfter(heartRatePacket(125))).toBeNull();

@@ -1,4 +1,4 @@
-import { SensorHub } from "@ride-tracker/core/sensors";
+import { SensorHub, type Readings } from "@ride-tracker/core/sensors";
 import type { Store } from "@ride-tracker/core/store";
 import { recordingAccount } from "../account";
 import { radio } from "../device/bluetooth/radio";
@@ -16,7 +16,7 @@ let ride: { hub?: SensorHub; release?: () => void } | null = null;
 
 /** What the recorder reads, with or without a screen. */
 export const rideSensors = {
-  readingAt: (t: number) => ride?.hub?.readingsAt(t) ?? {},
+  readingAt: (t: number): Partial<Readings> => ride?.hub?.readingsAt(t) ?? {},
 
   setRiding(riding: boolean): void {
     if (riding === (ride !== null)) return;

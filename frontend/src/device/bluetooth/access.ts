@@ -13,7 +13,7 @@ const ACCESS_BY_STATE: Partial<Record<`${State}`, BluetoothAccess>> = {
 
 const ANDROID_12 = 31;
 
-async function androidAllows(prompt: boolean): Promise<boolean> {
+export async function androidAllows(prompt: boolean): Promise<boolean> {
   if (Platform.OS !== "android") return true;
   const { PERMISSIONS } = PermissionsAndroid;
   const needed =

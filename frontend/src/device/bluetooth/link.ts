@@ -2,6 +2,7 @@ import type { SensorKind } from "@ride-tracker/core/contract";
 import { GATT, type LinkListener } from "@ride-tracker/core/sensors";
 import { toByteArray } from "base64-js";
 import type { BleManager, Subscription } from "react-native-ble-plx";
+import { androidAllows } from "./access";
 
 /** Only after an attempt that brought no packet, which would otherwise repeat without pause. */
 export const RETRY_MS = 5000;
@@ -39,6 +40,9 @@ export class Link {
     const ended = (): void => void (isCurrent() && this.reconnect());
     this.delivered = false;
     try {
+      // Android answers a connection without permission with a native exception.
+      if (!(await androidAllows(false))) return ended();
+      if (!isCurrent()) return;
       // With no timeout the system waits for the sensor to come into range,
       // also in the background, where timers stop.
       await manager.connectToDevice(deviceId, { autoConnect: true });
