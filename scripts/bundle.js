@@ -10,6 +10,7 @@ const WORKSPACE_OF_PROGRAM = {
   bench: "tools",
   "crash-campaign": "tools",
   "sync-campaign": "tools",
+  "format-fixtures": "tools",
 };
 
 // Bundled CommonJS libraries still call `require` for Node's own modules.

@@ -1,0 +1,75 @@
+import {
+  buildApp,
+  injectTransport,
+  openDatabase,
+  readConfig,
+  signInAs,
+} from "@ride-tracker/backend";
+import { ApiClient, fixedToken } from "@ride-tracker/core/api";
+import { syncOnce } from "@ride-tracker/core/sync";
+import { Command } from "commander";
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { packFolder } from "./formatFixtures/archive";
+import { contentsOf } from "./formatFixtures/contents";
+import {
+  RIDE_SECONDS,
+  addEveryKind,
+  recordRide,
+  startRide,
+} from "./formatFixtures/rider";
+import { openStoreIn } from "./nodeStore";
+import { runProgram } from "./program";
+
+/** Leaves a phone store and an embedded server database in `folder`, and says what they hold. */
+async function liveALittle(folder: string): Promise<object> {
+  const config = readConfig({
+    DATA_DIR: join(folder, "server"),
+    PUBLIC_URL: "https://rides.example.org",
+  });
+  const db = await openDatabase(config);
+  const app = await buildApp({ config, db });
+  const store = await openStoreIn(join(folder, "phone"));
+  const { accessToken, refreshToken } = await signInAs(
+    app.context,
+    "rider@example.org",
+  );
+  const api = new ApiClient(injectTransport(app), fixedToken(accessToken));
+
+  const publicRideId = await addEveryKind(store);
+  await syncOnce(store, api);
+  await api.send({
+    method: "PUT",
+    path: "/account/handle",
+    json: { handle: "test-rider" },
+  });
+  const publicRide = (await app.inject(`/r/${publicRideId}`)).json();
+  const synced = await contentsOf(store);
+
+  await store.write((writer) =>
+    writer.update("ride", publicRideId, { notes: "Not sent yet" }),
+  );
+  await recordRide(store, 2, "Not sent yet");
+  await startRide(store, 1, RIDE_SECONDS / 2);
+  const phone = await contentsOf(store);
+
+  await store.close();
+  await app.close();
+  await db.destroy();
+  return { writtenAt: Date.now(), refreshToken, publicRide, synced, phone };
+}
+
+await runProgram(
+  new Command("fixtures")
+    .description("write the stored data that every later release must open")
+    .argument("<dir>", "a new folder, named after the release")
+    .action(async (output: string) => {
+      mkdirSync(output);
+      const folder = mkdtempSync(join(tmpdir(), "ride-fixtures-"));
+      const expected = await liveALittle(folder);
+      writeFileSync(join(output, "data.tar.br"), packFolder(folder));
+      writeFileSync(join(output, "expected.json"), JSON.stringify(expected));
+      rmSync(folder, { recursive: true });
+    }),
+);
