@@ -1,5 +1,4 @@
 import js from "@eslint/js";
-import i18next from "eslint-plugin-i18next";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig } from "eslint/config";
 import globals from "globals";
@@ -31,6 +30,26 @@ const forbidImports = (files, ...patterns) => ({
     ],
   },
 });
+
+const textName = `/^(.*([Ll]abel|[Hh]int|[Tt]itle|[Mm]essage)|body|detail|footnote|headline|note|overline|placeholder)$/`;
+const shownToRider = `:matches(${[
+  ":matches(JSXElement, JSXFragment) > JSXExpressionContainer",
+  `JSXAttribute[name.name=${textName}]`,
+  `JSXAttribute[name.name=${textName}] > JSXExpressionContainer`,
+  `Property[key.name=${textName}]`,
+  "CallExpression[callee.name=showToast]",
+]})`;
+const choice = ":matches(ConditionalExpression, LogicalExpression)";
+const words = ":matches(Literal[value=/\\p{L}/u], TemplateLiteral:has(> TemplateElement[value.cooked=/\\p{L}/u]))";
+const untranslatedText = [
+  "JSXText[value=/\\p{L}/u]",
+  `${shownToRider} > ${words}`,
+  `${shownToRider} > ${choice} > ${words}`,
+  `${shownToRider} > ${choice} > ${choice} > ${words}`,
+].map((selector) => ({
+  selector,
+  message: "A rider would see this literal string. Put it in i18n/texts.",
+}));
 
 const notInHermes = "Node has this and Hermes does not, so no test would fail.";
 
@@ -102,26 +121,11 @@ export default defineConfig(
   },
   {
     files: ["frontend/src/**"],
-    plugins: { i18next, "react-hooks": reactHooks },
+    plugins: { "react-hooks": reactHooks },
     rules: {
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
-      "i18next/no-literal-string": [
-        "error",
-        {
-          mode: "jsx-only",
-          "jsx-attributes": {
-            include: [
-              "(.*L|l)abel",
-              "(.*H|h)int",
-              "(.*T|t)itle",
-              "(.*M|m)essage",
-              "overline",
-              "placeholder",
-            ],
-          },
-        },
-      ],
+      "no-restricted-syntax": ["error", ...untranslatedText],
     },
   },
 );

@@ -133,3 +133,12 @@ test("the language is the first of ours that the request accepts", () => {
   expect(preferredLanguage("sv-SE, DE-ch;q=0.8, en;q=0.5")).toBe("de");
   expect(preferredLanguage("*")).toBe("en");
 });
+
+test("the mail is in the app's language, or else the request's", async () => {
+  const email = "languages@example.org";
+  const headers = { "accept-language": "nl-BE" };
+  await backend.request("POST", "/auth/code", { email, language: "de" }, headers);
+  expect(mailbox.mails.at(-1).raw).toContain("ist dein Code");
+  await backend.request("POST", "/auth/code", { email }, headers);
+  expect(mailbox.mails.at(-1).raw).toContain("is je code");
+});

@@ -28,7 +28,7 @@ async function browser() {
   const webDir = temporaryDir();
   writeFileSync(
     join(webDir, "index.html"),
-    "<head><title>App</title></head><body></body>",
+    '<html lang="en"><head><title>App</title></head><body></body></html>',
   );
   const { request } = await startBackend(backend.db, { webDir });
   return (path, headers = { accept: "text/html,*/*" }) =>
@@ -212,6 +212,19 @@ test("names stay text in a page's link preview", async () => {
   expect(
     (await open("/u/marked-up", { accept: "*/*" })).json().displayName,
   ).toBe(name);
+});
+
+test("a page and its link preview are in the visitor's language", async () => {
+  const rider = await riderWithPhone(backend);
+  const [id] = await rider.saveRides([{ isPublic: true, distanceM: 6000 }]);
+  const open = await browser();
+  const { body, headers } = await open(`/r/${id}`, {
+    accept: "text/html",
+    "accept-language": "de-CH,en;q=0.5",
+  });
+  expect(body).toContain('<html lang="de">');
+  expect(body).toContain('content="Eine Fahrt über etwa 6 km."');
+  expect(headers.vary).toContain("accept-language");
 });
 
 test("a handle has one owner whatever its case, and is freed when changed", async () => {

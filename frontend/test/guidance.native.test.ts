@@ -79,6 +79,14 @@ test("turns and the arrival reach a locked screen, in the rider's units", async 
   ]);
 });
 
+test("a locked screen is told in the rider's language, not the phone's", async () => {
+  await startOnRoute({ language: "ru" });
+  await launchLocked().ridePath("0,0 600,0");
+  expect(mockShown).toEqual([
+    expect.stringMatching(/^Поверните налево: Через \d+\sм · Ещё 0,5\sкм/),
+  ]);
+});
+
 test("an alert that fails costs neither a point nor the warning on screen", async () => {
   await startOnRoute();
   const app = launchLocked();

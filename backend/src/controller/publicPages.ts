@@ -9,8 +9,8 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 import type { Context } from "../context";
 import { notFound } from "../http/errors";
-import { sendPage, wantsPage, type LinkPreview } from "../http/webPage";
-import { preferredLanguage, translatorFor } from "../i18n";
+import { pageLanguage, sendPage, wantsPage, type LinkPreview } from "../http/webPage";
+import { translatorFor } from "../i18n";
 import { readPublicProfile, readSharedRide } from "../service/publicPages";
 import type { App } from "./types";
 
@@ -28,14 +28,12 @@ export function publicPagesController(app: App, context: Context): void {
     preview: (found: T, t: TFunction) => LinkPreview,
   ): Promise<T> {
     const { request } = reply;
-    reply.header("vary", "accept");
+    reply.header("vary", "accept, accept-language");
     if (!wantsPage(request, context.config)) {
       if (!found) throw notFound();
       return found;
     }
-    const t = translatorFor(
-      preferredLanguage(request.headers["accept-language"]),
-    );
+    const t = translatorFor(pageLanguage(request));
     return sendPage(
       reply.status(found ? 200 : 404),
       context.config,

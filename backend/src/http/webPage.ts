@@ -1,9 +1,11 @@
+import type { Language } from "@ride-tracker/core/contract";
 import escapeHtml from "escape-html";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Config } from "../config/config";
+import { preferredLanguage } from "../i18n";
 
 export interface LinkPreview {
   title: string;
@@ -26,6 +28,10 @@ export function wantsPage(
   return asksForHtml && existsSync(indexPage(config));
 }
 
+export function pageLanguage({ headers }: FastifyRequest): Language {
+  return preferredLanguage(headers["accept-language"]);
+}
+
 function withPreview(html: string, preview: LinkPreview): string {
   const tags = Object.entries({ ...preview, type: "website" }).map(
     ([name, text]) =>
@@ -44,7 +50,7 @@ export async function sendPage(
   config: Config,
   preview?: LinkPreview,
 ): Promise<never> {
-  const html = await readFile(indexPage(config), "utf8");
+  const html = (await readFile(indexPage(config), "utf8")).replace('<html lang="en"', `<html lang="${pageLanguage(reply.request)}"`);
   return reply
     .type("text/html; charset=utf-8")
     .send(preview ? withPreview(html, preview) : html) as never;
