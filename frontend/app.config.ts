@@ -1,12 +1,19 @@
 /// <reference types="node" />
 import type { ExpoConfig } from "expo/config";
-import { withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from "expo/config-plugins";
 import { readdirSync, readFileSync } from "node:fs";
 import { basename, join } from "node:path";
 import mark from "./src/constants/mark.json";
 import { permissionPrompts } from "./src/i18n/texts/en.json";
 
 const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
+const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "";
 
 /** iOS shows its permission prompts itself, so their translations go into the build. */
 function translatedPrompts(): Record<string, { ios: Record<string, string> }> {
@@ -56,7 +63,8 @@ const config: ExpoConfig = {
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the App Store refuses a build that links CoreMotion without it.
+        motionUsagePermission: permissionPrompts.NSMotionUsageDescription,
       },
     ],
     [
@@ -116,4 +124,46 @@ function withoutUnusedCapabilities(base: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withoutUnusedCapabilities(config);
+/** Unless the manifest says this, Android 12 finds sensors only with precise location switched on. */
+function withScanningApartFromLocation(base: ExpoConfig): ExpoConfig {
+  // The Bluetooth plugin's own option would also declare location twice, with different limits.
+  return withAndroidManifest(base, (mod) => {
+    for (const { $: tag } of mod.modResults.manifest["uses-permission"] ?? [])
+      if (tag["android:name"] === "android.permission.BLUETOOTH_SCAN")
+        Object.assign(tag, {
+          "android:usesPermissionFlags": "neverForLocation",
+        });
+    return mod;
+  });
+}
+
+/** Android's release builds refuse http:// by default, and an app without an address reaches nothing. */
+function withReachableBackend(base: ExpoConfig): ExpoConfig {
+  const withCleartext = withAndroidManifest(base, (mod) => {
+    const { $: application } = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      mod.modResults,
+    );
+    application["android:usesCleartextTraffic"] = API_URL.startsWith("http://")
+      ? "true"
+      : "false";
+    return mod;
+  });
+  // This kind of mod runs only when a native project is generated.
+  return (["android", "ios"] as const).reduce(
+    (app, platform) =>
+      withDangerousMod(app, [
+        platform,
+        (mod) => {
+          if (/^https?:\/\/[^/]/.test(API_URL)) return mod;
+          throw new Error(
+            "Set EXPO_PUBLIC_API_URL in frontend/.env to the backend's address, such as https://rides.example.org.",
+          );
+        },
+      ]),
+    withCleartext,
+  );
+}
+
+export default withReachableBackend(
+  withScanningApartFromLocation(withoutUnusedCapabilities(config)),
+);

@@ -1,17 +1,22 @@
-const SHIPPED_UNTRANSPILED = [
+const { availableParallelism } = require("node:os");
+
+const NEED_BABEL = [
   "(jest-)?react-native",
   "@react-native",
   "@?expo",
+  "@maplibre",
+];
+const PLAIN_MODULES = [
+  "@exodus",
   "@react-navigation",
   "@reduxjs",
-  "@maplibre",
   "chroma-js",
-  "immer",
-  "react-redux",
-  "@exodus",
   "encoding-sniffer",
-  "txml",
   "fit-file-parser",
+  "immer",
+  "react-native-chart-kit",
+  "react-redux",
+  "txml",
 ];
 
 const project = (platform, testMatch) => ({
@@ -19,17 +24,20 @@ const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+  transform: {
+    [`/node_modules/(${PLAIN_MODULES.join("|")})/.*\\.js$`]:
+      "<rootDir>/test/support/toCommonJs.js",
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!${SHIPPED_UNTRANSPILED.join("|")})`,
-    "/node_modules/react-native-reanimated/plugin/",
+    `/node_modules/(?!${[...NEED_BABEL, ...PLAIN_MODULES].join("|")})`,
     "/node_modules/@react-native/babel-preset/",
   ],
 });
 
 module.exports = {
   testTimeout: 120_000,
-  // The app is built to keep its retry and cache timers running.
-  forceExit: true,
+  // Jest would use one of two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     project("ios", ["<rootDir>/test/**/*.test.{ts,tsx}"]),
     project("android", ["<rootDir>/test/**/*.native.test.{ts,tsx}"]),

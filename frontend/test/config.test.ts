@@ -4,13 +4,21 @@ import { join } from "node:path";
 import { dependencies } from "../package.json";
 
 const frontend = join(__dirname, "..");
-const config = JSON.parse(
-  execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
-    cwd: frontend,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    encoding: "utf8",
-  }),
-);
+const EXPO = require.resolve("expo/bin/cli");
+const resolvedConfig = (apiUrl) =>
+  JSON.parse(
+    execFileSync("node", [EXPO, "config", "--type", "introspect", "--json"], {
+      cwd: frontend,
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_PUBLIC_API_URL: apiUrl,
+      },
+      encoding: "utf8",
+    }),
+  );
+const config = resolvedConfig("https://rides.example.org");
 const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -47,6 +55,8 @@ test("iOS asks for what the app uses, each with a reason of its own", () => {
     "NSLocalNetworkUsageDescription",
     "NSLocationAlwaysAndWhenInUseUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    // Never shown; the App Store wants it of any build with expo-location.
+    "NSMotionUsageDescription",
     "NSPhotoLibraryAddUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
@@ -80,6 +90,24 @@ test("Android gets the permissions that the app uses, and no others", () => {
     "WRITE_EXTERNAL_STORAGE",
   ]);
   expect(manifest["uses-feature"]).toBeUndefined();
+});
+
+test("Android scans for sensors whether or not location is on", () => {
+  expect(manifest["uses-permission"]).toContainEqual({
+    $: expect.objectContaining({
+      "android:name": "android.permission.BLUETOOTH_SCAN",
+      "android:usesPermissionFlags": "neverForLocation",
+    }),
+  });
+});
+
+test("Android allows unencrypted requests only in a build for an http:// backend", () => {
+  const allowsCleartext = ({ _internal }) =>
+    _internal.modResults.android.manifest.manifest.application[0].$[
+      "android:usesCleartextTraffic"
+    ];
+  expect(allowsCleartext(config)).toBe("false");
+  expect(allowsCleartext(resolvedConfig("http://192.0.2.1:3000"))).toBe("true");
 });
 
 test("the location task's jobs may persist, whatever other libraries ask for", () => {

@@ -5,9 +5,11 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { RideMap } from "../src/components/map";
 import { QueryProvider } from "../src/context/QueryProvider";
 import { t } from "../src/i18n";
+import { Poster } from "../src/navigation/screens/share/Poster";
 
 let mockReplies;
 jest.mock("@ride-tracker/core/api", () => ({
@@ -134,4 +136,35 @@ test("a dragged pin reports its place, and the view waits for a new fitKey", asy
   expect(northEdge()).toBeCloseTo(49.51, 5);
   screen.rerender(mapWith({ markers: pins(4), fitKey: 2 }));
   expect(northEdge()).toBeCloseTo(49.53, 5);
+});
+
+test("a poster is ready only with no live map that Android would paint over its text", async () => {
+  mockReplies = { "/map": REGION };
+  const onBackdropReady = jest.fn();
+  render(
+    <Poster
+      ride={{ name: "Hills", startedAt: "2026-05-17T08:00:00Z" }}
+      lines={[points]}
+      metrics={[]}
+      backdrop={{ kind: "map" }}
+      onBackdropReady={onBackdropReady}
+    />,
+    { wrapper: QueryProvider },
+  );
+  for (const height of [120, 200]) {
+    fireEvent(screen.getByText("Hills"), "layout", {
+      nativeEvent: { layout: { height } },
+    });
+    expect(onBackdropReady).not.toHaveBeenLastCalledWith(true);
+    await waitFor(() => {
+      for (const map of screen.queryAllByTestId("map:Map"))
+        fireEvent(map, "didFinishRenderingMapFully");
+      for (const picture of screen.queryAllByTestId("map-picture"))
+        fireEvent(picture, "loadEnd");
+      expect(onBackdropReady).toHaveBeenLastCalledWith(true);
+    });
+    expect(screen.queryAllByTestId("map:Map")).toHaveLength(
+      Platform.OS === "android" ? 0 : 1,
+    );
+  }
 });

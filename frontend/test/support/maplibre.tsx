@@ -1,9 +1,16 @@
+import { useImperativeHandle } from "react";
 import { View } from "react-native";
 
 // Each part becomes a plain view that keeps its props, found by `testID="map:<part>"`.
 const part = (name) => (props) => <View {...props} testID={`map:${name}`} />;
 
-export const Map = part("Map");
+const MapPart = part("Map");
+export function Map({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({
+    createStaticMapImage: async () => "data:image/png;base64,",
+  }));
+  return <MapPart {...props} />;
+}
 export const Camera = part("Camera");
 export const GeoJSONSource = part("GeoJSONSource");
 export const Layer = part("Layer");

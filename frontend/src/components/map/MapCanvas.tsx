@@ -4,10 +4,17 @@ import {
   Layer,
   Map as NativeMap,
   ViewAnnotation,
+  type MapRef,
   type PressEvent,
 } from "@maplibre/maplibre-react-native";
 import type { Position } from "@ride-tracker/core/geo";
-import { memo, useState, type ReactElement } from "react";
+import {
+  memo,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react";
 import type { NativeSyntheticEvent } from "react-native";
 import { MarkerPin } from "./MarkerPin";
 import { OVERLAY_TOLERANCE } from "./overlays";
@@ -42,10 +49,16 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       ? { ...viewpoint, padding, zoom: FOLLOW_ZOOM }
       : { ...viewpoint, padding },
   );
+  const map = useRef<MapRef>(null);
+  useImperativeHandle(props.ref, () => ({
+    takePicture: async () =>
+      (map.current as MapRef).createStaticMapImage({ output: "base64" }),
+  }));
   return (
     <NativeMap
+      ref={map}
       mapStyle={props.baseStyle}
-      // Android neither clips nor captures the default surface view.
+      // Android cannot round the corners of the default surface view.
       androidView="texture"
       logo={false}
       compass={false}

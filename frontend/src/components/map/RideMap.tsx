@@ -3,17 +3,26 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Image,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { useTheme } from "../../constants/theme";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { Text } from "../Text";
 import { MapCanvas } from "./MapCanvas";
 import { dotOverlay, lineOverlay } from "./overlays";
 import type {
+  MapCanvasHandle,
   MapCanvasProps,
   MapLine,
   MapMarker,
@@ -44,6 +53,8 @@ interface RideMapProps extends Pick<
   /** Room for whatever covers the map's edges. */
   padding?: Partial<MapPadding>;
   interactive?: boolean;
+  /** For a map in a captured view. Once ready it may no longer follow its props, so change its `key` instead. */
+  forCapture?: boolean;
   /** Called once, when all is drawn or the base map has taken too long. */
   onReady?: () => void;
 }
@@ -55,11 +66,11 @@ function useHeld<T>(key: string, value: T): T {
   return held.value;
 }
 
-function useReadyOnce(drawn: boolean, onReady?: () => void): void {
+function useReadyOnce(drawn: boolean, onReady: () => void): void {
   const [told, setTold] = useState(false);
   const tell = useEffectEvent(() => {
     setTold(true);
-    onReady?.();
+    onReady();
   });
   useEffect(() => {
     if (told) return;
@@ -135,7 +146,14 @@ export function RideMap({
     "center" in view.viewpoint,
   ].join();
   const [drawnKey, setDrawnKey] = useState<string>();
-  useReadyOnce(base.settled && drawnKey === canvasKey, props.onReady);
+  const canvas = useRef<MapCanvasHandle>(null);
+  const [picture, setPicture] = useState<string>();
+  useReadyOnce(base.settled && drawnKey === canvasKey, () => {
+    // Android's capture paints a live map last, over the text that lies on it.
+    if (props.forCapture && Platform.OS === "android")
+      canvas.current?.takePicture().then(setPicture, console.warn);
+    else props.onReady?.();
+  });
 
   return (
     <View
@@ -148,20 +166,31 @@ export function RideMap({
         props.style,
       ]}
     >
-      <MapCanvas
-        key={canvasKey}
-        {...view}
-        baseStyle={base.style}
-        styleCredits={base.kind === "operator"}
-        overlays={[routeOverlay, trackOverlay, riderOverlay]}
-        markers={markers}
-        pan={interactive && !follows}
-        zoom={interactive}
-        onPress={props.onPress}
-        onMarkerPress={props.onMarkerPress}
-        onMarkerMove={props.onMarkerMove}
-        onSettled={() => setDrawnKey(canvasKey)}
-      />
+      {picture ? (
+        <Image
+          testID="map-picture"
+          source={{ uri: picture }}
+          style={StyleSheet.absoluteFill}
+          fadeDuration={0}
+          onLoadEnd={props.onReady}
+        />
+      ) : (
+        <MapCanvas
+          ref={canvas}
+          key={canvasKey}
+          {...view}
+          baseStyle={base.style}
+          styleCredits={base.kind === "operator"}
+          overlays={[routeOverlay, trackOverlay, riderOverlay]}
+          markers={markers}
+          pan={interactive && !follows}
+          zoom={interactive}
+          onPress={props.onPress}
+          onMarkerPress={props.onMarkerPress}
+          onMarkerMove={props.onMarkerMove}
+          onSettled={() => setDrawnKey(canvasKey)}
+        />
+      )}
       {base.kind !== "land" && (
         <Text
           variant="caption"

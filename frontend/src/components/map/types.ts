@@ -6,6 +6,7 @@ import type {
   StyleSpecification,
 } from "@maplibre/maplibre-react-native";
 import type { Position } from "@ride-tracker/core/geo";
+import type { Ref } from "react";
 
 /** One unbroken stretch of a track or route. */
 export interface MapLine {
@@ -36,8 +37,15 @@ export interface Overlay {
   layers: (LineLayerSpecification | CircleLayerSpecification)[];
 }
 
+export interface MapCanvasHandle {
+  /** The address of a picture of what is drawn. */
+  takePicture(): Promise<string>;
+}
+
 /** What the phone's map and the browser's both take. */
 export interface MapCanvasProps {
+  /** Only the phone's map has a handle. */
+  ref?: Ref<MapCanvasHandle>;
   baseStyle: StyleSpecification;
   /** Shows the library's own control for the credits that the style names. */
   styleCredits: boolean;

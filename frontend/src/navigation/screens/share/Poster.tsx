@@ -1,7 +1,14 @@
 import type { Ride } from "@ride-tracker/core/contract";
 import type { Position } from "@ride-tracker/core/geo";
 import { trackPath, type PosterMetric } from "@ride-tracker/core/poster";
-import { useMemo, useState, type ReactNode, type Ref } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
@@ -41,8 +48,8 @@ interface PosterProps {
   lines: Position[][];
   metrics: PosterMetric[];
   backdrop: Backdrop;
-  /** The map or photo has been drawn. */
-  onBackdropReady: () => void;
+  /** The map or photo has been drawn, or has to be drawn again. */
+  onBackdropReady: (ready: boolean) => void;
 }
 
 export function Poster({
@@ -57,7 +64,6 @@ export function Poster({
   const format = useFormat();
   const { colors } = useTheme();
   const [headHeight, setHeadHeight] = useState(0);
-  const track = useMemo(() => lines.map((points) => ({ points })), [lines]);
   const trackTop = headHeight + GAP;
   const { paper, ink } =
     backdrop.kind === "map"
@@ -78,7 +84,7 @@ export function Poster({
             source={{ uri: backdrop.uri }}
             style={StyleSheet.absoluteFill}
             fadeDuration={0}
-            onLoadEnd={onBackdropReady}
+            onLoadEnd={() => onBackdropReady(true)}
           />
           <View
             style={[
@@ -90,22 +96,13 @@ export function Poster({
       )}
       {headHeight > 0 &&
         (backdrop.kind === "map" ? (
-          <>
-            <RideMap
-              accessibilityLabel={t("share.editor.map")}
-              style={StyleSheet.absoluteFill}
-              interactive={false}
-              track={track}
-              padding={{
-                top: trackTop,
-                bottom: FOOT + 8,
-                left: SIDE,
-                right: SIDE,
-              }}
-              onReady={onBackdropReady}
-            />
-            <Fade color={paper} height={trackTop} />
-          </>
+          <MapBackdrop
+            key={`${trackTop} ${lines.length} ${paper}`}
+            lines={lines}
+            paper={paper}
+            top={trackTop}
+            onReady={onBackdropReady}
+          />
         ) : (
           <TrackDrawing lines={lines} color={ink} top={trackTop} />
         ))}
@@ -208,6 +205,37 @@ function TrackDrawing({
         />
       </Svg>
     </View>
+  );
+}
+
+function MapBackdrop({
+  lines,
+  paper,
+  top,
+  onReady,
+}: {
+  lines: Position[][];
+  paper: string;
+  top: number;
+  onReady: (ready: boolean) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const track = useMemo(() => lines.map((points) => ({ points })), [lines]);
+  const onGone = useEffectEvent(() => onReady(false));
+  useEffect(() => () => onGone(), []);
+  return (
+    <>
+      <RideMap
+        forCapture
+        accessibilityLabel={t("share.editor.map")}
+        style={StyleSheet.absoluteFill}
+        interactive={false}
+        track={track}
+        padding={{ top, bottom: FOOT + 8, left: SIDE, right: SIDE }}
+        onReady={() => onReady(true)}
+      />
+      <Fade color={paper} height={top} />
+    </>
   );
 }
 

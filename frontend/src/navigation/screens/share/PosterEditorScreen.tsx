@@ -153,7 +153,7 @@ function PosterEditor({ ride }: { ride: Stored<"ride"> }): ReactNode {
             lines={lines}
             metrics={metrics}
             backdrop={backdrop}
-            onBackdropReady={() => setDrawn(picture)}
+            onBackdropReady={(ready) => setDrawn(ready ? picture : undefined)}
           />
         </View>
       </View>
