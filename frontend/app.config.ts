@@ -90,6 +90,11 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     "@maplibre/maplibre-react-native",
     "expo-background-task",
+    [
+      "expo-build-properties",
+      // Without scenes an app built with Xcode 27 crashes at launch.
+      { ios: { enableSceneSupport: process.env.IOS_SCENES !== "0" } },
+    ],
     "expo-font",
     "expo-localization",
     ["expo-notifications", { icon: "./assets/notification-icon.png" }],

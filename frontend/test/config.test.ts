@@ -45,6 +45,12 @@ test("iOS runs in the background for location, sensors and sync only", () => {
   ]);
 });
 
+test("iOS starts through a scene, without which Xcode 27's builds crash at launch", () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty(
+    "UISceneConfigurations.UIWindowSceneSessionRoleApplication",
+  );
+});
+
 test("iOS asks for what the app uses, each with a reason of its own", () => {
   const prompts = Object.entries(ios.infoPlist).filter(([key]) =>
     key.endsWith("UsageDescription"),

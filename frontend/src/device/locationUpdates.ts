@@ -1,9 +1,13 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 import { toFix, type FixListener } from "./toFix";
 
 /** The system keeps this name across app updates; under another, a running ride would end. */
 const TASK_NAME = "ride-location";
+
+/** With 0, iOS would hold fixes back after a clock step until their times had caught up. */
+const NEVER_DEFER_MS = Platform.OS === "ios" ? -Number.MAX_SAFE_INTEGER : 0;
 
 export function defineLocationTask(onFixes: FixListener): void {
   defineTask<{ locations?: Location.LocationObject[] } | null | undefined>(
@@ -26,7 +30,7 @@ export function startLocationUpdates(notice: {
     // With a distance filter, a rider who stops would yield no fixes to show it.
     distanceInterval: 0,
     // Deferred fixes sit in memory that dies with the process.
-    deferredUpdatesInterval: 0,
+    deferredUpdatesInterval: NEVER_DEFER_MS,
     deferredUpdatesDistance: 0,
     // iOS would otherwise pause at a long stop, and never start again.
     pausesUpdatesAutomatically: false,

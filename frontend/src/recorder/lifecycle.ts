@@ -71,7 +71,7 @@ function onAppState(status: AppStateStatus): void {
 
 /** Call when the app's UI mounts, and call the result when it unmounts. Recording outlasts both. */
 export function attachUi(): () => void {
-  mirror.mounted = true;
+  mirror.mounts++;
   const appState = AppState.addEventListener("change", onAppState);
   const stopFollowing = onAccountChange((account) => {
     // At once, so that no screen of the next account shows this one's ride.
@@ -88,11 +88,11 @@ export function attachUi(): () => void {
   void refresh();
 
   return () => {
-    mirror.mounted = false;
+    mirror.mounts--;
     appState.remove();
     stopFollowing();
     clearInterval(ticker);
-    simulateInto(null);
+    if (!mirror.mounted) simulateInto(null);
     commitNow().catch(console.warn);
   };
 }

@@ -12,8 +12,8 @@ import { rideClock } from "./simulator";
 
 /** Copies the signed-in account's recorder into Redux. Nothing flows the other way. */
 class Mirror {
-  /** The app's UI exists, on screen or not. */
-  mounted = false;
+  /** When the system rebuilds the app's window, the new UI can mount before the old one has gone. */
+  mounts = 0;
   recovered = false;
   recorder: Recorder | null = null;
   private access: LocationAccess = {
@@ -23,6 +23,11 @@ class Mirror {
     switchedOn: true,
   };
   private unsubscribe?: () => void;
+
+  /** The app's UI exists, on screen or not. */
+  get mounted(): boolean {
+    return this.mounts > 0;
+  }
 
   show(recorder: Recorder | null): void {
     if (recorder !== this.recorder) {

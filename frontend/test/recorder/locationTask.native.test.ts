@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { Platform } from "react-native";
 import { system } from "../support/locationService";
 import { phone } from "../support/phone";
 import {
@@ -44,7 +45,8 @@ test("updates are asked for unfiltered, undeferred and never paused by the syste
     accuracy: 6,
     timeInterval: 1000,
     distanceInterval: 0,
-    deferredUpdatesInterval: 0,
+    deferredUpdatesInterval:
+      Platform.OS === "ios" ? -Number.MAX_SAFE_INTEGER : 0,
     deferredUpdatesDistance: 0,
     pausesUpdatesAutomatically: false,
     activityType: 3,

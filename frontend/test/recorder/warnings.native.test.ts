@@ -32,6 +32,14 @@ test("waiting for GPS lasts until a usable fix", async () => {
   expect(app.shown().warnings).toEqual([]);
 });
 
+test("a rebuilt window keeps showing the ride after the old one has gone", async () => {
+  const app = await riding();
+  require("../../src/recorder/lifecycle").attachUi();
+  app.detach();
+  await app.ride(11, 21);
+  expect(app.shown().ride.pointCount).toBe(20);
+});
+
 test("after 2 min without fixes the rider is warned, and updates restart on return to the app", async () => {
   const app = await riding();
   await app.moveTo("background");
