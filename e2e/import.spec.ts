@@ -5,7 +5,7 @@ import { fitFile } from "@ride-tracker/core/testing/fitFiles";
 import { gpx, gpxTrack } from "@ride-tracker/core/testing/gpxFiles";
 import { sensorRide } from "@ride-tracker/core/testing/rides";
 import { expect, test } from "./support/fixtures";
-import { openTab, press, RIDER, signUp } from "./support/rider";
+import { chooseFile, openTab, press, RIDER, signUp } from "./support/rider";
 
 const points = sensorRide(600);
 const cards = (page) => page.getByTestId("trip-card");
@@ -18,12 +18,8 @@ async function openImport(page) {
     .click();
 }
 
-async function choose(page, name, content) {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: /^Choose .* file$/ }).click();
-  const buffer = Buffer.from(content);
-  await (await chooser).setFiles({ name, mimeType: "", buffer });
-}
+const choose = (page, name, content) =>
+  chooseFile(page, /^Choose .* file$/, name, content);
 
 test("check 11: a GPX imported as a ride appears in Trips with splits", async ({
   phone,

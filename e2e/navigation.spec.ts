@@ -1,13 +1,11 @@
-import {
-  gridPoint,
-  installGridRegion,
-} from "@ride-tracker/backend/testing/gridRegion";
+import { gridPoint } from "@ride-tracker/backend/testing/gridRegion";
 import { plannedRouteSchema } from "@ride-tracker/core/contract";
 import { toPosition } from "@ride-tracker/core/geo";
 import { routeFromPoints } from "@ride-tracker/core/routes";
 import { apiOf } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { button, fixesThrough, startRide } from "./support/recording";
+import { needRegion } from "./support/region";
 import { openTab, RIDER, signUp } from "./support/rider";
 
 const through = (way) => fixesThrough(way, toPosition(gridPoint(8, 10)));
@@ -24,7 +22,7 @@ test("check 7: leaving a planned route by 100 m raises the alert within 15 s", a
   phone,
   backend,
 }) => {
-  installGridRegion(backend.dataDir);
+  needRegion(backend);
   const planned = await (
     await apiOf(backend, RIDER)
   ).json(

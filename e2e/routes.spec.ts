@@ -1,5 +1,5 @@
-import { installGridRegion } from "@ride-tracker/backend/testing/gridRegion";
 import { expect, test } from "./support/fixtures";
+import { needRegion } from "./support/region";
 import { openTab, press, signUp } from "./support/rider";
 
 const choose = (page, name) => page.getByRole("radio", { name }).click();
@@ -23,7 +23,7 @@ test("check 6: a 20 km round trip for a road bike is 18 to 22 km, with its surfa
   backend,
 }) => {
   const { page } = phone;
-  installGridRegion(backend.dataDir);
+  needRegion(backend);
   await openPlanner(phone, backend);
   await choose(page, "Round trip");
   await choose(page, "Road");
@@ -57,7 +57,7 @@ test("a route follows its stops as they are tapped, dragged and removed", async 
   backend,
 }) => {
   const { page } = phone;
-  installGridRegion(backend.dataDir);
+  needRegion(backend);
   await openPlanner(phone, backend);
   await choose(page, "Waypoints");
   await search(page, "Gitterdorf", /^Gitterdorf/);
@@ -97,7 +97,7 @@ test("the planner says when it has no region or no connection", async ({
 
   await phone.setOffline(true);
   await expect(offline).toBeVisible();
-  installGridRegion(backend.dataDir);
+  needRegion(backend);
   await phone.setOffline(false);
   await expect(page.getByRole("searchbox")).toBeVisible();
 

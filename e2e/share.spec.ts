@@ -1,7 +1,4 @@
-import {
-  GRID_CENTER,
-  installGridRegion,
-} from "@ride-tracker/backend/testing/gridRegion";
+import { GRID_CENTER } from "@ride-tracker/backend/testing/gridRegion";
 import { toPosition } from "@ride-tracker/core/geo";
 import { measureTrack } from "@ride-tracker/core/ride";
 import { encodeTrack, toTrackPoint } from "@ride-tracker/core/track";
@@ -10,6 +7,7 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import sharp from "sharp";
 import { expect, test } from "./support/fixtures";
 import { fixesThrough, startRide, stopRide } from "./support/recording";
+import { tryRegion } from "./support/region";
 import { openTab, press, RIDER, signUp } from "./support/rider";
 
 const FIT_BYTES = Buffer.from(
@@ -78,7 +76,7 @@ test("a poster is saved on a map, a color or a photo, with up to four metrics", 
   backend,
 }) => {
   const { page } = phone;
-  installGridRegion(backend.dataDir);
+  tryRegion(backend);
   await openSheet(phone, backend);
   await expect(tile(page, "FIT")).toBeDisabled();
   await phone.screenshot("share");

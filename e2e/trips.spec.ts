@@ -69,6 +69,8 @@ test("trips can be starred, searched and filtered offline", async ({
     ]);
   });
   await expect(cards(page).first()).toContainText("Café run");
+  const count = page.getByRole("heading", { name: "Rides" }).locator("..");
+  await expect(count).toHaveText("Rides47");
   await phone.setOffline(true);
   const clear = async () => {
     await page.getByRole("searchbox").fill("nothing like it");
@@ -87,6 +89,7 @@ test("trips can be starred, searched and filtered offline", async ({
 
   await page.getByRole("searchbox").fill("CAFE puncture");
   await expect(cards(page)).toHaveText([/Café run/]);
+  await expect(count).toHaveText("Rides1");
   await clear();
 
   await press(page, "Bike");
@@ -182,6 +185,11 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
   await expect(page.getByText("Delete this ride?")).toBeVisible();
   await page.getByLabel("Delete", { exact: true }).click();
   await expect(page.getByText("No trips yet.")).toBeVisible();
+  await expect(async () => {
+    const toast = await page.getByText("Ride deleted").boundingBox();
+    const pill = await page.getByTestId("sync-pill").boundingBox();
+    expect(toast.y + toast.height).toBeLessThan(pill.y - 16);
+  }).toPass({ timeout: 20_000 });
   await phone.screenshot("trips-empty");
 });
 

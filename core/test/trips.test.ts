@@ -4,6 +4,7 @@ import { describe, expect, test } from "vitest";
 import { toInstant } from "../src/contract";
 import { measureTrack } from "../src/ride";
 import {
+  countTrips,
   isFiltering,
   listTrips,
   orderedRange,
@@ -27,6 +28,9 @@ async function allTrips(store, filter) {
     rides.push(...page.rides);
     after = page.next;
   } while (after);
+  expect(await store.database.read((sql) => countTrips(sql, filter))).toBe(
+    rides.length,
+  );
   return rides;
 }
 

@@ -47,8 +47,8 @@ export class Backend {
     return pattern.exec(this.output.slice(from))[1];
   }
 
-  async kill() {
-    if (this.#child?.kill("SIGKILL")) await once(this.#child, "exit");
+  async kill(signal = "SIGKILL") {
+    if (this.#child?.kill(signal)) await once(this.#child, "exit");
   }
 
   /** The sign-in code that the backend prints in answer to `request`. */

@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Backend } from "./backend";
@@ -22,6 +22,7 @@ export const test = base.extend({
 
   backend: async ({ folder, backendEnv }, use) => {
     const backend = new Backend(folder, backendEnv);
+    cpSync(process.env.EMPTY_DATA_DIR, backend.dataDir, { recursive: true });
     await backend.start();
     await use(backend);
     await backend.kill();

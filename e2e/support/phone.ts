@@ -5,7 +5,9 @@ import { fileURLToPath } from "node:url";
 import { CHROMIUM_HINT, findChromium } from "../../scripts/chromium.js";
 import { installFakeGps } from "./fakeGps";
 
-const SCREENSHOTS = fileURLToPath(new URL("../screenshots", import.meta.url));
+export const SCREENSHOTS = fileURLToPath(
+  new URL("../screenshots", import.meta.url),
+);
 
 /** The app in a phone-sized Chromium whose storage outlives the process. `page` is new after each launch. */
 export class Phone {
@@ -120,8 +122,9 @@ export class Phone {
     for (const page of this.context.pages()) await page.evaluate(apply, offset);
   }
 
-  /** Saves `screenshots/NAME-light.png` and `NAME-dark.png`. */
+  /** Saves `screenshots/NAME-light.png` and `NAME-dark.png` for a person to look at, so not in CI. */
   async screenshot(name) {
+    if (process.env.CI) return;
     for (const colorScheme of ["dark", "light"]) {
       await this.page.emulateMedia({ colorScheme });
       await this.page.waitForTimeout(400);

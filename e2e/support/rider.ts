@@ -10,6 +10,14 @@ export function openTab(page, name) {
   return page.getByRole("tablist").getByLabel(name, { exact: true }).click();
 }
 
+/** Answers the file picker that this button opens. */
+export async function chooseFile(page, button, name, content) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: button }).click();
+  const buffer = Buffer.from(content);
+  await (await chooser).setFiles({ name, mimeType: "", buffer });
+}
+
 /** From Welcome to whatever follows the code. */
 export async function signIn({ page }, backend, email = RIDER) {
   await press(page, "Get started");

@@ -61,6 +61,23 @@ export function isFiltering(filter: TripFilter): boolean {
   return conditionsOf(filter).length > conditionsOf({}).length;
 }
 
+const whereOf = (conditions: Condition[]): string =>
+  conditions.map(([clause]) => clause).join(" AND ");
+const paramsOf = (conditions: Condition[]): SqlValue[] =>
+  conditions.flatMap(([, ...params]) => params);
+
+export async function countTrips(
+  sql: Sql,
+  filter: TripFilter,
+): Promise<number> {
+  const conditions = conditionsOf(filter);
+  const [{ count }] = await sql.all<{ count: number }>(
+    `SELECT count(*) AS count FROM ride_index WHERE ${whereOf(conditions)}`,
+    paramsOf(conditions),
+  );
+  return count;
+}
+
 /** A page of the rides that match, newest first. A search needs each of its words. */
 export async function listTrips(
   sql: Sql,
@@ -72,10 +89,10 @@ export async function listTrips(
     sql,
     `WHERE kind = 'ride' AND id IN (
        SELECT id FROM ride_index
-       WHERE ${conditions.map(([clause]) => clause).join(" AND ")}
+       WHERE ${whereOf(conditions)}
        ORDER BY started_at DESC, id DESC LIMIT ${TRIPS_PAGE_SIZE + 1})
      ORDER BY body ->> 'startedAt' DESC, id DESC`,
-    conditions.flatMap(([, ...params]) => params),
+    paramsOf(conditions),
   );
   const rides = rows
     .slice(0, TRIPS_PAGE_SIZE)

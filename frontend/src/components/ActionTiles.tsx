@@ -22,7 +22,8 @@ export function ActionTiles({
   actions: readonly TileAction[];
 }): ReactNode {
   const { colors } = useTheme();
-  const flexBasis = actions.length === 3 ? "25%" : "40%";
+  const inOneRow = actions.length === 3;
+  const flexBasis = inOneRow ? "25%" : "40%";
   return (
     <View style={styles.tiles}>
       {actions.map(({ icon, label, hint, danger, disabled, onPress }) => (
@@ -33,7 +34,11 @@ export function ActionTiles({
           style={[styles.tile, { flexBasis, borderColor: colors.fieldBorder }]}
         >
           <Icon name={icon} size={32} color={danger ? "danger" : "text"} />
-          <Text variant="rowTitle" color={danger ? "danger" : "text"} center>
+          <Text
+            variant={inOneRow ? "chip" : "rowTitle"}
+            color={danger ? "danger" : "text"}
+            center
+          >
             {label}
           </Text>
           {hint ? (
@@ -57,7 +62,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     paddingVertical: 22,
     borderRadius: radius.tile,
     borderWidth: 1,

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   useMemo,
   useState,
@@ -17,7 +18,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, radius, space, useTheme } from "../constants/theme";
-import { useHardwareBack } from "../hooks/useHardwareBack";
+import { useModal } from "../hooks/useModal";
 import { NATIVE_DRIVER, useEntrance } from "../hooks/useMotion";
 import { RoundButton } from "./Button";
 import { Text } from "./Text";
@@ -31,7 +32,9 @@ export function BottomSheet({
   visible,
   ...sheet
 }: SheetProps & { visible: boolean }): ReactNode {
-  if (!visible) return null;
+  // A browser's Back button can leave the screen under an open sheet.
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
   return (
     <Portal>
       <Sheet {...sheet} />
@@ -46,7 +49,7 @@ function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { opacity, translateY } = useEntrance(240);
   const [dragged] = useState(() => new Animated.Value(0));
-  useHardwareBack(onClose);
+  const modal = useModal(onClose);
   const drag = useMemo(
     () =>
       Gesture.Pan()
@@ -89,6 +92,7 @@ function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         />
       </Animated.View>
       <Animated.View
+        ref={modal}
         role="dialog"
         aria-modal
         aria-label={title}

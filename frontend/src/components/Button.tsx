@@ -16,6 +16,8 @@ const VARIANTS = {
   outline: { fill: "clear", border: "accent", ink: "text" },
   dashed: { fill: "clear", border: "outline", ink: "text" },
   plain: { fill: "tint", border: "clear", ink: "text" },
+  /** Floats over the page, like a round button. */
+  raised: { fill: "card", border: "clear", ink: "text" },
   danger: { fill: "dangerFill", border: "clear", ink: "onDanger" },
   link: { fill: "clear", border: "clear", ink: "secondary" },
   dangerLink: { fill: "clear", border: "clear", ink: "danger" },
@@ -41,7 +43,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, raised } = useTheme();
   const { fill, border, ink } = VARIANTS[variant];
   return (
     <Touchable
@@ -54,6 +56,7 @@ export function Button({
         styles[size],
         { backgroundColor: colors[fill], borderColor: colors[border] },
         variant === "dashed" && styles.dashed,
+        variant === "raised" && [raised, { borderRadius: radius.round }],
         style,
       ]}
     >

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { radius, space } from "../constants/theme";
+import { useModal } from "../hooks/useModal";
 import { Button } from "./Button";
 import { Text } from "./Text";
 
@@ -33,8 +34,46 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
-export function ConfirmHost({ children }: PropsWithChildren): ReactNode {
+function Asking({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer: (confirmed: boolean) => void;
+}): ReactNode {
   const { t } = useTranslation();
+  const modal = useModal(() => onAnswer(false));
+  return (
+    <View
+      ref={modal}
+      role="alertdialog"
+      aria-modal
+      aria-label={question.title}
+      style={styles.content}
+    >
+      <Text variant="heading" role="heading" center>
+        {question.title}
+      </Text>
+      <Text color="secondary" center style={styles.message}>
+        {question.message}
+      </Text>
+      <Button
+        size="medium"
+        variant={question.danger === false ? "filled" : "danger"}
+        label={question.confirmLabel}
+        onPress={() => onAnswer(true)}
+      />
+      <Button
+        size="medium"
+        variant="plain"
+        label={question.cancelLabel ?? t("common.cancel")}
+        onPress={() => onAnswer(false)}
+      />
+    </View>
+  );
+}
+
+export function ConfirmHost({ children }: PropsWithChildren): ReactNode {
   const [open, setOpen] = useState<
     Question & { resolve(confirmed: boolean): void }
   >();
@@ -53,31 +92,7 @@ export function ConfirmHost({ children }: PropsWithChildren): ReactNode {
       </View>
       {open && (
         <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-          <View
-            role="alertdialog"
-            aria-modal
-            aria-label={open.title}
-            style={styles.content}
-          >
-            <Text variant="heading" role="heading" center>
-              {open.title}
-            </Text>
-            <Text color="secondary" center style={styles.message}>
-              {open.message}
-            </Text>
-            <Button
-              size="medium"
-              variant={open.danger === false ? "filled" : "danger"}
-              label={open.confirmLabel}
-              onPress={() => answer(true)}
-            />
-            <Button
-              size="medium"
-              variant="plain"
-              label={open.cancelLabel ?? t("common.cancel")}
-              onPress={() => answer(false)}
-            />
-          </View>
+          <Asking question={open} onAnswer={answer} />
         </Dialog>
       )}
     </ConfirmContext>
@@ -94,8 +109,8 @@ const styles = StyleSheet.create({
   },
   content: {
     gap: 8,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.gutter,
+    padding: space.gutter,
+    paddingTop: space.section,
   },
   message: { marginBottom: 12 },
 });

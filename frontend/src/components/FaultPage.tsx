@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { space } from "../constants/theme";
 import type { faults } from "../i18n/texts/en.json";
-import { PageNotice } from "./Notice";
+import { PageNotice } from "./EmptyStates";
 
 interface FaultPageProps {
   fault: keyof typeof faults;

@@ -6,10 +6,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import type { ColorName } from "../constants/theme";
-import type { Figure } from "../i18n";
+import { typography, type ColorName } from "../constants/theme";
+import { UNKNOWN, type Figure } from "../i18n/format";
 import { Text } from "./Text";
 
+/** Such as 12:30:00, which is set smaller to fit a column. */
+const LONG_VALUE = 8;
 const UNIT_SIZES = { live: 26, hero: 22, ring: 18, stat: 15, metric: 13 };
 // A phone shrinks a long figure to fit. A browser would cut its digits, so there the unit wraps.
 const FIGURE_LINES = Platform.OS === "web" ? undefined : 1;
@@ -31,7 +33,12 @@ export function FigureText({
   return (
     <Text
       variant={size}
-      color={color}
+      color={color ?? (value === UNKNOWN ? "secondary" : undefined)}
+      style={
+        value.length >= LONG_VALUE && {
+          fontSize: Number(typography[size].fontSize) * 0.82,
+        }
+      }
       numberOfLines={FIGURE_LINES}
       adjustsFontSizeToFit
     >
@@ -97,9 +104,25 @@ export function MetricGrid({
   );
 }
 
+/** Big figures by their labels, side by side. */
+export function StatRow({
+  stats,
+}: {
+  stats: [label: string, figure: Figure | string][];
+}): ReactNode {
+  return (
+    <View style={styles.stats}>
+      {stats.map(([label, figure]) => (
+        <Metric key={label} size="stat" label={label} figure={figure} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   metric: { gap: 2 },
   center: { alignItems: "center" },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 18 },
+  stats: { flexDirection: "row", flexWrap: "wrap", columnGap: 32, rowGap: 16 },
   cell: { justifyContent: "flex-end", paddingRight: 4 },
 });

@@ -88,94 +88,6 @@ export function ErrorNotice({
   );
 }
 
-interface PageNoticeProps {
-  icon: IconName;
-  title: string;
-  message?: string;
-  action?: ButtonProps;
-}
-
-/** Fills a page that has nothing else to show. */
-export function PageNotice({
-  icon,
-  title,
-  message,
-  action,
-}: PageNoticeProps): ReactNode {
-  return (
-    <View style={styles.page}>
-      <Icon name={icon} size={72} color="outline" />
-      <Text variant="heading" role="heading" center>
-        {title}
-      </Text>
-      {message ? (
-        <Text
-          variant="small"
-          color="secondary"
-          center
-          style={styles.pageMessage}
-        >
-          {message}
-        </Text>
-      ) : null}
-      {action && (
-        <Button
-          size="small"
-          variant="outline"
-          {...action}
-          style={styles.pageAction}
-        />
-      )}
-    </View>
-  );
-}
-
-/** Only for places where nothing can work without a connection. */
-export function OfflineNotice({
-  onRetry,
-  ...texts
-}: {
-  title: string;
-  message?: string;
-  onRetry?: () => unknown;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <PageNotice
-      icon="wifi-off"
-      {...texts}
-      action={
-        onRetry && { label: t("common.retry"), onPress: () => void onRetry() }
-      }
-    />
-  );
-}
-
-export function EmptyBox({
-  message,
-  action,
-}: {
-  message: string;
-  action?: ButtonProps;
-}): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.empty, { borderColor: colors.outline }]}>
-      <Text variant="small" color="secondary" center>
-        {message}
-      </Text>
-      {action && (
-        <Button
-          size="small"
-          variant="outline"
-          {...action}
-          style={styles.pageAction}
-        />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   // Actions sit beside a short message and wrap under a long one.
   notice: {
@@ -194,21 +106,5 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     gap: 8,
     marginLeft: 30,
-  },
-  page: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 8,
-    padding: space.section,
-  },
-  pageMessage: { maxWidth: 320 },
-  pageAction: { alignSelf: "center", marginTop: 12 },
-  empty: {
-    paddingVertical: 32,
-    paddingHorizontal: space.card,
-    borderRadius: radius.row,
-    borderWidth: 1,
-    borderStyle: "dashed",
   },
 });

@@ -4,13 +4,15 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Divider, Switch } from "react-native-paper";
 import { space, useTheme } from "../constants/theme";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const UNFOCUSABLE = Platform.OS === "web" && { inert: true };
 
 interface RowProps {
   label: string;
@@ -88,8 +90,8 @@ export function SwitchRow({
   const { colors } = useTheme();
   // The whole row is the control, since a switch alone is under 44 high.
   const picture = (
-    <View aria-hidden style={styles.inert}>
-      <Switch value={value} color={colors.live} tabIndex={-1} />
+    <View aria-hidden {...UNFOCUSABLE} style={styles.inert}>
+      <Switch value={value} color={colors.live} />
     </View>
   );
   return (

@@ -23,7 +23,8 @@ export function showToast(message: string): void {
   setToast({ id: ++shownCount, message });
 }
 
-export function ToastHost(): ReactNode {
+/** By default the toast clears a footer's button. */
+export function ToastHost({ bottom = 72 }: { bottom?: number }): ReactNode {
   const shown = useSyncExternalStore(subscribe, () => toast);
   if (!shown) return null;
   return (
@@ -32,7 +33,7 @@ export function ToastHost(): ReactNode {
       visible
       duration={4000}
       onDismiss={() => setToast(null)}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
     >
       <Text variant="rowTitle" color="onAccent">
@@ -43,9 +44,7 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and of a footer's button.
   wrapper: {
-    bottom: 72,
     maxWidth: COLUMN_WIDTH,
     alignSelf: "center",
     pointerEvents: "none",

@@ -1,17 +1,12 @@
-import type { Ride } from "@ride-tracker/core/contract";
 import type { PropsWithChildren, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useFormat } from "../i18n";
 import { Card } from "./Card";
-import { Metric, MetricGrid } from "./Metric";
+import { KeyFigures, type KeyFiguresProps } from "./KeyFigures";
 import { Text } from "./Text";
 
-interface TripCardProps {
-  ride: Pick<
-    Ride,
-    "name" | "startedAt" | "distanceM" | "movingSec" | "ascentM"
-  >;
+interface TripCardProps extends KeyFiguresProps {
+  ride: KeyFiguresProps["ride"] & { name: string };
+  date: string;
   onPress(): void;
   /** A round button at the top right. */
   corner?: ReactNode;
@@ -19,13 +14,12 @@ interface TripCardProps {
 
 export function TripCard({
   ride,
+  date,
+  rounded,
   onPress,
   corner,
   children,
 }: PropsWithChildren<TripCardProps>): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const date = format.date(ride.startedAt, "dayTime");
   return (
     <Card
       variant="list"
@@ -40,20 +34,7 @@ export function TripCard({
           {ride.name}
         </Text>
       </View>
-      <MetricGrid>
-        <Metric
-          label={t("trips.figure.distance")}
-          figure={format.distance(ride.distanceM)}
-        />
-        <Metric
-          label={t("trips.figure.time")}
-          figure={format.duration(ride.movingSec)}
-        />
-        <Metric
-          label={t("trips.figure.ascent")}
-          figure={format.height(ride.ascentM)}
-        />
-      </MetricGrid>
+      <KeyFigures ride={ride} rounded={rounded} />
       {children}
     </Card>
   );

@@ -1,12 +1,18 @@
 import { LibreCaslonText_400Regular } from "@expo-google-fonts/libre-caslon-text/400Regular";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { SERIF_FONT, useTheme } from "../constants/theme";
+import { useSystemReducesMotion } from "../hooks/useMotion";
 import { useFormat } from "../i18n";
 
 /** What every shared component needs above it. */
@@ -15,6 +21,11 @@ export function LookProvider({ children }: PropsWithChildren): ReactNode {
   const [fontLoaded, fontError] = useFonts({
     [SERIF_FONT]: LibreCaslonText_400Regular,
   });
+  const scale = useSystemReducesMotion() ? 0 : 1;
+  const paperTheme = useMemo(
+    () => ({ ...paper, animation: { scale } }),
+    [paper, scale],
+  );
   const { locale } = useFormat();
   useEffect(() => {
     // Screen readers choose their voice by it.
@@ -26,8 +37,10 @@ export function LookProvider({ children }: PropsWithChildren): ReactNode {
     >
       <SafeAreaProvider>
         <PaperProvider theme={paper}>
-          <StatusBar style="auto" />
-          {fontLoaded || fontError ? children : null}
+          <ThemeProvider theme={paperTheme}>
+            <StatusBar style="auto" />
+            {fontLoaded || fontError ? children : null}
+          </ThemeProvider>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,10 +1,24 @@
 import { useEffect, useState } from "react";
-import { Animated, Easing, Platform } from "react-native";
+import { AccessibilityInfo, Animated, Easing, Platform } from "react-native";
 import { useTheme as usePaperTheme } from "react-native-paper";
 
 export const NATIVE_DRIVER = Platform.OS !== "web";
 
-/** Paper follows the system's setting and scales its animations to zero. */
+/** Once PaperProvider is given a theme, it ignores the system's setting and the theme's own. */
+export function useSystemReducesMotion(): boolean {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const changes = AccessibilityInfo.addEventListener(
+      "reduceMotionChanged",
+      setReduced,
+    );
+    return () => changes.remove();
+  }, []);
+  return reduced;
+}
+
+/** Our motion and Paper's stop together. */
 export function useReducedMotion(): boolean {
   return usePaperTheme().animation.scale === 0;
 }

@@ -9,10 +9,7 @@ type StartOptions = Pick<RideChoice, "routeId"> & { simulated?: boolean };
 /** Starts a ride on the bike that was ridden last. */
 export function useStartRide(): UseMutationResult<void, Error, StartOptions> {
   return useStoreMutation(async (store, options: StartOptions) => {
-    // A made-up ride must not wear a real chain.
-    const bikeId = options.simulated
-      ? null
-      : await store.database.read(defaultBikeId);
+    const bikeId = await store.database.read(defaultBikeId);
     await rideControls.start({ ...options, bikeId });
   });
 }

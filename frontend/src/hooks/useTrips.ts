@@ -1,6 +1,7 @@
 import type { Ride } from "@ride-tracker/core/contract";
 import type { Stored } from "@ride-tracker/core/store";
 import {
+  countTrips,
   listTrips,
   type TripCursor,
   type TripFilter,
@@ -13,6 +14,7 @@ import {
 } from "@tanstack/react-query";
 import { useAccount } from "../context/AccountContext";
 import { useStoreMutation } from "./useStoreMutation";
+import { useStoreQuery } from "./useStoreQuery";
 
 export function useTrips(
   filter: TripFilter,
@@ -29,6 +31,16 @@ export function useTrips(
     gcTime: 0,
     meta: { kinds: ["ride"] },
   });
+}
+
+export function useTripCount(filter: TripFilter): number | undefined {
+  return useStoreQuery({
+    key: ["tripCount", filter],
+    kinds: ["ride"],
+    read: (store) => store.database.read((sql) => countTrips(sql, filter)),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  }).data;
 }
 
 export function useEditRide(

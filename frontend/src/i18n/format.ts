@@ -64,7 +64,7 @@ export interface Format {
   date(moment: Moment, style?: keyof typeof DATE_STYLES): string;
 }
 
-const UNKNOWN = "—";
+export const UNKNOWN = "—";
 const isKnown = (amount: Amount): amount is number => Number.isFinite(amount);
 const unitless = (text: string): Figure => ({ value: text, text });
 const twoDigits = (value: number): string => String(value).padStart(2, "0");

@@ -2,6 +2,7 @@ import {
   NavigationContainer,
   createNavigationContainerRef,
   useIsFocused,
+  useRoute,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import {
@@ -77,10 +78,12 @@ function Ride(): ReactNode {
 /** A native modal covers anything drawn at the app's root, so each screen hosts its own overlays. */
 function Overlays({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
+  // The tabs put their toast above their pills.
+  const showsToast = useRoute().name !== "Tabs" && isFocused;
   return (
     <>
       <ConfirmHost>{children}</ConfirmHost>
-      {isFocused && <ToastHost />}
+      {showsToast && <ToastHost />}
     </>
   );
 }

@@ -3,10 +3,12 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
-import { Icon, type IconName } from "../components";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, ToastHost, type IconName } from "../components";
 import { COLUMN_WIDTH } from "../constants/theme";
 import { PillRoom } from "../context/PillRoom";
 import { Pills } from "./Pills";
@@ -26,6 +28,8 @@ const TABS: [keyof TabParams, IconName][] = [
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const margin = Math.max(0, useWindowDimensions().width - COLUMN_WIDTH) / 2;
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   const [pillRoom, setPillRoom] = useState(0);
   const tabBar = (props: BottomTabBarProps): ReactNode => (
@@ -68,6 +72,7 @@ export function Tabs(): ReactNode {
           />
         ))}
       </Tab.Navigator>
+      {isFocused && <ToastHost bottom={barHeight - insets.bottom + pillRoom} />}
     </PillRoom>
   );
 }

@@ -1,6 +1,33 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import type { RootParams } from "./routes";
+import type { RootParams, TabParams } from "./routes";
+
+const TAB_UNDER: Partial<Record<keyof RootParams, keyof TabParams>> = {
+  RideDetail: "Trips",
+  Share: "Trips",
+  PosterEditor: "Trips",
+  Import: "Trips",
+  RoutePlanner: "Routes",
+  RouteDetail: "Routes",
+  BikeDetail: "Garage",
+  BikeForm: "Garage",
+  ComponentForm: "Garage",
+  EditSetting: "Profile",
+  DeleteAccount: "Profile",
+};
+
+/** A page that is reloaded or opened by a link goes back to its own tab. */
+const stateOverOwnTab: typeof getStateFromPath = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const [first, page] = state?.routes ?? [];
+  const tab = page && TAB_UNDER[page.name as keyof RootParams];
+  if (!tab || first.name !== "Tabs") return state;
+  const tabs = { ...first, state: { routes: [{ name: tab }] } };
+  return { ...state, routes: [tabs, page] };
+};
 
 /** On the web the API shares our origin, so the app's own pages stay under /app. */
 export function linkingOver(
@@ -8,6 +35,7 @@ export function linkingOver(
 ): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL("/")],
+    getStateFromPath: stateOverOwnTab,
     config: {
       initialRouteName,
       screens: {

@@ -15,7 +15,7 @@ import {
 import { refresh } from "./lifecycle";
 import { mirror } from "./mirror";
 import { feedAccount, recorderOf } from "./recorders";
-import { HEAD_START_MS, rideClock } from "./simulator";
+import { rideClock } from "./simulator";
 import { restartSources } from "./sources";
 
 const MISSING_ACCESS: Partial<Record<RideWarning, keyof LocationAccess>> = {
@@ -62,11 +62,7 @@ export const rideControls = {
     if (!simulated) await askIfNotPermitted().catch(console.warn);
     await feedAccount(account);
     await decide(() =>
-      recorder.start({
-        ...options,
-        simulated,
-        at: Date.now() - (simulated ? HEAD_START_MS : 0),
-      }),
+      recorder.start({ ...options, simulated, at: Date.now() }),
     );
   },
 

@@ -8,8 +8,8 @@ import { HOUR_MS, SECOND_MS } from "@ride-tracker/core/ride";
 const TICK_MS = 250;
 /** Twenty times as fast as life. */
 const FIXES_PER_TICK = 5;
-/** A simulated ride starts this long ago, and slows to real time when it reaches the present. */
-export const HEAD_START_MS = HOUR_MS;
+/** It starts now, to wear a part fitted a minute ago, and slows to real time once it is this far ahead. */
+const MAX_LEAD_MS = HOUR_MS;
 
 let timer: ReturnType<typeof setInterval> | undefined;
 
@@ -27,7 +27,7 @@ async function playNext(recorder: Recorder): Promise<void> {
   if (!ride?.simulated || ride.status !== "recording") return;
   const fixes = Array.from({ length: FIXES_PER_TICK }, (_, index) =>
     sampleFix(ride.startedAt, ride.fixCount + 1 + index),
-  ).filter(({ t }) => t <= Date.now());
+  ).filter(({ t }) => t <= Date.now() + MAX_LEAD_MS);
   if (fixes.length > 0)
     await recorder.receive(fixes, fixes[fixes.length - 1].t);
 }

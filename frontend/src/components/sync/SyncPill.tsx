@@ -1,15 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Button, Icon, Pill, Text } from "..";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Button, Icon, Pill, RoundButton, Text } from "..";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { useFormat } from "../../i18n";
 import { requestSync } from "../../sync/queue";
+
+/** On a narrower phone Retry is an icon, which leaves the message its two lines. */
+const ROOM_FOR_A_WORD = 380;
 
 /** Says what has not reached the server. A quick edit that goes straight through shows nothing. */
 export function SyncPill(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const narrow = useWindowDimensions().width < ROOM_FOR_A_WORD;
   const { owed, syncing, schedule } = useSyncStatus();
   if (!owed) return null;
   const { pendingRides, pendingChanges, failedRides, failedChanges } = owed;
@@ -25,19 +29,31 @@ export function SyncPill(): ReactNode {
   const idleLine = waiting
     ? t("sync.pill.nextTry", { time: format.date(schedule.nextTryAt, "time") })
     : t("sync.pill.safe");
+  const retry = {
+    label: t("common.retry"),
+    onPress: () => requestSync("retry"),
+  };
 
   return (
     <Pill
       height={52}
       right={
-        <Button
-          size="small"
-          variant="plain"
-          style={styles.retry}
-          label={t("common.retry")}
-          busy={syncing}
-          onPress={() => requestSync("retry")}
-        />
+        narrow ? (
+          <RoundButton
+            variant="filled"
+            icon="refresh"
+            disabled={syncing}
+            {...retry}
+          />
+        ) : (
+          <Button
+            size="small"
+            variant="plain"
+            style={styles.retry}
+            busy={syncing}
+            {...retry}
+          />
+        )
       }
     >
       <Icon

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BottomSheet,
-  Button,
-  ErrorNotice,
+  SaveButton,
   TextField,
   useSchemaForm,
 } from "../../../components";
@@ -35,12 +34,7 @@ export function HandleSheet({
         autoCorrect={false}
         onSubmitEditing={() => save()}
       />
-      <ErrorNotice title={t("profile.notSaved")} error={choose.error} />
-      <Button
-        label={t("common.save")}
-        busy={choose.isPending}
-        onPress={() => save()}
-      />
+      <SaveButton saving={choose} onPress={save} />
     </BottomSheet>
   );
 }

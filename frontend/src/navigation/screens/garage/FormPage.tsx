@@ -1,10 +1,9 @@
 import type { Store } from "@ride-tracker/core/store";
 import type { PropsWithChildren, ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import {
   Button,
-  ErrorNotice,
+  SaveButton,
   Screen,
   useConfirm,
   useDiscardGuard,
@@ -31,7 +30,6 @@ export function FormPage<Values extends FieldValues>({
   removal,
   children,
 }: PropsWithChildren<FormPageProps<Values>>): ReactNode {
-  const { t } = useTranslation();
   const confirm = useConfirm();
   const leave = useDiscardGuard(form.formState.isDirty);
   const change = useStoreMutation((store, apply: Change) =>
@@ -42,20 +40,18 @@ export function FormPage<Values extends FieldValues>({
       back="close"
       title={title}
       footer={
-        <>
-          <ErrorNotice title={t("garage.notSaved")} error={change.error} />
-          <Button
-            label={t("common.save")}
-            busy={
+        <SaveButton
+          saving={{
+            error: change.error,
+            isPending:
               form.formState.isSubmitting ||
               change.isPending ||
-              change.isSuccess
-            }
-            onPress={form.handleSubmit((values) =>
-              change.mutate((store) => save(store, values)),
-            )}
-          />
-        </>
+              change.isSuccess,
+          }}
+          onPress={form.handleSubmit((values) =>
+            change.mutate((store) => save(store, values)),
+          )}
+        />
       }
     >
       {children}

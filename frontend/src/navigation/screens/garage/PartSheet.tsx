@@ -10,8 +10,7 @@ import { useTranslation } from "react-i18next";
 import {
   ActionTiles,
   BottomSheet,
-  Button,
-  ErrorNotice,
+  SaveButton,
   Text,
   TextField,
   showToast,
@@ -70,10 +69,9 @@ export function PartSheet({
             label={t("garage.note")}
             multiline
           />
-          <ErrorNotice title={t("garage.notSaved")} error={log.error} />
-          <Button
+          <SaveButton
             label={t(`garage.work.${work}.confirm`)}
-            busy={log.isPending}
+            saving={log}
             onPress={form.handleSubmit(({ note }) =>
               log.mutate({ type: work, note }),
             )}

@@ -1,8 +1,7 @@
 import { lengthAndAscent, type PreparedImport } from "@ride-tracker/core/files";
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Metric, MetricGrid, Text } from "../../../components";
+import { Card, KeyFigures, Text } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useFormat } from "../../../i18n";
 
@@ -11,7 +10,6 @@ export function FileCard({
 }: {
   prepared: PreparedImport;
 }): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   const { name, figures } = prepared;
   const date = figures && format.date(figures.startedAt, "dayTime");
@@ -29,17 +27,9 @@ export function FileCard({
           </Text>
         )}
       </View>
-      <MetricGrid>
-        <Metric
-          label={t("files.distance")}
-          figure={format.distance(distanceM)}
-        />
-        <Metric
-          label={t("files.movingTime")}
-          figure={format.duration(figures?.movingSec ?? null)}
-        />
-        <Metric label={t("files.ascent")} figure={format.height(ascentM)} />
-      </MetricGrid>
+      <KeyFigures
+        ride={{ distanceM, ascentM, movingSec: figures?.movingSec ?? null }}
+      />
     </Card>
   );
 }

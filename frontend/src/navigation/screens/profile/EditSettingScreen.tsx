@@ -2,9 +2,8 @@ import { typedProfileSchema, type Profile } from "@ride-tracker/core/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Button,
-  ErrorNotice,
   Loaded,
+  SaveButton,
   Screen,
   useDiscardGuard,
   useSchemaForm,
@@ -58,16 +57,7 @@ function SettingForm({
     <Screen
       title={t(`profile.labels.${setting}`)}
       hint={t(`profile.hints.${setting}`)}
-      footer={
-        <>
-          <ErrorNotice title={t("profile.notSaved")} error={update.error} />
-          <Button
-            label={t("common.save")}
-            busy={update.isPending}
-            onPress={save}
-          />
-        </>
-      }
+      footer={<SaveButton saving={update} onPress={save} />}
     >
       <SettingField form={form} setting={setting} hideLabel onSubmit={save} />
     </Screen>

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import {
   Button,
   Identity,
   Loaded,
-  Metric,
   Notice,
   Screen,
   Skeleton,
+  StatRow,
 } from "../../../components";
 import { useAccount } from "../../../context/AccountContext";
 import { useProfile } from "../../../hooks/useProfile";
@@ -25,23 +24,13 @@ function Totals(): ReactNode {
   return (
     <Loaded query={useProgress()} skeleton={<Skeleton height={56} />}>
       {({ level, total }) => (
-        <View style={styles.totals}>
-          <Metric
-            size="stat"
-            label={t("profile.level")}
-            figure={format.number(level.level)}
-          />
-          <Metric
-            size="stat"
-            label={t("profile.rides")}
-            figure={format.number(total.rides)}
-          />
-          <Metric
-            size="stat"
-            label={t("profile.total")}
-            figure={format.kilometersDone(total.km)}
-          />
-        </View>
+        <StatRow
+          stats={[
+            [t("profile.level"), format.number(level.level)],
+            [t("profile.rides"), format.number(total.rides)],
+            [t("profile.total"), format.kilometersDone(total.km)],
+          ]}
+        />
       )}
     </Loaded>
   );
@@ -80,7 +69,3 @@ export function ProfileScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: { flexDirection: "row", flexWrap: "wrap", columnGap: 40, rowGap: 16 },
-});

@@ -47,7 +47,7 @@ export function SettingField({
         <TextField {...typed} autoComplete="name" autoCapitalize="words" />
       );
     case "birthYear":
-      return <NumberField {...typed} whole autoComplete="birthdate-year" />;
+      return <NumberField {...typed} whole />;
     case "weightKg":
       return <NumberField {...typed} unit="kg" />;
     case "maxHrOverride":

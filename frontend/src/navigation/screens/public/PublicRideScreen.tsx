@@ -1,12 +1,18 @@
 import type { SharedRide } from "@ride-tracker/core/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Row, RowGroup, Text, TitleBlock } from "../../../components";
+import {
+  KeyFigures,
+  Row,
+  RowGroup,
+  Text,
+  TitleBlock,
+} from "../../../components";
 import { useSharedRide } from "../../../hooks/usePublicPages";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
 import { PublicPage } from "./PublicPage";
-import { noonOf, PublicFigures, PublicMap } from "./PublicRideParts";
+import { noonOf, PublicMap } from "./PublicRideParts";
 
 export function PublicRideScreen({
   route,
@@ -40,7 +46,7 @@ export function PublicRideScreen({
       {(ride) => (
         <>
           <TitleBlock overline={format.date(noonOf(ride))} title={ride.name} />
-          <PublicFigures ride={ride} />
+          <KeyFigures rounded ride={ride} />
           <PublicMap ride={ride} large />
           {ride.rider && riderRow(ride.rider)}
           <Text variant="caption" center>

@@ -83,7 +83,8 @@ function Finish({
       topRight={
         <Button
           size="small"
-          variant="plain"
+          variant="raised"
+          icon="play"
           label={t("recording.resume")}
           disabled={save.isPending}
           onPress={() => reportFailure(rideControls.resume())}
@@ -103,7 +104,7 @@ function Finish({
             <ActionBar>
               <Button
                 variant="plain"
-                icon="export-variant"
+                icon="share-variant"
                 label={t("common.share")}
                 {...saveButton("share")}
               />

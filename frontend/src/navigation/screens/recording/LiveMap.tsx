@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RideMap } from "../../../components/map";
 import { radius } from "../../../constants/theme";
-import { useAppSelector } from "../../../state/store";
+import { useOutline } from "./useOutline";
 import { NavigationOverlay } from "./NavigationOverlay";
 
 const BELOW_OVERLAY = { top: 96 };
@@ -18,8 +18,7 @@ interface LiveMapProps {
 
 export function LiveMap({ route, guidance }: LiveMapProps): ReactNode {
   const { t } = useTranslation();
-  const outline = useAppSelector((state) => state.recording.outline);
-  const track = useMemo(() => [{ points: outline }], [outline]);
+  const { track, position } = useOutline();
   const planned = useMemo(
     () => (route ? [{ points: route.geometry.map(toPosition) }] : []),
     [route],
@@ -31,7 +30,7 @@ export function LiveMap({ route, guidance }: LiveMapProps): ReactNode {
         accessibilityLabel={t("recording.map")}
         track={track}
         route={planned}
-        position={outline.at(-1)}
+        position={position}
         padding={route ? BELOW_OVERLAY : undefined}
         style={styles.map}
       />

@@ -1,12 +1,12 @@
 import type { LiveRide } from "@ride-tracker/core/recorder";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SerifLine, Text } from "../../../components";
 import { RideMap } from "../../../components/map";
 import { radius } from "../../../constants/theme";
 import { useFormat } from "../../../i18n";
-import { useAppSelector } from "../../../state/store";
+import { useOutline } from "./useOutline";
 
 export function RideHeadline({
   ride,
@@ -30,15 +30,14 @@ export function RideHeadline({
 /** The whole track so far. It takes whatever height the page has left. */
 export function RideOutline(): ReactNode {
   const { t } = useTranslation();
-  const outline = useAppSelector((state) => state.recording.outline);
-  const track = useMemo(() => [{ points: outline }], [outline]);
-  if (outline.length === 0) return null;
+  const { track, position } = useOutline();
+  if (!position) return null;
   return (
     <RideMap
       accessibilityLabel={t("recording.map")}
       interactive={false}
       track={track}
-      position={outline.at(-1)}
+      position={position}
       style={styles.map}
     />
   );

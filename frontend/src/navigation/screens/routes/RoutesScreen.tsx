@@ -33,7 +33,7 @@ export function RoutesScreen({ navigation }: RouteProps<"Routes">): ReactNode {
       <Button
         variant="plain"
         size="medium"
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         label={t("routes.import")}
         onPress={() => navigation.navigate("Import", { as: "route" })}
       />
@@ -66,7 +66,12 @@ function RouteCard({ route }: { route: RouteSummary }): ReactNode {
           t(`routes.profiles.${route.profile}`),
         ].join(" · ")}
       </Text>
-      <Text variant="metric" numberOfLines={2} style={styles.name}>
+      <Text
+        variant="cardTitle"
+        role="none"
+        numberOfLines={2}
+        style={styles.name}
+      >
         {route.name}
       </Text>
       <RouteFigures route={route} />

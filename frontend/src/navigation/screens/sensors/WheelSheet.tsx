@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BottomSheet,
-  Button,
-  ErrorNotice,
   NumberField,
+  SaveButton,
   useSchemaForm,
 } from "../../../components";
 import { useStoreMutation } from "../../../hooks/useStoreMutation";
@@ -27,6 +26,7 @@ export function WheelSheet({
       .write((writer) => writer.update("sensor", sensor.id, values))
       .then(onClose),
   );
+  const submit = form.handleSubmit((values) => save.mutate(values));
   return (
     <BottomSheet visible title={sensor.name} onClose={onClose}>
       <NumberField
@@ -37,13 +37,9 @@ export function WheelSheet({
         label={t("sensors.wheelSize")}
         hint={t("sensors.wheelSizeHint")}
         selectTextOnFocus
+        onSubmitEditing={submit}
       />
-      <ErrorNotice title={t("sensors.notSaved")} error={save.error} />
-      <Button
-        label={t("common.save")}
-        busy={save.isPending}
-        onPress={form.handleSubmit((values) => save.mutate(values))}
-      />
+      <SaveButton saving={save} onPress={submit} />
     </BottomSheet>
   );
 }

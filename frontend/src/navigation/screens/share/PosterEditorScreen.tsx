@@ -38,7 +38,8 @@ import { useRecord } from "../../../hooks/useStoreQuery";
 import type { RouteProps } from "../../routes";
 import { BackdropPicker } from "./BackdropPicker";
 import { KeptPoster } from "./KeptPoster";
-import { POSTER_SIZE, Poster, type Backdrop } from "./Poster";
+import { Poster, type Backdrop } from "./Poster";
+import { POSTER_SIZE } from "./PosterArt";
 
 const NO_LINES: Position[][] = [];
 const PLAIN: Backdrop = { kind: "color", color: "black" };

@@ -30,7 +30,7 @@ export function RideButtons({ ride }: { ride: Stored<"ride"> }): ReactNode {
         <Button
           size="small"
           variant="outline"
-          icon="share-variant-outline"
+          icon="share-variant"
           label={t("common.share")}
           onPress={() => navigation.navigate("Share", { rideId: ride.id })}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import {
   ActionTiles,
   BottomSheet,
+  NameForm,
   Notice,
   RoundButton,
   showToast,
@@ -13,7 +14,7 @@ import {
 import { useDraft } from "../../../hooks/useDraft";
 import { useRideExport } from "../../../hooks/useRideExport";
 import { useStoreMutation } from "../../../hooks/useStoreMutation";
-import { RenameForm } from "./RenameForm";
+import { useEditRide } from "../../../hooks/useTrips";
 import { notesDraftKey } from "./RideNotes";
 
 /** The "more" button, and what it opens. */
@@ -23,6 +24,7 @@ export function RideMenu({ ride }: { ride: Stored<"ride"> }): ReactNode {
   const confirm = useConfirm();
   const [open, setOpen] = useState<"actions" | "rename" | null>(null);
   const close = (): void => setOpen(null);
+  const edit = useEditRide(ride.id);
   const gpx = useRideExport("gpx");
   const { clearDraft } = useDraft(notesDraftKey(ride.id));
   const remove = useStoreMutation((store) =>
@@ -87,7 +89,11 @@ export function RideMenu({ ride }: { ride: Stored<"ride"> }): ReactNode {
         title={t("trips.detail.rename")}
         onClose={close}
       >
-        <RenameForm ride={ride} onDone={close} />
+        <NameForm
+          initial={ride.name}
+          saving={edit}
+          onSave={(name) => edit.mutate({ name }, { onSuccess: close })}
+        />
       </BottomSheet>
     </>
   );

@@ -11,6 +11,7 @@ import {
   RoundButton,
   Screen,
   SearchField,
+  Section,
   Skeleton,
   Text,
   useContentStyle,
@@ -19,16 +20,19 @@ import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
 import { StaleNotice } from "../../../components/sync/StaleNotice";
 import { SyncBadge } from "../../../components/sync/SyncBadge";
 import { TripCard } from "../../../components/TripCard";
-import { useTrips } from "../../../hooks/useTrips";
+import { useTripCount, useTrips } from "../../../hooks/useTrips";
+import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
 import { FavoriteStar } from "./FavoriteStar";
 import { TripFilters } from "./TripFilters";
 
 const Trip = memo(function Trip({ ride }: { ride: Stored<"ride"> }) {
   const navigation = useNavigation();
+  const date = useFormat().date(ride.startedAt, "dayTime");
   return (
     <TripCard
       ride={ride}
+      date={date}
       onPress={() => navigation.navigate("RideDetail", { rideId: ride.id })}
       corner={<FavoriteStar ride={ride} variant="bare" />}
     >
@@ -42,6 +46,8 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
   const contentStyle = useContentStyle();
   const [filter, setFilter] = useState<TripFilter>({});
   const trips = useTrips(filter);
+  const count = useTripCount(filter);
+  const format = useFormat();
   const change = (part: TripFilter): void =>
     setFilter((current) => ({ ...current, ...part }));
   const openImport = (): void => navigation.navigate("Import");
@@ -68,6 +74,9 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
       <StaleNotice />
       <CarryOverOffer />
       <ErrorNotice error={trips.error} onRetry={trips.refetch} />
+      {count ? (
+        <Section title={t("profile.rides")} note={format.number(count)} />
+      ) : null}
     </View>
   );
 

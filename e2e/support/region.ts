@@ -1,0 +1,19 @@
+import { test } from "@playwright/test";
+import { installGridRegion } from "@ride-tracker/backend/testing/gridRegion";
+
+/** Installs the street grid. False on a platform that Valhalla has no binaries for, which CI must not be. */
+export function tryRegion(backend) {
+  try {
+    installGridRegion(backend.dataDir);
+    return true;
+  } catch (error) {
+    if (process.env.CI || !/Valhalla is not installed/.test(error.message))
+      throw error;
+    return false;
+  }
+}
+
+/** Installs the street grid, or skips the test. */
+export function needRegion(backend) {
+  test.skip(!tryRegion(backend), "Valhalla is not installed.");
+}

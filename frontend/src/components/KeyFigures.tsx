@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../i18n";
+import { Metric, MetricGrid } from "./Metric";
+
+export interface KeyFiguresProps {
+  ride: { distanceM: number; movingSec: number | null; ascentM: number | null };
+  /** A public ride's distance is rounded to whole kilometers. */
+  rounded?: boolean;
+}
+
+/** The three figures that sum a ride up. */
+export function KeyFigures({ ride, rounded }: KeyFiguresProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <MetricGrid>
+      <Metric
+        label={t("trips.figure.distance")}
+        figure={format.distance(ride.distanceM, rounded ? 0 : 1)}
+      />
+      <Metric
+        label={t("trips.figure.time")}
+        figure={format.duration(ride.movingSec)}
+      />
+      <Metric
+        label={t("trips.figure.ascent")}
+        figure={format.height(ride.ascentM)}
+      />
+    </MetricGrid>
+  );
+}
