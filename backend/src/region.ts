@@ -2,24 +2,33 @@ import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { readConfig } from "./config/config";
 import { buildRegion } from "./mapdata/build";
+import { exitWithSentence } from "./system";
 
 const USAGE = "Usage: npm run region -- FILE.osm.pbf [--elevation DIR]";
 
-/** npm runs scripts in the project's root; paths are meant from where it was called. */
-const fromCaller = (path: string): string =>
-  resolve(process.env.INIT_CWD ?? "", path);
+function readArguments(): { extract: string; elevationDir?: string } {
+  try {
+    const { positionals, values } = parseArgs({
+      allowPositionals: true,
+      options: { elevation: { type: "string" } },
+    });
+    if (positionals.length === 1)
+      return {
+        extract: resolve(positionals[0]),
+        elevationDir: values.elevation && resolve(values.elevation),
+      };
+  } catch {
+    // The usage says it better.
+  }
+  throw new Error(USAGE);
+}
 
 async function main(): Promise<void> {
-  const { positionals, values } = parseArgs({
-    allowPositionals: true,
-    options: { elevation: { type: "string" } },
-  });
-  if (positionals.length !== 1) throw new Error(USAGE);
+  const sources = readArguments();
   const { dataDir } = readConfig({ DATA_DIR: process.env.DATA_DIR });
   await buildRegion({
     dataDir,
-    extract: fromCaller(positionals[0]),
-    elevationDir: values.elevation && fromCaller(values.elevation),
+    ...sources,
     report: (line) => console.log(line),
   });
   console.log(
@@ -27,7 +36,4 @@ async function main(): Promise<void> {
   );
 }
 
-await main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+await main().catch(exitWithSentence);

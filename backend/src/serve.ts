@@ -2,19 +2,17 @@ import { buildApp } from "./app";
 import { readConfig } from "./config/config";
 import { openDatabase } from "./database/open";
 import { doUpkeep, UPKEEP_EVERY_MS } from "./service/upkeep";
+import { exitWithSentence, sentenceOf } from "./system";
 
 const FINISH_REQUESTS_MS = 5000;
 
 async function serve(): Promise<void> {
   const config = readConfig(process.env);
-  const db = await openDatabase(config).catch(
-    (cause: NodeJS.ErrnoException) => {
-      throw new Error(
-        `The database could not be opened: ${cause.message || cause.code}`,
-        { cause },
-      );
-    },
-  );
+  const db = await openDatabase(config).catch((cause) => {
+    throw new Error(`The database could not be opened: ${sentenceOf(cause)}`, {
+      cause,
+    });
+  });
   const app = await buildApp({ config, db });
   const address = await app.listen({ host: config.host, port: config.port });
 
@@ -37,7 +35,4 @@ async function serve(): Promise<void> {
     );
 }
 
-await serve().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+await serve().catch(exitWithSentence);

@@ -1,15 +1,12 @@
 import { ApiClient, httpTransport } from "@ride-tracker/core/api";
 import { syncOnce } from "@ride-tracker/core/sync";
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
 import { saveTrips } from "@ride-tracker/core/testing/trips";
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
-import {
-  createServerDatabase,
-  serverUrl,
-  temporaryDir,
-} from "./support/database";
+import { createServerDatabase, serverUrl } from "./support/database";
 import { startServer } from "./support/serverProcess";
 
 // The commands of docs/self-hosting.md.

@@ -1,3 +1,4 @@
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { sql } from "kysely";
 import fs from "node:fs";
 import { join } from "node:path";
@@ -7,7 +8,7 @@ import { migrate } from "../src/database/migrate";
 import { MIGRATIONS_DIR } from "../src/paths";
 import { doUpkeep } from "../src/service/upkeep";
 import { backendForTests } from "./support/backend";
-import { serverUrl, temporaryDir } from "./support/database";
+import { serverUrl } from "./support/database";
 
 const backend = backendForTests();
 const rowsOf = async (query, db = backend.db) => (await query.execute(db)).rows;

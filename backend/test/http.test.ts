@@ -1,3 +1,4 @@
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { sql } from "kysely";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -7,7 +8,7 @@ import { SIGN_IN_ROUTE } from "../src/controller/auth";
 import { describeError } from "../src/http/errors";
 import { networkOf, spendAllowance } from "../src/security/rateLimit";
 import { backendForTests, refusalOf, startBackend } from "./support/backend";
-import { openTestDatabase, temporaryDir } from "./support/database";
+import { openTestDatabase } from "./support/database";
 
 const backend = backendForTests();
 const json = { "content-type": "application/json" };

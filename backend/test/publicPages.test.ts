@@ -2,6 +2,7 @@ import { PROFILE_ID, toInstant } from "@ride-tracker/core/contract";
 import { parseRideFile } from "@ride-tracker/core/files";
 import { metersBetween } from "@ride-tracker/core/geo";
 import { visibleLines } from "@ride-tracker/core/privacy";
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import {
   hasSharedData,
   sharedPath,
@@ -18,7 +19,6 @@ import {
   refusalOf,
   startBackend,
 } from "./support/backend";
-import { temporaryDir } from "./support/database";
 import { riderWithPhone, TRACK } from "./support/sharing";
 
 const backend = backendForTests();

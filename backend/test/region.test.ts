@@ -1,14 +1,14 @@
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { zipSync } from "fflate";
 import { readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
-import { lockDirectory } from "../src/database/directoryLock";
+import { lockFile } from "../src/system";
 import { readCurrentRegion } from "../src/mapdata/folder";
 import { ValhallaEngine } from "../src/service/routing/engine";
 import { checkRequest } from "../src/service/routing/request";
 import * as valhalla from "../src/valhalla";
 import { startBackend } from "./support/backend";
-import { temporaryDir } from "./support/database";
 import {
   gridExtract,
   gridPoint as at,
@@ -120,8 +120,11 @@ describe.skipIf(!hasValhalla)("npm run region", () => {
   });
 
   it("lets only one build run at a time", () => {
-    onTestFinished(lockDirectory(join(dataDir, "regions")));
-    const { stderr } = runRegionCommand(dataDir, "any.osm.pbf");
+    onTestFinished(lockFile(join(dataDir, "regions/build.lock"), ""));
+    const { stderr } = runRegionCommand(
+      dataDir,
+      ...writeGridSources(temporaryDir()),
+    );
     expect(stderr).toMatch(/Another region is being built/);
   });
 

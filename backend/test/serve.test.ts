@@ -1,10 +1,6 @@
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { expect, onTestFinished, test } from "vitest";
-import {
-  createServerDatabase,
-  runSql,
-  serverUrl,
-  temporaryDir,
-} from "./support/database";
+import { createServerDatabase, runSql, serverUrl } from "./support/database";
 import { spawnServer, startServer } from "./support/serverProcess";
 
 const accountStatus = async (server, { accessToken }) =>

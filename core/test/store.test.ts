@@ -1,23 +1,15 @@
 import { openSqlite } from "@ride-tracker/tools/sqlite";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { randomUUID } from "node:crypto";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { Database, NewerStoreError } from "../src/store";
 import { countOwed } from "../src/sync";
+import { temporaryFile } from "./support/folders";
 import { openTestStore } from "./support/stores";
 
 const BIKE = { name: "Blue", type: "road", startKm: 0, archived: false };
 
-function temporaryFile() {
-  const directory = mkdtempSync(join(tmpdir(), "ride-store-"));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  return join(directory, "store.db");
-}
-
 test("commits are synced to disk through a write-ahead log", async () => {
-  const { database } = await openTestStore({ file: temporaryFile() });
+  const { database } = await openTestStore({ file: temporaryFile("store.db") });
   const pragma = (name) => database.read((sql) => sql.all(`PRAGMA ${name}`));
   expect([await pragma("journal_mode"), await pragma("synchronous")]).toEqual([
     [{ journal_mode: "wal" }],
@@ -57,7 +49,7 @@ test("a deleted record cannot be edited or created again", async () => {
 });
 
 test("a failed migration changes nothing, and an older app leaves a newer store alone", async () => {
-  const file = temporaryFile();
+  const file = temporaryFile("store.db");
   const first = "CREATE TABLE kept (value); INSERT INTO kept VALUES (1)";
   await expect(
     Database.open(openSqlite(file), [first, "DELETE FROM kept; NOT SQL"]),
@@ -69,4 +61,21 @@ test("a failed migration changes nothing, and an older app leaves a newer store 
   expect(
     await database.read((sql) => sql.all("SELECT value FROM kept")),
   ).toEqual([{ value: 1 }]);
+});
+
+test("a migration that another connection has applied meanwhile is not applied again", async () => {
+  const file = temporaryFile("store.db");
+  const migrations = ["CREATE TABLE one (a)"];
+  const slow = openSqlite(file);
+  const overtaken = {
+    ...slow,
+    async exec(statements) {
+      if (statements.startsWith("BEGIN"))
+        await Database.open(openSqlite(file), migrations);
+      await slow.exec(statements);
+    },
+  };
+  await expect(Database.open(overtaken, migrations)).resolves.toBeInstanceOf(
+    Database,
+  );
 });

@@ -1,7 +1,9 @@
+import { exitWithSentence } from "@ride-tracker/backend/system";
 import { InvalidArgumentError, type Command } from "commander";
 
 export function printJson(value: unknown): void {
-  process.stdout.write(`${JSON.stringify(value, null, 2)}\n`);
+  // Unlike a write to stdout, this minds no reader that has gone, such as `head`.
+  console.log(JSON.stringify(value, null, 2));
 }
 
 export function positiveNumber(text: string): number {
@@ -12,12 +14,18 @@ export function positiveNumber(text: string): number {
   return value;
 }
 
-/** Scripts depend on an error being one sentence on stderr, with a non-zero exit. */
+/** Commander says "error: option 'x' is invalid. It must be…". */
+function asOneSentence(complaint: string): string {
+  return complaint
+    .replace(/^error: (.)/, (_, first: string) => first.toUpperCase())
+    .replace(/\. ([A-Z])/, (_, first: string) => `: ${first.toLowerCase()}`);
+}
+
 export async function runProgram(program: Command): Promise<void> {
-  try {
-    await program.parseAsync();
-  } catch (error) {
-    console.error(error instanceof Error ? error.message : String(error));
-    process.exitCode = 1;
+  for (const command of [program, ...program.commands]) {
+    command.showSuggestionAfterError(false).configureOutput({
+      outputError: (complaint) => exitWithSentence(asOneSentence(complaint)),
+    });
   }
+  await program.parseAsync().catch(exitWithSentence);
 }

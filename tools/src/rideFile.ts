@@ -1,10 +1,16 @@
-import { checkFileSize } from "@ride-tracker/core/files";
-import { readFileSync, statSync } from "node:fs";
+import { MAX_FILE_BYTES } from "@ride-tracker/core/files";
+import { createReadStream, statSync } from "node:fs";
+import { buffer } from "node:stream/consumers";
 
-export function readRideFileAt(path: string): Uint8Array {
+/** Reads at most one byte past the limit, since a pipe has no size to refuse it by. */
+export async function readRideFileAt(path: string): Promise<Uint8Array> {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats || stats.isDirectory())
     throw new Error(`There is no file at ${path}.`);
-  checkFileSize(stats.size);
-  return readFileSync(path);
+  return buffer(createReadStream(path, { end: MAX_FILE_BYTES }));
+}
+
+export function warnIfCutOff({ cutOff }: { cutOff: boolean }): void {
+  if (cutOff)
+    console.error("File is cut off or damaged; this is the readable part.");
 }

@@ -1,4 +1,5 @@
 import type { Ride } from "@ride-tracker/core/contract";
+import type { Stored } from "@ride-tracker/core/store";
 
 type Reported = Pick<Ride, "pointCount"> & Partial<Pick<Ride, "trackChecksum">>;
 
@@ -8,4 +9,8 @@ export function rideReport<R extends Reported>(
 ): Omit<R, keyof Reported> & { points: number } {
   const { pointCount, trackChecksum, ...fields } = ride;
   return { ...fields, points: pointCount };
+}
+
+export function storedRideReport(ride: Stored<"ride">): object {
+  return { ...rideReport(ride), state: "saved" };
 }

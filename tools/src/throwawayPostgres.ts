@@ -1,18 +1,11 @@
 import { execFile } from "node:child_process";
 import { once } from "node:events";
-import {
-  chownSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  rmSync,
-  writeFileSync,
-} from "node:fs";
+import { chownSync, existsSync, readdirSync, writeFileSync } from "node:fs";
 import { randomUUID } from "node:crypto";
 import { createServer, type AddressInfo } from "node:net";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import { makeTemporaryFolder } from "./temporaryFolder";
 
 const DEBIAN_VERSIONS_DIR = "/usr/lib/postgresql";
 /** PostgreSQL refuses to run as root. */
@@ -25,7 +18,7 @@ export interface ThrowawayPostgres {
 }
 
 /** The folder of the newest server that Debian's packages have installed, if any. */
-export function postgresBinDir(): string | undefined {
+function postgresBinDir(): string | undefined {
   if (!existsSync(DEBIAN_VERSIONS_DIR)) return undefined;
   return readdirSync(DEBIAN_VERSIONS_DIR)
     .sort((a, b) => Number(b) - Number(a))
@@ -33,7 +26,7 @@ export function postgresBinDir(): string | undefined {
     .find((dir) => existsSync(join(dir, "initdb")));
 }
 
-export async function freePort(): Promise<number> {
+async function freePort(): Promise<number> {
   const probe = createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
   const { port } = probe.address() as AddressInfo;
@@ -46,7 +39,7 @@ export async function startThrowawayPostgres(): Promise<ThrowawayPostgres> {
   const binDir = postgresBinDir();
   if (!binDir)
     throw new Error("This needs PostgreSQL: apt-get install postgresql.");
-  const dir = mkdtempSync(join(tmpdir(), "ride-postgres-"));
+  const { path: dir, remove } = makeTemporaryFolder();
   const owner = process.getuid?.() === 0 ? NOBODY : undefined;
   if (owner) chownSync(dir, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]): Promise<unknown> =>
@@ -80,7 +73,7 @@ export async function startThrowawayPostgres(): Promise<ThrowawayPostgres> {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     async stop() {
       await run("pg_ctl", "stop", "-m", "immediate");
-      rmSync(dir, { recursive: true });
+      remove();
     },
   };
 }

@@ -1,12 +1,10 @@
-import { execFile } from "node:child_process";
+import { bundleProgram, runToEnd } from "@ride-tracker/core/testing/programs";
 import { readFileSync, rmSync, writeFileSync } from "node:fs";
-import { promisify } from "node:util";
 import { expect, onTestFinished, test } from "vitest";
-import { bundleProgram } from "../../scripts/bundle.js";
 
 const program = await bundleProgram("crash-campaign");
 const campaign = (path, ...options) =>
-  promisify(execFile)(process.execPath, [path, "--seed", "1", ...options]);
+  runToEnd(process.execPath, [path, "--seed", "1", ...options]);
 
 /** A copy of the whole program, recorder included, with one line gone wrong. */
 function withBug(sound, buggy) {
@@ -51,7 +49,7 @@ test.each([
     verdict: /The ride is gone/,
   },
 ])("catches $bug", async ({ only, change, verdict }) => {
-  await expect(
-    campaign(withBug(...change), "--runs", "60", "--only", only),
-  ).rejects.toThrow(verdict);
+  expect(
+    await campaign(withBug(...change), "--runs", "60", "--only", only),
+  ).toMatchObject({ status: 1, stderr: expect.stringMatching(verdict) });
 });

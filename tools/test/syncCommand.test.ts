@@ -1,20 +1,13 @@
-import { temporaryDir } from "@ride-tracker/backend/testing/database";
 import { startServer } from "@ride-tracker/backend/testing/serverProcess";
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { saveRide } from "@ride-tracker/core/testing/syncing";
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
 import { expect, test } from "vitest";
-import { bundleProgram } from "../../scripts/bundle.js";
 import { openStoreIn } from "../src/nodeStore";
+import { complaintOf, ride } from "./support/ride";
 
-const program = await bundleProgram("ride");
-const ride = async (...words) =>
-  JSON.parse(
-    (await promisify(execFile)(process.execPath, [program, ...words])).stdout,
-  );
 const list = (data) => ride("list", "--data", data);
-const sync = (data, { url }, token) =>
-  ride("sync", "--data", data, "--api", url, "--token", token);
+const sync = (data, { url }, token, run = ride) =>
+  run("sync", "--data", data, "--api", url, "--token", token);
 
 test("a synced ride survives kill -9 of the backend and appears on a second store", async () => {
   const [DATA_DIR, first, second] = [
@@ -28,16 +21,15 @@ test("a synced ride survives kill -9 of the backend and appears on a second stor
 
   const server = await startServer({ DATA_DIR });
   const { accessToken } = await server.signIn("rider@example.org");
-  await expect(sync(first, server, "not a token")).rejects.toMatchObject({
-    code: 1,
-    stderr: "The server does not accept this sign-in.\n",
-  });
+  expect(await sync(first, server, "not a token", complaintOf)).toBe(
+    "The server does not accept this sign-in.",
+  );
   expect(await list(first)).toMatchObject([{ id, syncState: "pending" }]);
   await sync(first, server, accessToken);
   await server.stop("SIGKILL");
-  await expect(sync(second, server, accessToken)).rejects.toMatchObject({
-    stderr: "The server could not be reached.\n",
-  });
+  expect(await sync(second, server, accessToken, complaintOf)).toBe(
+    "The server could not be reached.",
+  );
 
   await sync(second, await startServer({ DATA_DIR }), accessToken);
   expect(await list(second)).toMatchObject([

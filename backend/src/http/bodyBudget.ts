@@ -2,9 +2,9 @@ import { Refusal } from "@ride-tracker/core/contract";
 import type { onRequestAsyncHookHandler } from "fastify";
 
 const MIB = 1024 * 1024;
-export const BODY_BUDGET_BYTES = 256 * MIB;
+const BODY_BUDGET_BYTES = 256 * MIB;
 /** So that one account's slow uploads cannot keep the others out. */
-export const ACCOUNT_BODY_BUDGET_BYTES = 64 * MIB;
+const ACCOUNT_BODY_BUDGET_BYTES = 64 * MIB;
 const RETRY_AFTER_SEC = 30;
 
 /** A hook that caps the memory which bodies being received hold, by turning requests away unread. */

@@ -1,9 +1,10 @@
+import { sum } from "@ride-tracker/core/numbers";
 import { randomUUID } from "node:crypto";
 import { createWriteStream } from "node:fs";
-import { mkdir, rm } from "node:fs/promises";
+import { access, constants, mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
-import { lockDirectory } from "../database/directoryLock";
+import { lockFile } from "../system";
 import { findGraphBuilder, NO_VALHALLA } from "../valhalla";
 import { prepareElevation } from "./elevation";
 import { readExtract } from "./extract";
@@ -34,7 +35,7 @@ async function buildAddressIndex({
   const { bounds, features } = await readExtract(extract).catch(
     (cause: Error) => {
       throw new Error(
-        `${extract} could not be read as an .osm.pbf extract: ${cause.message}.`,
+        `${extract} could not be read as an .osm.pbf extract: ${cause instanceof TypeError ? "it is empty or cut off" : cause.message}.`,
         { cause },
       );
     },
@@ -45,7 +46,7 @@ async function buildAddressIndex({
   await pipeline(function* () {
     for (const entry of entries) yield `${JSON.stringify(entry)}\n`;
   }, createWriteStream(region.placesFile));
-  const houses = entries.reduce((sum, entry) => sum + entry.houses.length, 0);
+  const houses = sum(entries.map((entry) => entry.houses.length));
   report(`${entries.length} streets and places, ${houses} house numbers`);
   return region;
 }
@@ -73,20 +74,18 @@ async function buildAndInstall(
   await makeCurrent(dataDir, region);
 }
 
-function lockRegions(dataDir: string): () => void {
-  try {
-    return lockDirectory(regionsDir(dataDir));
-  } catch (cause) {
-    throw new Error(`Another region is being built in ${dataDir}.`, { cause });
-  }
-}
-
 /** Replaces the region in `dataDir`, or throws one sentence and leaves the old one in use. */
 export async function buildRegion(build: RegionBuild): Promise<void> {
   const builder = findGraphBuilder();
   if (!builder) throw new Error(NO_VALHALLA);
+  // A mistyped path is better found now than after minutes of work.
+  await access(build.extract, constants.R_OK);
+  if (build.elevationDir) await readdir(build.elevationDir);
   await mkdir(regionsDir(build.dataDir), { recursive: true });
-  const unlock = lockRegions(build.dataDir);
+  const unlock = lockFile(
+    join(regionsDir(build.dataDir), "build.lock"),
+    `Another region is being built in ${build.dataDir}.`,
+  );
   try {
     await buildAndInstall(build, builder);
   } finally {

@@ -1,4 +1,5 @@
 import type { Bounds } from "@ride-tracker/core/contract";
+import { mean } from "@ride-tracker/core/numbers";
 import { unzipSync } from "fflate";
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
@@ -39,7 +40,7 @@ async function readHeights(path: string): Promise<Int16Array> {
 }
 
 /** Fills each hole from its rim inwards, with the mean of the neighbours that have a height. */
-export function fillVoids(heights: Int16Array, side: number): void {
+function fillVoids(heights: Int16Array, side: number): void {
   const neighbours = (cell: number): number[] =>
     [
       cell - side,
@@ -55,7 +56,7 @@ export function fillVoids(heights: Int16Array, side: number): void {
   while (rim.length > 0) {
     const means = rim.map((cell) => {
       const known = neighbours(cell).filter((other) => !isVoid(other));
-      return known.reduce((sum, at) => sum + heights[at], 0) / known.length;
+      return mean(known.map((at) => heights[at]));
     });
     rim.forEach((cell, index) => (heights[cell] = Math.round(means[index])));
     rim = [...new Set(rim.flatMap(neighbours).filter(isVoid))];
@@ -63,7 +64,7 @@ export function fillVoids(heights: Int16Array, side: number): void {
 }
 
 /** Bilinear, from 3 arc-seconds to 1. */
-export function refine(coarse: Int16Array): Int16Array {
+function refine(coarse: Int16Array): Int16Array {
   const fine = new Int16Array(FINE_SIDE * FINE_SIDE);
   const last = COARSE_SIDE - 2;
   for (let row = 0; row < FINE_SIDE; row++) {

@@ -1,4 +1,5 @@
 import type { GarageRecords, MeterReader } from "@ride-tracker/core/garage";
+import { sum } from "@ride-tracker/core/numbers";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
 
@@ -41,9 +42,9 @@ export function meterReader(db: Db, userId: string): MeterReader {
       const rides = ridesLeft.get(bikeId) ?? [];
       const firstInSpan =
         rides.findLastIndex((ride) => Date.parse(ride.startedAt) >= to) + 1;
-      return rides
-        .splice(firstInSpan)
-        .reduce((sum, ride) => sum + Math.round(ride.distanceM), 0);
+      return sum(
+        rides.splice(firstInSpan).map((ride) => Math.round(ride.distanceM)),
+      );
     });
   };
 }

@@ -3,6 +3,7 @@ import {
   type Language,
   type Session,
 } from "@ride-tracker/core/contract";
+import { MINUTE_MS } from "@ride-tracker/core/ride";
 import { randomInt } from "node:crypto";
 import type { Context } from "../context";
 import { translatorFor } from "../i18n";
@@ -43,7 +44,7 @@ export async function sendCode(
     await spendAllowance(context, limit, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, "0");
-  const expiresAt = new Date(context.now() + CODE_LIFETIME_MIN * 60_000);
+  const expiresAt = new Date(context.now() + CODE_LIFETIME_MIN * MINUTE_MS);
   await insertCode(context.db, email, hashOf(context, email, code), expiresAt);
   if (!smtp) return console.log(`Sign-in code: ${code}`);
   const t = translatorFor(language);

@@ -3,6 +3,7 @@ import {
   type Session,
   type Tokens,
 } from "@ride-tracker/core/contract";
+import { DAY_MS, HOUR_MS } from "@ride-tracker/core/ride";
 import type { Context } from "../context";
 import {
   advanceSession,
@@ -15,8 +16,8 @@ import { findOrCreateUser, readAccount } from "../repository/users";
 import { randomToken, sha256 } from "../security/hashing";
 import { readToken, signToken, type Claims } from "../security/tokens";
 
-export const ACCESS_LIFETIME_MS = 60 * 60_000;
-export const SESSION_IDLE_MS = 365 * 24 * 60 * 60_000;
+const ACCESS_LIFETIME_MS = HOUR_MS;
+const SESSION_IDLE_MS = 365 * DAY_MS;
 
 // The refresh token holds a random key, the access token its hash, and the database the hash of
 // that. So a backup, even with the server's secret in it, is not enough to make either token.

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from "@ride-tracker/core/ride";
 import type { Context } from "../context";
 import { deleteExpiredRows, vacuumAndCheckpoint } from "../repository/server";
 
-export const UPKEEP_EVERY_MS = 10 * 60_000;
+export const UPKEEP_EVERY_MS = 10 * MINUTE_MS;
 
 export async function doUpkeep({ config, db, now }: Context): Promise<void> {
   await deleteExpiredRows(db, new Date(now()));

@@ -13,7 +13,7 @@ import {
 } from "../../src";
 import { openTestDatabase } from "./database";
 
-export function testConfig(overrides: Partial<Config> = {}): Config {
+function testConfig(overrides: Partial<Config> = {}): Config {
   return {
     ...readConfig({
       DATA_DIR: "/nonexistent",
@@ -58,7 +58,6 @@ export async function startBackend(db: Db, config: Partial<Config> = {}) {
 }
 
 export type TestBackend = Awaited<ReturnType<typeof startBackend>>;
-export type TestRider = Awaited<ReturnType<TestBackend["signIn"]>>;
 
 /** One backend for all tests of a file; it is filled in before the first of them runs. */
 export function backendForTests(

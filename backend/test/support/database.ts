@@ -1,9 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import pg from "pg";
-import { onTestFinished } from "vitest";
 import { openDatabase, openMemoryDatabase } from "../../src";
 
 /** Set to run the backend's tests on a PostgreSQL server. */
@@ -42,11 +38,4 @@ export async function openTestDatabase() {
     await server?.drop();
   };
   return { db, close };
-}
-
-/** A folder that is removed when the running test ends. */
-export function temporaryDir() {
-  const dir = mkdtempSync(join(tmpdir(), "ride-backend-"));
-  onTestFinished(() => rmSync(dir, { recursive: true, force: true }));
-  return dir;
 }

@@ -1,7 +1,5 @@
 import { plannedRouteSchema } from "@ride-tracker/core/contract";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { makeTemporaryFolder } from "@ride-tracker/tools/temporaryFolder";
 import { afterAll, beforeAll, vi } from "vitest";
 import { findGraphBuilder } from "../../src/valhalla";
 import { backendForTests, refusalOf } from "./backend";
@@ -11,14 +9,14 @@ export const hasValhalla = findGraphBuilder() !== null;
 
 /** One backend for all tests of a file, on a data folder that `install` may fill first. */
 export function backendWithRegion(install = (dataDir: string) => void dataDir) {
-  let dataDir;
+  let folder;
   // The round-trip search settles for less when time runs out; a slow machine must not change the result.
   beforeAll(() => void vi.useFakeTimers({ toFake: ["performance"] }));
-  afterAll(() => rmSync(dataDir, { recursive: true, force: true }));
+  afterAll(() => folder?.remove());
   return backendForTests(() => {
-    dataDir = mkdtempSync(join(tmpdir(), "ride-region-"));
-    install(dataDir);
-    return { dataDir };
+    folder = makeTemporaryFolder();
+    install(folder.path);
+    return { dataDir: folder.path };
   });
 }
 

@@ -1,23 +1,11 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { onTestFinished, vi } from "vitest";
-import { bundleProgram } from "../../../scripts/bundle.js";
+import { bundleProgram, launch } from "@ride-tracker/core/testing/programs";
+import { vi } from "vitest";
 
 /** The real `serve` program, killed when the running test ends. */
 export async function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, [await bundleProgram("serve")], {
+  return launch(process.execPath, [await bundleProgram("serve")], {
     env: { PORT: "0", ...env },
   });
-  const output = { stdout: "", stderr: "" };
-  child.stdout.on("data", (text) => (output.stdout += text));
-  child.stderr.on("data", (text) => (output.stderr += text));
-  const exited = once(child, "close").then(([status]) => status);
-  const stop = (signal: NodeJS.Signals) => {
-    child.kill(signal);
-    return exited;
-  };
-  onTestFinished(() => stop("SIGKILL"));
-  return { output, exited, stop };
 }
 
 export async function startServer(env: Record<string, string>) {

@@ -7,7 +7,7 @@ import type { ApiResponse } from "./transport";
  * `refused`: the server said no to this request.
  * `signedOut`: the server no longer accepts this session.
  */
-export type FailureKind = "outage" | "refused" | "signedOut";
+type FailureKind = "outage" | "refused" | "signedOut";
 
 export class ApiFailure extends Error {
   constructor(

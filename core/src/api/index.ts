@@ -1,3 +1,3 @@
 export * from "./client";
-export { ApiFailure, badReply, type FailureKind } from "./failure";
+export { ApiFailure, badReply } from "./failure";
 export * from "./transport";

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { instant, language, uuid } from "./values";
 
-export const email = z
+const email = z
   .string("required")
   .trim()
   .toLowerCase()

@@ -42,7 +42,6 @@ export const maintenanceEventSchema = z.object({
 });
 export type MaintenanceEvent = z.infer<typeof maintenanceEventSchema>;
 
-export type BikeType = Bike["type"];
 export type ComponentKind = Component["kind"];
 export const BIKE_TYPES = bikeSchema.shape.type.options;
 export const COMPONENT_KINDS = componentSchema.shape.kind.options;

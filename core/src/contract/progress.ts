@@ -6,11 +6,9 @@ export const goalSchema = z.object({
   weekStart: z.iso.date(),
   targetKm: between(1, 2000),
 });
-export type Goal = z.infer<typeof goalSchema>;
 
 /** Its id is `code`, so two phones make one record. */
 export const achievementSchema = z.object({
   code: z.string().regex(/^[\w-]{1,64}$/),
   earnedAt: instant,
 });
-export type Achievement = z.infer<typeof achievementSchema>;

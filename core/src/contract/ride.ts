@@ -8,7 +8,7 @@ const count = wholeBetween(0, 1e10);
 export const NOTES_MAX_LENGTH = 10_000;
 export const MAX_SPLITS = 50_000;
 
-export const splitSchema = z.object({
+const splitSchema = z.object({
   /** 1 for the first kilometer. */
   index: count,
   distanceM: amount,

@@ -51,7 +51,7 @@ export const ROUTE_WARNINGS = [
 ] as const;
 export type RouteWarning = (typeof ROUTE_WARNINGS)[number];
 
-export const TURN_TYPES = [
+const TURN_TYPES = [
   "straight",
   "slight_left",
   "left",
@@ -68,7 +68,7 @@ export const TURN_TYPES = [
 ] as const;
 export type TurnType = (typeof TURN_TYPES)[number];
 
-export const turnSchema = z.object({
+const turnSchema = z.object({
   /** The point of the geometry at which to turn. */
   index: wholeBetween(0, ROUTE_MAX_POINTS),
   type: z.enum(TURN_TYPES),
@@ -80,7 +80,6 @@ export const turnSchema = z.object({
 export type Turn = z.infer<typeof turnSchema>;
 
 const waypointSchema = z.tuple([latitude, longitude]);
-export type Waypoint = z.infer<typeof waypointSchema>;
 
 const routePointSchema = z.tuple([latitude, longitude, z.number().nullable()]);
 export type RoutePoint = z.infer<typeof routePointSchema>;
@@ -129,7 +128,7 @@ export const geocodeQuerySchema = z.object({
 });
 export type GeocodeQuery = z.infer<typeof geocodeQuerySchema>;
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   kind: z.enum(["address", "street", "place"]),
   name: z.string(),
   /** The town or village that it is in or nearest to. */
@@ -140,7 +139,6 @@ export const placeSchema = z.object({
 export type Place = z.infer<typeof placeSchema>;
 
 export const geocodeReplySchema = z.object({ results: z.array(placeSchema) });
-export type GeocodeReply = z.infer<typeof geocodeReplySchema>;
 
 /** West, south, east, north. */
 export const boundsSchema = z.tuple([longitude, latitude, longitude, latitude]);

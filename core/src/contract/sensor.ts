@@ -6,6 +6,6 @@ export const sensorSchema = z.object({
   name,
   wheelCircMm: wholeBetween(500, 3500),
 });
-export type Sensor = z.infer<typeof sensorSchema>;
+type Sensor = z.infer<typeof sensorSchema>;
 export type SensorKind = Sensor["kind"];
 export const SENSOR_KINDS = sensorSchema.shape.kind.options;

@@ -1,16 +1,27 @@
 import FitParser from "fit-file-parser";
-import { MAX_TRACK_POINTS, type TrackPoint } from "../track";
+import { blankPoint, MAX_TRACK_POINTS, type TrackPoint } from "../track";
 import { RideFileError } from "./errors";
 import { sliceFit } from "./fitSlices";
-import {
-  blankPoint,
-  NO_TIME,
-  type FileContents,
-  type OnProgress,
-} from "./reading";
+import { NO_TIME, type FileContents, type OnProgress } from "./reading";
 
 /** A damaged file can put any value in any field. */
-type Message = Partial<Record<string, unknown>>;
+type Message = Partial<
+  Record<
+    | "timestamp"
+    | "position_lat"
+    | "position_long"
+    | "altitude"
+    | "enhanced_altitude"
+    | "speed"
+    | "enhanced_speed"
+    | "heart_rate"
+    | "cadence"
+    | "power"
+    | "event"
+    | "event_type",
+    unknown
+  >
+>;
 
 /** Earlier times count seconds since the device was switched on. */
 const FIRST_REAL_TIME = Date.UTC(1998, 6, 4);
@@ -98,10 +109,9 @@ export async function readFit(
       cutOff = true;
       break;
     }
-    for (const record of messages.records ?? [])
-      addRecord(points, { ...record });
+    for (const record of messages.records ?? []) addRecord(points, record);
     for (const event of messages.events ?? [])
-      timerEvents.push(...toTimerEvents({ ...event }));
+      timerEvents.push(...toTimerEvents(event));
     if (points.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
     await onProgress(slice.done);
   }

@@ -1,4 +1,4 @@
-import { concatBytes, viewOf } from "../track";
+import { viewOf } from "../track";
 import {
   DEVELOPER_FIELDS,
   readDefinition,
@@ -29,12 +29,13 @@ export function startsFit(bytes: Uint8Array, at = 0): boolean {
   );
 }
 
-function asFile(messages: Uint8Array[]): ArrayBuffer {
-  const file = concatBytes([new Uint8Array(SHORT_HEADER), ...messages]);
+function asFile(messages: number[]): ArrayBuffer {
+  const file = new Uint8Array(SHORT_HEADER + messages.length);
   file[0] = SHORT_HEADER;
-  viewOf(file).setUint32(DATA_SIZE_AT, file.length - SHORT_HEADER, true);
+  viewOf(file).setUint32(DATA_SIZE_AT, messages.length, true);
   file.set(SIGNATURE, SIGNATURE_AT);
-  return file.buffer as ArrayBuffer;
+  file.set(messages, SHORT_HEADER);
+  return file.buffer;
 }
 
 /** Slices the messages from `start` to `end`, and returns where the last whole one ends. */
@@ -44,13 +45,12 @@ function* sliceMessages(
   end: number,
 ): Generator<FitSlice, number> {
   const definitions = new Map<number, Definition>();
-  let parts: Uint8Array[] = [];
+  let messages: number[] = [];
   let sliceStart = start;
-  let dataStart = start;
   let at = start;
   const slice = (): FitSlice => ({
     type: "file",
-    buffer: asFile([...parts, bytes.subarray(dataStart, at)]),
+    buffer: asFile(messages),
     done: at / bytes.length,
   });
   while (at < end) {
@@ -63,22 +63,27 @@ function* sliceMessages(
     const hasFullTime = !compressed && !defines && definition?.hasTime;
     if (at - sliceStart >= (hasFullTime ? SLICE_BYTES : MAX_SLICE_BYTES)) {
       yield slice();
-      parts = [...definitions.values()].map(({ narrowed }) => narrowed);
-      dataStart = sliceStart = at;
+      messages = [...definitions.values()].flatMap(({ narrowed }) => narrowed);
+      sliceStart = at;
     }
     if (defines) {
       const next = readDefinition(bytes.subarray(at, end));
       if (!next) break;
       definitions.set(id, next);
-      parts.push(bytes.subarray(dataStart, at), next.narrowed);
-      dataStart = at += next.length;
+      messages.push(...next.narrowed);
+      at += next.length;
       continue;
     }
     if (!definition || (!compressed && header & DEVELOPER_FIELDS)) break;
-    const { dataBytes, leadingTimeBytes } = definition;
-    const next = at + 1 + dataBytes - (compressed ? leadingTimeBytes : 0);
-    if (next > end) break;
-    at = next;
+    const { length, kept } = compressed
+      ? definition.compressed
+      : definition.full;
+    if (at + length > end) break;
+    if (definition.isRead || definition.hasTime || compressed) {
+      for (let index = 0; index < kept.length; index++)
+        messages[messages.length] = bytes[at + kept[index]];
+    }
+    at += length;
   }
   yield slice();
   return at;

@@ -1,13 +1,8 @@
 import { parseISO } from "date-fns/parseISO";
 import type { TNode } from "txml/txml";
-import type { TrackPoint } from "../track";
+import { blankPoint, type TrackPoint } from "../track";
 import { RideFileError } from "./errors";
-import {
-  blankPoint,
-  NO_TIME,
-  type FileContents,
-  type OnProgress,
-} from "./reading";
+import { NO_TIME, type FileContents, type OnProgress } from "./reading";
 import { decodeXml, localName, textOf, walkXml } from "./xml";
 
 const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);

@@ -31,7 +31,6 @@ export async function parseRideFile(
   const path = keepPoints(points, (point) =>
     point.lat === 0 && point.lon === 0 ? null : toTrackPoint(point),
   );
-  if (path.length === 0)
-    throw new RideFileError(cutOff ? "damaged" : "noTrack");
+  if (path.length < 2) throw new RideFileError(cutOff ? "damaged" : "noTrack");
   return { format, name, points: withTimes(path), path, cutOff };
 }

@@ -18,7 +18,7 @@ import {
   withoutFalseStart,
 } from "../ride";
 import { routeFromPoints } from "../routes";
-import type { NewRide } from "../store";
+import { newRide, type NewRide } from "../store";
 import type { TrackPoint } from "../track";
 import { RideFileError } from "./errors";
 import { parseRideFile, type RideFile } from "./parse";
@@ -82,11 +82,17 @@ async function measure(
   return { figures: rideFigures(metrics, splits, weightKg), points };
 }
 
-function firstUsableName(...candidates: (string | null)[]): string | undefined {
-  return candidates
-    .map((text) => text?.replace(/\s+/g, " ").slice(0, NAME_MAX_LENGTH))
-    .map((text) => nameSchema.safeParse(text).data)
-    .find(Boolean);
+/** The name in the file, or else the file's own. */
+export function nameOfImport(
+  { name, format }: Pick<RideFile, "name" | "format">,
+  fileName: string,
+): string {
+  return (
+    [name, fileName.replace(/\.(gpx|fit)$/i, "")]
+      .map((text) => text?.replace(/\s+/g, " ").slice(0, NAME_MAX_LENGTH))
+      .map((text) => nameSchema.safeParse(text).data)
+      .find(Boolean) ?? format.toUpperCase()
+  );
 }
 
 /** Throws a `RideFileError` if the file can be neither a ride nor a route. */
@@ -98,7 +104,6 @@ export async function prepareImport(
     bytes,
     (done) => onProgress?.(done * PARSING),
   );
-  if (path.length < 2) throw new RideFileError(cutOff ? "damaged" : "noTrack");
   const ride =
     points.length < path.length / 2
       ? null
@@ -108,9 +113,7 @@ export async function prepareImport(
   return {
     format,
     cutOff,
-    name:
-      firstUsableName(name, fileName.replace(/\.(gpx|fit)$/i, "")) ??
-      format.toUpperCase(),
+    name: nameOfImport({ name, format }, fileName),
     original: format === "fit" ? bytes : undefined,
     figures: ride?.figures ?? null,
     points: ride?.points ?? [],
@@ -123,16 +126,7 @@ export function importedRide(
   bikeId: string | null = null,
 ): NewRide {
   if (!figures) throw new RideFileError("noTimes");
-  return {
-    name,
-    notes: "",
-    favorite: false,
-    isPublic: false,
-    bikeId,
-    routeId: null,
-    source: format,
-    ...figures,
-  };
+  return newRide(figures, { name, source: format, bikeId });
 }
 
 export function lengthAndAscent({

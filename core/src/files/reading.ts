@@ -13,20 +13,6 @@ export interface FileContents {
   cutOff: boolean;
 }
 
-export function blankPoint(t: number, lat: number, lon: number): TrackPoint {
-  return {
-    t,
-    lat,
-    lon,
-    altM: null,
-    speedMs: null,
-    hr: null,
-    cadence: null,
-    powerW: null,
-    afterPause: false,
-  };
-}
-
 /** Keeps what `convert` returns; the pause before a dropped point passes to the next. */
 export function keepPoints(
   points: readonly TrackPoint[],

@@ -10,6 +10,8 @@ export type XmlEvent =
 
 /** txml treats these two as HTML does, and loops forever if it finds no end to one. */
 const RAW_TEXT_ENDS = "</script></style>";
+/** Far above any point. What is much larger, such as an embedded photo, is skipped. */
+const MAX_ELEMENT_LENGTH = 256 * 1024;
 const NOT_ELEMENTS = [
   ["<!--", "-->"],
   ["<![CDATA[", "]]>"],
@@ -40,10 +42,7 @@ function checkDepth(node: TNode, depth: number): void {
   }
 }
 
-function parseElement(
-  text: string,
-  pos: number,
-): (TNode & { pos: number }) | null {
+function parseAt(text: string, pos: number): (TNode & { pos: number }) | null {
   try {
     return parse(text, {
       pos,
@@ -58,6 +57,36 @@ function parseElement(
   }
 }
 
+/** Parses elements in order, and shows txml so little of `xml` that no tree can be large. */
+function elementParser(
+  xml: string,
+): (pos: number) => { node: TNode; end: number } | null {
+  let [from, to, text] = [0, 0, ""];
+  return (pos) => {
+    if (to < xml.length && to - pos < MAX_ELEMENT_LENGTH) {
+      from = pos;
+      to = Math.min(pos + 2 * MAX_ELEMENT_LENGTH, xml.length);
+      text = xml.slice(from, to) + RAW_TEXT_ENDS;
+    }
+    const node = parseAt(text, pos - from);
+    const end = from + (node?.pos ?? 0);
+    return node && end > pos && end <= to ? { node, end } : null;
+  };
+}
+
+/** Where the element at `pos` ends, going by the tags of its own name alone; -1 if it never does. */
+function endOfElement(xml: string, pos: number, tagName: string): number {
+  if (!/^[\w:-]{1,99}$/.test(tagName)) return -1;
+  const tags = new RegExp(`<(/?)${tagName}(?:\\s[^<>]*)?>`, "g");
+  tags.lastIndex = pos;
+  let depth = 0;
+  for (let tag; (tag = tags.exec(xml));) {
+    if (!tag[0].endsWith("/>")) depth += tag[1] ? -1 : 1;
+    if (depth === 0) return tags.lastIndex;
+  }
+  return -1;
+}
+
 /**
  * Steps into the root and the `containers`, and has txml parse their other
  * children one at a time: the tree of a whole file would fill a phone's memory
@@ -67,19 +96,19 @@ export function* walkXml(
   xml: string,
   containers: ReadonlySet<string>,
 ): Generator<XmlEvent> {
-  const text = xml + RAW_TEXT_ENDS;
+  const parseElement = elementParser(xml);
   const tagName = /[^\s/>]*/y;
   const open: string[] = [];
-  let pos = text.indexOf("<");
-  while (pos >= 0 && pos < xml.length) {
+  let pos = xml.indexOf("<");
+  while (pos >= 0) {
     const start = pos;
-    const mark = text[pos + 1];
+    const mark = xml[pos + 1];
     if (mark === "!" || mark === "?") {
       const [, end] = NOT_ELEMENTS.find(([begin]) =>
-        text.startsWith(begin, start),
+        xml.startsWith(begin, start),
       )!;
-      pos = text.indexOf(end, pos);
-      if (/^<!(ENTITY|DOCTYPE[^[]*\[)/i.test(text.slice(start, pos)))
+      pos = xml.indexOf(end, pos);
+      if (/^<!(ENTITY|DOCTYPE[^[]*\[)/i.test(xml.slice(start, pos)))
         throw new RideFileError("entities");
     } else if (mark === "/") {
       open.pop();
@@ -87,24 +116,29 @@ export function* walkXml(
       pos++;
     } else {
       tagName.lastIndex = pos + 1;
-      const name = localName(tagName.exec(text)![0]);
+      const [tag] = tagName.exec(xml)!;
+      const name = localName(tag);
       const depth = open.length + 1;
       if (depth === 1 || containers.has(name)) {
         if (depth > MAX_XML_DEPTH) throw new RideFileError("tooDeep");
         yield { type: "open", name, depth };
-        pos = text.indexOf(">", pos);
-        if (text[pos - 1] !== "/") open.push(name);
+        pos = xml.indexOf(">", pos);
+        if (xml[pos - 1] !== "/") open.push(name);
         if (open.length === 0) return;
       } else {
-        const node = parseElement(text, pos);
-        if (!node || node.pos <= pos || node.pos > xml.length) break;
-        checkDepth(node, depth);
-        pos = node.pos;
-        const parent = open[open.length - 1];
-        yield { type: "element", name, node, parent, done: pos / xml.length };
+        const element = parseElement(pos);
+        if (element) {
+          const { node, end } = element;
+          checkDepth(node, depth);
+          const parent = open[open.length - 1];
+          yield { type: "element", name, node, parent, done: end / xml.length };
+        }
+        pos = element?.end ?? endOfElement(xml, pos, tag);
+        // An element that txml could not read is damaged, unless it was too large.
+        if (!element && pos - start < MAX_ELEMENT_LENGTH) break;
       }
     }
-    if (pos >= 0) pos = text.indexOf("<", pos);
+    if (pos >= 0) pos = xml.indexOf("<", pos);
   }
   yield { type: "cutOff" };
 }

@@ -1,5 +1,5 @@
 /** The rides on one bike that started at or after `from` and before `to`, in ms since 1970. */
-export interface Span {
+interface Span {
   bikeId: string;
   from: number;
   to: number;

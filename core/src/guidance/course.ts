@@ -3,7 +3,7 @@ import { lengthOf, metersBetween, partWay, toPosition } from "../geo";
 import { SegmentGrid, type Segment } from "./segmentGrid";
 import { turnsFromShape } from "./turnsFromShape";
 
-export const OFF_COURSE_M = 50;
+const OFF_COURSE_M = 50;
 
 const LONGEST_SEGMENT_M = 200;
 /** Bounds the work of preparing a route whose points are continents apart. */

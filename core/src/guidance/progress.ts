@@ -8,7 +8,7 @@ import type { Course } from "./course";
 import type { Pass } from "./segmentGrid";
 
 /** A place on the route, and where the rider was when it was matched. */
-export interface Match extends Position {
+interface Match extends Position {
   alongM: number;
 }
 

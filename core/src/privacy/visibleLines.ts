@@ -1,4 +1,5 @@
 import { simplifyLine, type Position } from "../geo";
+import { sum } from "../numbers";
 import { MINUTE_MS } from "../ride";
 import type { TrackPoint } from "../track";
 import { closestApproachM, hiddenCenter, HIDDEN_RADIUS_M } from "./circles";
@@ -61,7 +62,7 @@ export function visibleLines(
       runsOf(run, (from, to) => clearBy(2 * TOLERANCE_M, from, to)),
     ),
   );
-  const total = runs.reduce((sum, run) => sum + run.length, 0);
+  const total = sum(runs.map((run) => run.length));
   return runs.flatMap((run) => {
     const simple = simplifyLine(
       run,

@@ -12,7 +12,7 @@ import {
 
 const RECENT_WEEKS = 8;
 
-export interface Ridden {
+interface Ridden {
   rides: number;
   km: number;
 }

@@ -1,3 +1,5 @@
+import { sum } from "../numbers";
+
 /** Total kilometers at which each level starts, from level 1. */
 const LEVEL_KM = [0, 100, 500, 1000, 2500, 5000, 10_000];
 
@@ -23,7 +25,7 @@ const TIERS = [
   { tier: "gold", month: 500, year: 5000 },
 ] as const;
 
-export type Tier = (typeof TIERS)[number]["tier"];
+type Tier = (typeof TIERS)[number]["tier"];
 
 export interface Status {
   km: number;
@@ -47,8 +49,8 @@ const GOAL = { firstKm: 30, growthPct: 110, stepKm: 5, minKm: 10, maxKm: 500 };
 /** The week's target, from the kilometers of the finished weeks that count. */
 export function adaptiveGoalKm(weeksKm: readonly number[]): number {
   if (weeksKm.length === 0) return GOAL.firstKm;
-  const sum = weeksKm.reduce((total, km) => total + km);
-  const steps = (sum * GOAL.growthPct) / (100 * weeksKm.length * GOAL.stepKm);
+  const steps =
+    (sum(weeksKm) * GOAL.growthPct) / (100 * weeksKm.length * GOAL.stepKm);
   return Math.min(
     GOAL.maxKm,
     Math.max(GOAL.minKm, Math.round(steps) * GOAL.stepKm),

@@ -5,7 +5,7 @@ import type { SensorReading } from "./fix";
 
 const LONGEST_PREPARATION_MS = 2 * SECOND_MS;
 
-export interface SensorSource {
+interface SensorSource {
   /** `t` is a fix's time on the phone's clock. Leaves out what is unknown or stale. */
   readingAt(t: number): SensorReading;
   /** Told when a ride is under way, also after a relaunch, and when it has ended. */

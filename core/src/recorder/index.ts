@@ -1,12 +1,7 @@
-export type { Attachments, PointObserver, SensorSource } from "./attachments";
+export type { Attachments, PointObserver } from "./attachments";
 export type { Fix, SensorReading } from "./fix";
-export { BATCH_MS } from "./openRide";
+export type { OutlinePoint } from "./outline";
 export * from "./recorder";
-export {
-  isUnderWay,
-  type LiveRide,
-  type RideChoice,
-  type RideStatus,
-} from "./rideState";
+export { isUnderWay, type LiveRide, type RideChoice } from "./rideState";
 export * from "./sampleRide";
 export * from "./warnings";

@@ -5,6 +5,12 @@ import type { RideState, Stretch } from "./rideState";
 /** Never empty, and never changed once written. */
 export interface Batch extends Stretch {
   seq: number;
+  /** The number of manual pauses before its first point. */
+  leg: number;
+}
+
+export interface LegPosition extends Position {
+  leg: number;
 }
 
 export async function readRideState(sql: Sql): Promise<RideState | null> {
@@ -20,12 +26,13 @@ export async function writeProgress(
   ride: RideState,
   batches: readonly Batch[],
 ): Promise<void> {
-  for (const { seq, points, splits } of batches) {
+  for (const { seq, leg, points, splits } of batches) {
     // REPLACE, because a commit that reported failure may have reached the disk.
     await sql.run(
-      "INSERT OR REPLACE INTO point_batches VALUES (?, ?, ?, ?, ?)",
+      "INSERT OR REPLACE INTO point_batches VALUES (?, ?, ?, ?, ?, ?)",
       [
         seq,
+        leg,
         points[0].lat,
         points[0].lon,
         JSON.stringify(splits),
@@ -44,12 +51,18 @@ export async function readBatches(
   from: number,
   to: number,
 ): Promise<Batch[]> {
-  const rows = await sql.all<{ seq: number; splits: string; points: string }>(
-    "SELECT seq, splits, points FROM point_batches WHERE seq >= ? AND seq < ? ORDER BY seq",
+  const rows = await sql.all<{
+    seq: number;
+    leg: number;
+    splits: string;
+    points: string;
+  }>(
+    "SELECT seq, leg, splits, points FROM point_batches WHERE seq >= ? AND seq < ? ORDER BY seq",
     [from, to],
   );
-  return rows.map(({ seq, splits, points }) => ({
+  return rows.map(({ seq, leg, splits, points }) => ({
     seq,
+    leg,
     splits: JSON.parse(splits),
     points: JSON.parse(points),
   }));
@@ -59,9 +72,9 @@ export async function readBatches(
 export function readBatchStarts(
   sql: Sql,
   seqs: readonly number[],
-): Promise<Position[]> {
-  return sql.all<Position>(
-    "SELECT lat, lon FROM point_batches WHERE seq IN (SELECT value FROM json_each(?)) ORDER BY seq",
+): Promise<LegPosition[]> {
+  return sql.all<LegPosition>(
+    "SELECT lat, lon, leg FROM point_batches WHERE seq IN (SELECT value FROM json_each(?)) ORDER BY seq",
     [JSON.stringify(seqs)],
   );
 }

@@ -1,6 +1,5 @@
-import type { Position } from "../geo";
 import { rideFigures, SECOND_MS } from "../ride";
-import type { Store } from "../store";
+import { newRide, type Store } from "../store";
 import { encodeTrack } from "../track";
 import type { Shield } from "./attachments";
 import type { Arrival } from "./fix";
@@ -10,7 +9,7 @@ import {
   writeProgress,
   type Batch,
 } from "./journal";
-import { Outline } from "./outline";
+import { Outline, type OutlinePoint } from "./outline";
 import {
   takeArrivals,
   takeHeld,
@@ -18,7 +17,7 @@ import {
   type Stretch,
 } from "./rideState";
 
-export const BATCH_MS = 10 * SECOND_MS;
+const BATCH_MS = 10 * SECOND_MS;
 
 export interface Delivery {
   arrivals: Arrival[];
@@ -90,24 +89,19 @@ export class OpenRide {
       await clearJournal(writer.sql);
       await writer.createRide(
         id,
-        {
-          ...rideFigures(metrics, splits, weightKg),
+        newRide(rideFigures(metrics, splits, weightKg), {
           name,
-          notes: "",
-          favorite: false,
-          isPublic: false,
           bikeId,
           routeId,
-          source: "recorded",
-        },
+        }),
         track,
       );
     });
   }
 
   /** Empty for a recovered ride until `loadOutline` has run. */
-  line(): Position[] {
-    return this.outline?.line(this.open.points) ?? [];
+  line(): OutlinePoint[] {
+    return this.outline?.line(this.openBatch()) ?? [];
   }
 
   async loadOutline(): Promise<void> {
@@ -123,9 +117,16 @@ export class OpenRide {
     return this.state.batchCount - this.unwritten.length;
   }
 
+  private openBatch(): Batch {
+    const { batchCount, pauseCount } = this.state;
+    const later = this.open.points.slice(1).filter((point) => point.afterPause);
+    return { seq: batchCount, leg: pauseCount - later.length, ...this.open };
+  }
+
   private sealBatch(): void {
     if (this.open.points.length === 0) return;
-    const batch = { seq: this.state.batchCount++, ...this.open };
+    const batch = this.openBatch();
+    this.state.batchCount++;
     this.open = { points: [], splits: [] };
     this.unwritten.push(batch);
     this.outline?.add(batch);

@@ -5,7 +5,7 @@ import type { Arrival } from "./fix";
 const LONGEST_DELAY_MS = 2 * MINUTE_MS;
 
 /** The rider's Pause or Stop, and Resume, on the phone's clock. */
-export interface Pause {
+interface Pause {
   from: number;
   to: number | null;
   /** The last fix before it, if that was on the phone's clock: what lies between is only late. */

@@ -1,11 +1,11 @@
 import { oneAtATime } from "../async";
 import { PROFILE_ID } from "../contract";
-import type { Position } from "../geo";
 import type { Store } from "../store";
 import { Shield, type Attachments } from "./attachments";
 import { toPoint, type Fix } from "./fix";
 import { clearJournal, readRideState } from "./journal";
 import { OpenRide, type Delivery } from "./openRide";
+import type { OutlinePoint } from "./outline";
 import {
   changeChoice,
   changeStatus,
@@ -74,7 +74,7 @@ export class Recorder {
   }
 
   /** Of bounded size. A recovered ride has it once `loadOutline` has run. */
-  outline(): Position[] {
+  outline(): OutlinePoint[] {
     return this.current?.line() ?? [];
   }
 

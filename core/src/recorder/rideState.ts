@@ -50,6 +50,8 @@ interface RideFacts extends Required<RideChoice> {
 export interface RideState extends RideFacts {
   weightKg?: number;
   batchCount: number;
+  /** Of the manual pauses that accepted points have passed. */
+  pauseCount: number;
   legs: Legs;
   timeline: Timeline;
   jumps: JumpFilterState;
@@ -86,6 +88,7 @@ export function startRide(
     fixCount: 0,
     heardAt: facts.startedAt,
     batchCount: 0,
+    pauseCount: 0,
     legs: startLegs(facts.startedAt),
     timeline: startTimeline(),
     jumps: startJumpFilter(),
@@ -132,6 +135,7 @@ function append(
   shield: Shield,
 ): void {
   if (ride.pointCount++ === 0) point.afterPause = false;
+  if (point.afterPause) ride.pauseCount++;
   ride.lastPoint = { ...point };
   into.points.push(point);
   into.splits.push(...addPoint(ride.metrics, point));
@@ -178,8 +182,16 @@ export function takeHeld(ride: RideState, into: Stretch, shield: Shield): void {
 }
 
 export function toLiveRide(ride: RideState, now: number): LiveRide {
-  const { weightKg, batchCount, legs, timeline, jumps, metrics, ...facts } =
-    ride;
+  const {
+    weightKg,
+    batchCount,
+    pauseCount,
+    legs,
+    timeline,
+    jumps,
+    metrics,
+    ...facts
+  } = ride;
   const { splits, ...figures } = rideFigures(metrics, [], weightKg);
   const rideNow = (ride.lastPoint?.t ?? 0) + now - ride.heardAt;
   return {

@@ -7,7 +7,7 @@ import { averageOf, splitBetween, wholeSeconds } from "./totals";
 import { kmhOver } from "./units";
 
 /** For calories, when the rider's weight is not known. */
-export const DEFAULT_WEIGHT_KG = 75;
+const DEFAULT_WEIGHT_KG = 75;
 
 /** `null` means not known. */
 export interface LiveReadings {

@@ -1,6 +1,7 @@
 import { metersBetween } from "../geo";
 import type { TrackPoint } from "../track";
 import { IMPOSSIBLE_KMH, isPossibleStep } from "./jumps";
+import { extendStride, startStride, type Stride } from "./stride";
 import { KMH_PER_MS, kmhOver, MINUTE_MS, SECOND_MS } from "./units";
 
 const HOLD_BELOW_KMH = 2;
@@ -21,6 +22,8 @@ export interface Motion {
   recent: TrackPoint[];
   /** The time up to which riding has been counted. */
   countedTo: number;
+  /** `null` after a break. */
+  stride: Stride | null;
   autoPaused: boolean;
   speedKmh: number | null;
 }
@@ -33,7 +36,13 @@ export type StepListener = (
 ) => void;
 
 export function startMotion(): Motion {
-  return { recent: [], countedTo: 0, autoPaused: false, speedKmh: null };
+  return {
+    recent: [],
+    countedTo: 0,
+    stride: null,
+    autoPaused: false,
+    speedKmh: null,
+  };
 }
 
 /** Android reports an unknown speed as 0, so only positions can show a standstill. */
@@ -76,9 +85,26 @@ function departureTime(standing: TrackPoint[], point: TrackPoint): number {
   ).t;
 }
 
+/** A 0 from a device that knew the speed just now is a stop, unless positions clearly deny it. */
+function holdBelowKmh(recent: TrackPoint[], point: TrackPoint): number {
+  return point.speedMs === 0 && recent.some(deviceKmh)
+    ? RESUME_ABOVE_KMH
+    : HOLD_BELOW_KMH;
+}
+
+function gained(
+  motion: Motion,
+  from: TrackPoint,
+  to: TrackPoint,
+  stepM: number,
+): number {
+  return extendStride((motion.stride ??= startStride(from)), to, stepM);
+}
+
 function restartAt(motion: Motion, point: TrackPoint): void {
   motion.recent = [point];
   motion.countedTo = point.t;
+  motion.stride = null;
   motion.speedKmh = deviceKmh(point);
 }
 
@@ -123,17 +149,18 @@ export function advance(
     motion.autoPaused = false;
     const standing = recent.filter(({ t }) => t >= motion.countedTo);
     motion.countedTo = departureTime(standing, point);
+    motion.stride = null;
   }
-  if (kmh < HOLD_BELOW_KMH) {
+  if (kmh < holdBelowKmh(recent, point)) {
     motion.autoPaused ||= point.t - motion.countedTo >= AUTO_PAUSE_AFTER_MS;
   } else if (!motion.autoPaused) {
     let index = recent.length - 1;
     while (index > 0 && recent[index].t > motion.countedTo) index--;
     for (; index < recent.length - 1; index++) {
       const [from, to] = [recent[index], recent[index + 1]];
-      onStep(from, to, metersBetween(from, to));
+      onStep(from, to, gained(motion, from, to, metersBetween(from, to)));
     }
-    onStep(last, point, meters);
+    onStep(last, point, gained(motion, last, point, meters));
     motion.countedTo = point.t;
   }
   recent.push(point);

@@ -13,7 +13,7 @@ export interface Readings {
 type Channel = keyof Readings;
 
 /** Sensors send about once a second. An older reading is neither shown nor recorded. */
-export const STALE_AFTER_MS = 4000;
+const STALE_AFTER_MS = 4000;
 /** Fixes can arrive late, and each takes the readings of its own time. */
 const KEPT_MS = 120_000;
 /** Above these, a counter has been reset or a packet is garbled. */

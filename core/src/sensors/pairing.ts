@@ -10,7 +10,7 @@ import {
 import type { NearbySensor } from "./radio";
 
 /** A 700×25C road wheel. */
-export const DEFAULT_WHEEL_MM = 2105;
+const DEFAULT_WHEEL_MM = 2105;
 
 /** `deviceId` is `null` for a sensor that was paired on another phone. */
 export type KnownSensor = Stored<"sensor"> & { deviceId: string | null };

@@ -2,7 +2,7 @@ import type { Revolutions } from "./packets";
 
 const TICKS_WRAP = 2 ** 16;
 /** With no new turn for this long, the wheel or crank is standing. */
-export const STANDSTILL_MS = 3000;
+const STANDSTILL_MS = 3000;
 
 const wrapped = (difference: number, wrap: number): number =>
   (difference + wrap) % wrap;

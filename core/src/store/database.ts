@@ -20,6 +20,11 @@ export class NewerStoreError extends Error {
   }
 }
 
+async function versionOf(sql: Sql): Promise<number> {
+  const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
+  return row.user_version;
+}
+
 /**
  * Gives the connection to one caller at a time, so that no query joins
  * another's transaction. `work` must not wait for this database again.
@@ -44,12 +49,12 @@ export class Database {
       PRAGMA foreign_keys = ON;
     `);
     const database = new Database(driver);
-    const [{ user_version: applied }] = await driver.all<{
-      user_version: number;
-    }>("PRAGMA user_version");
+    const applied = await versionOf(driver);
     if (applied > migrations.length) throw new NewerStoreError();
     for (let version = applied + 1; version <= migrations.length; version++) {
       await database.transaction(async (sql) => {
+        // Another connection may have applied it meanwhile.
+        if ((await versionOf(sql)) >= version) return;
         await sql.exec(migrations[version - 1]);
         await sql.exec(`PRAGMA user_version = ${version}`);
       });

@@ -6,7 +6,7 @@ import { indexRide, unindexRide } from "./rideIndex";
 /** A ride that is still being recorded is `local`, and not yet a record. */
 export type SyncState = "pending" | "synced" | "failed";
 
-export interface SyncMarks {
+interface SyncMarks {
   syncState: SyncState;
   /** Why the server refused a `failed` record. */
   refusal: ErrorReply["error"] | null;

@@ -4,6 +4,7 @@ import {
   type FieldsOf,
   type KindName,
   type Ride,
+  type RideFigures,
   type SyncRecord,
   type Stamps,
   type TrackSummary,
@@ -15,6 +16,23 @@ import { writeRideFile } from "./rideFiles";
 import { readRow, writeRow } from "./rows";
 
 export type NewRide = Omit<Ride, keyof TrackSummary>;
+
+/** A ride starts out private, and recorded unless `fields` says otherwise. */
+export function newRide(
+  figures: RideFigures,
+  fields: Pick<NewRide, "name"> & Partial<NewRide>,
+): NewRide {
+  return {
+    notes: "",
+    favorite: false,
+    isPublic: false,
+    bikeId: null,
+    routeId: null,
+    source: "recorded",
+    ...figures,
+    ...fields,
+  };
+}
 
 /** The rider's changes inside one transaction. Each also notes that the server is owed it. */
 export class Writer {

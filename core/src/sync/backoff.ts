@@ -1,5 +1,7 @@
-export const SHORTEST_WAIT_MS = 30_000;
-export const LONGEST_WAIT_MS = 30 * 60_000;
+import { MINUTE_MS, SECOND_MS } from "../ride";
+
+const SHORTEST_WAIT_MS = 30 * SECOND_MS;
+export const LONGEST_WAIT_MS = 30 * MINUTE_MS;
 const JITTER = 0.2;
 
 /** The wait after `tries` failed tries. Jitter keeps phones from all coming back at once. */

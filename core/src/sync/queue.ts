@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ApiFailure, type ApiClient } from "../api";
+import { DAY_MS } from "../ride";
 import type { Store } from "../store";
 import { backoffMs } from "./backoff";
 import { syncOnce } from "./pass";
@@ -40,7 +41,7 @@ export interface QueueOptions {
   random(): number;
 }
 
-const LONGEST_RETRY_AFTER_MS = 24 * 60 * 60_000;
+const LONGEST_RETRY_AFTER_MS = DAY_MS;
 
 /** Decides when to sync. What to send is always read from the store. */
 export class RetryQueue {

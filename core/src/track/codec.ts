@@ -1,15 +1,16 @@
 import CRC32 from "crc-32";
 import { Deflate, inflateSync } from "fflate";
 import type { TrackSummary } from "../contract";
+import { sum } from "../numbers";
 import {
   DamagedTrackError,
   MAX_BYTES_PER_POINT,
   readColumns,
   writeColumns,
 } from "./columns";
-import type { TrackPoint } from "./point";
+import { blankPoint, type TrackPoint } from "./point";
 
-export const TRACK_FORMAT_VERSION = 1;
+const TRACK_FORMAT_VERSION = 1;
 /** Over eleven days at one point a second. */
 export const MAX_TRACK_POINTS = 1_000_000;
 
@@ -29,9 +30,7 @@ export function viewOf(bytes: Uint8Array): DataView {
 }
 
 export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(
-    parts.reduce((sum, part) => sum + part.length, 0),
-  );
+  const whole = new Uint8Array(sum(parts.map((part) => part.length)));
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);
@@ -95,17 +94,7 @@ export function validateTrack(
 
 export function decodeTrack(track: Uint8Array): TrackPoint[] {
   const { pointCount } = summarizeTrack(track);
-  const points = Array.from({ length: pointCount }, (): TrackPoint => ({
-    t: 0,
-    lat: 0,
-    lon: 0,
-    altM: null,
-    speedMs: null,
-    hr: null,
-    cadence: null,
-    powerW: null,
-    afterPause: false,
-  }));
+  const points = Array.from({ length: pointCount }, () => blankPoint(0, 0, 0));
   readColumns(inflateSync(track.subarray(COLUMNS_AT)), pointCount, points);
   return points;
 }

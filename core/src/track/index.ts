@@ -1,3 +1,3 @@
 export * from "./codec";
 export { DamagedTrackError } from "./columns";
-export { toTrackPoint, type RawPoint, type TrackPoint } from "./point";
+export { blankPoint, toTrackPoint, type TrackPoint } from "./point";

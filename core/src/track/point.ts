@@ -44,8 +44,21 @@ function round(
   return Math.round(value * precision.scale) / precision.scale + 0;
 }
 
-export type RawPoint = Pick<TrackPoint, "t" | "lat" | "lon"> &
-  Partial<TrackPoint>;
+export function blankPoint(t: number, lat: number, lon: number): TrackPoint {
+  return {
+    t,
+    lat,
+    lon,
+    altM: null,
+    speedMs: null,
+    hr: null,
+    cadence: null,
+    powerW: null,
+    afterPause: false,
+  };
+}
+
+type RawPoint = Pick<TrackPoint, "t" | "lat" | "lon"> & Partial<TrackPoint>;
 
 /**
  * Rounds a point to what is stored. An impossible reading becomes `null`;

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { rideFileName, writeGpx } from "../../src/files";
 import { measureTrack } from "../../src/ride";
+import { encodeTrack } from "../../src/track";
 import { importOf } from "../support/gpxFiles";
 import { rideNorth, seededNoise, sensorRide } from "../support/rides";
 
@@ -38,6 +39,12 @@ test("a ride with stops, pauses and dropouts imports back the same", async () =>
   const back = await importOf(writeGpx("Ride", points));
   expect(back.points).toEqual(points);
   expect(back.figures).toEqual(measureTrack(points));
+});
+
+test("a 24-hour ride with every sensor stays small enough to import back", async () => {
+  const points = sensorRide(24 * 3600);
+  const back = await importOf(writeGpx("Ride", points));
+  expect(encodeTrack(back.points)).toEqual(encodeTrack(points));
 });
 
 test.each([

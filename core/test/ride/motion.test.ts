@@ -6,6 +6,7 @@ import {
   measureTrack,
   startMetrics,
 } from "../../src/ride";
+import { phoneGps } from "../support/phoneGps";
 import { rideNorth, seededNoise } from "../support/rides";
 
 function liveAfterEach(points) {
@@ -147,5 +148,43 @@ describe("a gap between fixes", () => {
       movingSec: 120,
       distanceM: 600,
     });
+  });
+});
+
+describe.each([
+  { driftM: 0, jitterM: 1, speed: "none" },
+  { driftM: 3, jitterM: 0.5, speed: "measured" },
+  { driftM: 3, jitterM: 0.5, speed: "zero" },
+] as const)("a phone's errors, %o,", (receiver) => {
+  test.each([6, 15, 25])("add under 2 %% at %i km/h", (kmh) => {
+    const { distanceM } = measureTrack(
+      rideNorth([{ sec: 3600, kmh }], phoneGps(receiver, kmh)),
+    );
+    expect(Math.abs(distanceM / (kmh * 1000) - 1)).toBeLessThan(0.02);
+  });
+});
+
+test("a device that knows its speed pauses at every light within 10 s, whatever the jitter", () => {
+  const blocks = Array(50).fill([
+    { sec: 60, kmh: 20 },
+    { sec: 40, kmh: 0 },
+  ]);
+  const receiver = { driftM: 0, jitterM: 3, speed: "measured" } as const;
+  const live = liveAfterEach(rideNorth(blocks.flat(), phoneGps(receiver, 1)));
+  const late = blocks.filter((_, block) => !live[block * 100 + 70].autoPaused);
+  expect(late).toEqual([]);
+});
+
+test("slowing to 6 km/h is no stop, though the device then reports 0", () => {
+  const legs = [
+    { sec: 60, kmh: 18 },
+    { sec: 60, kmh: 6 },
+  ];
+  const points = rideNorth(legs, (_, second) =>
+    second > 60 ? { speedMs: 0 } : {},
+  );
+  expect(measureTrack(points)).toMatchObject({
+    movingSec: 120,
+    distanceM: 400,
   });
 });

@@ -4,7 +4,7 @@ const tag = (name, value) =>
   value == null ? "" : `<${name}>${value}</${name}>`;
 
 /** As other apps write a point, which is not quite as ours does. */
-export function trkpt({ t, lat, lon, altM, speedMs, hr, cadence, powerW }) {
+function trkpt({ t, lat, lon, altM, speedMs, hr, cadence, powerW }) {
   const time = typeof t === "number" ? new Date(t).toISOString() : t;
   const readings =
     tag("ns3:hr", hr) + tag("ns3:cad", cadence) + tag("ns3:speed", speedMs);

@@ -2,6 +2,7 @@ import { Recorder, sampleFix } from "../../src/recorder";
 import { readRideFile } from "../../src/store";
 import { decodeTrack } from "../../src/track";
 import { placeAt } from "./plane";
+import { everySecond } from "./rides";
 import { openTestStore } from "./stores";
 
 export const START = Date.UTC(2026, 5, 6, 8);
@@ -9,31 +10,21 @@ export const HOUR = 3_600_000;
 
 /** One fix a second, due east. Each stretch is `[seconds, km/h]`. */
 export function ridden(stretches, extra = () => ({})) {
-  const fixes = [];
-  let east = 0;
-  const add = (speedMs) =>
-    fixes.push({
-      t: START + fixes.length * 1000,
-      ...placeAt([east, 0]),
-      altM: 500,
-      speedMs,
-      accuracyM: 8,
-      ...extra(fixes.length),
-    });
-  add(stretches[0][1] / 3.6);
-  for (const [seconds, kmh] of stretches) {
-    for (let second = 0; second < seconds; second++) {
-      east += kmh / 3.6;
-      add(kmh / 3.6);
-    }
-  }
-  return fixes;
+  const legs = stretches.map(([sec, kmh]) => ({ sec, kmh }));
+  return everySecond(legs).map(({ meters, speedMs }, second) => ({
+    t: START + second * 1000,
+    ...placeAt([meters, 0]),
+    altM: 500,
+    speedMs,
+    accuracyM: 8,
+    ...extra(second),
+  }));
 }
 
 export const shifted = (fixes, ms) =>
   fixes.map((fix) => ({ ...fix, t: fix.t + ms }));
 
-export function inBatches(fixes, size) {
+function inBatches(fixes, size) {
   return Array.from({ length: Math.ceil(fixes.length / size) }, (_, index) =>
     fixes.slice(index * size, (index + 1) * size),
   );

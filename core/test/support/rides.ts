@@ -1,4 +1,5 @@
 import { METERS_PER_DEGREE } from "../../src/geo";
+import { KMH_PER_MS } from "../../src/ride";
 import { toTrackPoint, type TrackPoint } from "../../src/track";
 
 export const RIDE_START = Date.UTC(2026, 4, 17, 8);
@@ -19,17 +20,26 @@ export function seededNoise(seed: number): () => number {
   };
 }
 
+/** How far and how fast the rider is at the start, and after each second of `legs`. */
+export function everySecond(
+  legs: Leg[],
+): { meters: number; speedMs: number }[] {
+  const speeds = legs.flatMap(({ sec, kmh }) =>
+    Array<number>(sec).fill(kmh / KMH_PER_MS),
+  );
+  let meters = -speeds[0];
+  return [speeds[0], ...speeds].map((speedMs) => ({
+    meters: (meters += speedMs),
+    speedMs,
+  }));
+}
+
 /** A point a second, due north, with the true speed. `vary` changes each before rounding. */
 export function rideNorth(
   legs: Leg[],
   vary: (point: TrackPoint, second: number) => Partial<TrackPoint> = () => ({}),
 ): TrackPoint[] {
-  const speeds = legs.flatMap(({ sec, kmh }) =>
-    Array<number>(sec).fill(kmh / 3.6),
-  );
-  let meters = -speeds[0];
-  return [speeds[0], ...speeds].map((speedMs, second) => {
-    meters += speedMs;
+  return everySecond(legs).map(({ meters, speedMs }, second) => {
     const point = toTrackPoint({
       t: RIDE_START + second * 1000,
       lat: 25 + meters / METERS_PER_DEGREE,

@@ -1,10 +1,12 @@
 import { toInstant } from "@ride-tracker/core/contract";
 import { Recorder, type LiveRide } from "@ride-tracker/core/recorder";
+import type { Store } from "@ride-tracker/core/store";
 import { Command } from "commander";
-import { existsSync } from "node:fs";
-import { openStoreIn, storeFileIn } from "../nodeStore";
+import { statSync } from "node:fs";
+import { storeFileIn } from "../nodeStore";
 import { printJson } from "../program";
-import { storedRideReport } from "../replay/storedRideReport";
+import { storedRideReport } from "../rideReport";
+import { dataOption, withStoreIn } from "./dataOption";
 
 function unfinishedReport({
   id,
@@ -28,25 +30,22 @@ function unfinishedReport({
   };
 }
 
-async function listRides(directory: string): Promise<object[]> {
-  const store = await openStoreIn(directory);
-  try {
-    const saved = await store.list("ride");
-    const unfinished = (await Recorder.open(store)).ride();
-    return [
-      ...saved
-        .sort((a, b) => a.startedAt.localeCompare(b.startedAt))
-        .map(storedRideReport),
-      ...(unfinished ? [unfinishedReport(unfinished)] : []),
-    ];
-  } finally {
-    await store.close();
-  }
+async function listRides(store: Store): Promise<object[]> {
+  // In this order, a ride that another process saves meanwhile is not missed.
+  const unfinished = (await Recorder.open(store)).ride();
+  const saved = await store.list("ride");
+  const reports = saved
+    .sort((a, b) => a.startedAt.localeCompare(b.startedAt))
+    .map(storedRideReport);
+  return unfinished && !saved.some(({ id }) => id === unfinished.id)
+    ? [...reports, unfinishedReport(unfinished)]
+    : reports;
 }
 
 export const listCommand = new Command("list")
   .description("print a store's rides, oldest first, then the unfinished one")
-  .requiredOption("--data <dir>", "the store's directory")
+  .addOption(dataOption())
   .action(async ({ data }: { data: string }) => {
-    printJson(existsSync(storeFileIn(data)) ? await listRides(data) : []);
+    const exists = statSync(storeFileIn(data), { throwIfNoEntry: false });
+    printJson(exists ? await withStoreIn(data, listRides) : []);
   });

@@ -1,47 +1,51 @@
-import { Command } from "commander";
-import { openStoreIn } from "../nodeStore";
+import { selectRows } from "@ride-tracker/core/store";
+import { Command, InvalidArgumentError } from "commander";
 import { printJson } from "../program";
+import { dataOption, withStoreIn } from "./dataOption";
+
+interface SyncOptions {
+  data: string;
+  api: string;
+  token: string;
+}
+
+function address(text: string): string {
+  if (!/^https?:\/\//i.test(text) || !URL.canParse(text))
+    throw new InvalidArgumentError(
+      "It must be an http:// or https:// address.",
+    );
+  return text;
+}
+
+async function sync({ data, api, token }: SyncOptions): Promise<void> {
+  // Loaded here, so that the other commands start without an HTTP client.
+  const { ApiClient, fixedToken, httpTransport } =
+    await import("@ride-tracker/core/api");
+  const { countOwed, syncOnce } = await import("@ride-tracker/core/sync");
+  await withStoreIn(data, async (store) => {
+    const client = new ApiClient(httpTransport(api), fixedToken(token));
+    await syncOnce(store, client, { includeFailed: true });
+    const owed = await countOwed(store);
+    printJson(owed);
+    const [failed] = await store.database.read((sql) =>
+      selectRows(
+        sql,
+        "WHERE sync_state = 'failed' ORDER BY kind <> 'ride' LIMIT 1",
+        [],
+      ),
+    );
+    if (failed)
+      throw new Error(
+        `The server refused ${owed.failedRides ? "a ride" : "a change"}: ${failed.refusal?.message}`,
+      );
+  });
+}
 
 export const syncCommand = new Command("sync")
   .description(
     "one pass of the app's queue, failed rides included: push, then pull",
   )
-  .requiredOption("--data <dir>", "the folder of the store")
-  .requiredOption("--api <url>", "the backend's address")
+  .addOption(dataOption())
+  .requiredOption("--api <url>", "the backend's address", address)
   .requiredOption("--token <access>", "an access token")
-  .action(
-    async ({
-      data,
-      api,
-      token,
-    }: {
-      data: string;
-      api: string;
-      token: string;
-    }) => {
-      if (!/^https?:\/\//i.test(api))
-        throw new Error(
-          "The --api address must start with http:// or https://.",
-        );
-      // Loaded here, so that the other commands start without an HTTP client.
-      const { ApiClient, fixedToken, httpTransport } =
-        await import("@ride-tracker/core/api");
-      const { countOwed, syncOnce } = await import("@ride-tracker/core/sync");
-      const store = await openStoreIn(data);
-      try {
-        await syncOnce(
-          store,
-          new ApiClient(httpTransport(api), fixedToken(token)),
-          { includeFailed: true },
-        );
-        printJson(await countOwed(store));
-        const refusal = (await store.list("ride")).find(
-          ({ refusal }) => refusal,
-        )?.refusal;
-        if (refusal)
-          throw new Error(`The server refused a ride: ${refusal.message}`);
-      } finally {
-        await store.close();
-      }
-    },
-  );
+  .action(sync);

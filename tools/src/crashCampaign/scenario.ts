@@ -30,7 +30,7 @@ export const anyScenario: fc.Arbitrary<Scenario> = fc.record({
   ending: fc.constantFrom("save", "save", "save", "discard"),
 });
 
-export function pointsOf(scenario: Scenario): TrackPoint[] {
+function pointsOf(scenario: Scenario): TrackPoint[] {
   return Array.from({ length: scenario.seconds }, (_, index) => {
     const second = index + (index >= scenario.pauseAt ? 15 : 0);
     const fix = sampleFix(START, SAMPLE_FROM_SEC + second);

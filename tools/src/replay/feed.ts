@@ -3,7 +3,7 @@ import type { TrackPoint } from "@ride-tracker/core/track";
 import { setTimeout as sleep } from "node:timers/promises";
 
 /** The phone's clock at each point: the file's, except that a repeated point is a late delivery. */
-export function deliveryTimes(points: readonly TrackPoint[]): number[] {
+function deliveryTimes(points: readonly TrackPoint[]): number[] {
   const seen = new Set<string>();
   let clock = 0;
   return points.map(({ t, lat, lon }) => {

@@ -1,11 +1,11 @@
+import { MINUTE_MS } from "@ride-tracker/core/ride";
 import fc from "fast-check";
 
-export const PHONE_COUNT = 3;
-const MINUTE_MS = 60_000;
+const PHONE_COUNT = 3;
 const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
 
 /** What the network or the server does to one request. */
-export const FATES = [
+const FATES = [
   "delivered",
   "lostRequest",
   "lostReply",

@@ -1,3 +1,4 @@
+import { mean } from "@ride-tracker/core/numbers";
 import { HEIGHT_INTERVAL_M, type Leg } from "./leg";
 
 /** What Valhalla reports where it had no elevation tile. */
@@ -39,7 +40,7 @@ export class HeightProfile {
           raw.length - 1 - index,
         );
         const around = raw.slice(index - reach, index + reach + 1);
-        return around.reduce((sum, height) => sum + height) / around.length;
+        return mean(around);
       }),
     );
   }

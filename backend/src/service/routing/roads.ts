@@ -3,6 +3,7 @@ import type {
   Surface,
   TrafficLevel,
 } from "@ride-tracker/core/contract";
+import { sum } from "@ride-tracker/core/numbers";
 import type { Engine } from "./engine";
 import { costingFor, encodeShape, type Leg } from "./leg";
 import { streetName } from "./turns";
@@ -99,7 +100,7 @@ export function metersWhere(
   stretches: Stretch[],
   test: (stretch: Stretch) => boolean,
 ): number {
-  return stretches.filter(test).reduce((sum, { meters }) => sum + meters, 0);
+  return sum(stretches.filter(test).map(({ meters }) => meters));
 }
 
 export function isUnpaved({ surface }: Stretch): boolean {

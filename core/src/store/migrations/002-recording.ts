@@ -6,6 +6,7 @@ CREATE TABLE unfinished_ride (
 
 CREATE TABLE point_batches (
   seq INTEGER PRIMARY KEY,
+  leg INTEGER NOT NULL,
   lat REAL NOT NULL,
   lon REAL NOT NULL,
   splits TEXT NOT NULL,

@@ -1,0 +1,34 @@
+import { expect, test } from "vitest";
+import { metersBetween } from "../../src/geo";
+import { afterKill, feed, ridden, startedRecorder } from "../support/recording";
+
+test("the live line breaks at each manual pause, however old, and after a kill", async () => {
+  const fixes = ridden([[1000, 18]]);
+  const recorder = await startedRecorder();
+  const legs = [
+    [0, 104],
+    [200, 903],
+    [950, 984],
+    [990, 996],
+  ];
+  for (const [from, to] of legs) {
+    if (from > 0) {
+      await recorder.pause(recorder.ride().lastPoint.t);
+      await recorder.resume(fixes[from].t);
+    }
+    await feed(recorder, fixes.slice(from, to));
+  }
+  const line = recorder.outline();
+  const breaksAtSec = line
+    .filter(({ afterPause }) => afterPause)
+    .map((point) => Math.round(metersBetween(fixes[0], point) / 5));
+  expect(breaksAtSec).toEqual([200, 950, 990]);
+
+  await recorder.commit();
+  const recovered = await afterKill(recorder);
+  await recovered.loadOutline();
+  expect(recovered.outline().slice(-200)).toEqual(line.slice(-200));
+  expect(
+    recovered.outline().filter(({ afterPause }) => afterPause),
+  ).toHaveLength(3);
+});
