@@ -8,7 +8,6 @@ import { seedAccount } from "./tour/seed";
 test.use({
   phoneOptions: {
     viewport: { width: 1280, height: 720 },
-    deviceScaleFactor: 1,
     isMobile: false,
     hasTouch: false,
   },

@@ -39,7 +39,6 @@ async function openSeededBike(phone, backend) {
   await signUp(phone, backend);
   await openTab(phone.page, "Garage");
   await button(phone.page, /Road bike Total distance/).waitFor();
-  await phone.screenshot("garage");
   await button(phone.page, /Road bike Total distance/).click();
 }
 
@@ -68,7 +67,6 @@ test("check 8: a 10 km ride on a chain at 2700 of 3000 km brings a due-soon remi
   await press(page, "Add component");
   await expect(field(page, "Service interval")).toHaveValue("3000");
   await field(page, "Already ridden").fill("2700");
-  await phone.screenshot("component-form");
   await press(page, "Save");
   await expect(chainBar(page)).toHaveAttribute("aria-valuenow", "90");
   await press(page, "Back");
@@ -102,14 +100,11 @@ test("check 9: a chain replacement is in the history, and the bar is back at 0",
   const { page } = phone;
   await openSeededBike(phone, backend);
   await expect(chainBar(page)).toHaveAttribute("aria-valuenow", "100");
-  await phone.screenshot("bike-detail");
 
   await phone.setOffline(true);
   await button(page, /^Chain Overdue/).click();
-  await phone.screenshot("component-actions");
   await press(page, "Replace");
   await field(page, "Note").fill("Waxed, 11-speed");
-  await phone.screenshot("component-replace");
   await press(page, "Save replacement");
   await expect(chainBar(page)).toHaveAttribute("aria-valuenow", "0");
   await expect(page.getByText("Replaced: Chain")).toBeVisible();
@@ -135,13 +130,11 @@ test("garage forms name what is wrong and keep what was typed", async ({
   const { page } = phone;
   await signUp(phone, backend);
   await openTab(page, "Garage");
-  await phone.screenshot("garage-empty");
   await press(page, "Add bike");
   await field(page, "Starting distance").fill("-5");
   await press(page, "Save");
   await expect(page.getByRole("alert")).toHaveCount(2);
   await expect(field(page, "Starting distance")).toHaveValue("-5");
-  await phone.screenshot("bike-form");
   await field(page, "Name").fill("<Gravel> & grit");
   await field(page, "Starting distance").fill("1234,5");
   await press(page, "Save");
@@ -191,5 +184,4 @@ test("a browser says that it cannot connect sensors, and edits a synced one", as
   await field(page, "Wheel circumference").fill("2136");
   await press(page, "Save");
   await expect(button(page, /2136 mm/)).toBeVisible();
-  await phone.screenshot("sensors");
 });

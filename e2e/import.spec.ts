@@ -32,10 +32,8 @@ test("check 11: a GPX imported as a ride appears in Trips with splits", async ({
   await signUp(phone, backend);
   await phone.setOffline(true);
   await openImport(page);
-  await phone.screenshot("import-empty");
   await choose(page, "ride.GPX", gpxTrack(points, "Lake loop"));
   await page.getByRole("radio", { name: "Tourer" }).click();
-  await phone.screenshot("import-review");
   await press(page, "Import ride");
   await press(page, "Back");
 

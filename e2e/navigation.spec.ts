@@ -53,7 +53,6 @@ test("check 7: leaving a planned route by 100 m raises the alert within 15 s", a
   await expect(overlay).toContainText("Turn left: Längsstraße 10");
   await expect(overlay).toContainText(/(29|30|31)0\sm/);
   await expect(overlay).toContainText(/1\.1\skm left · ETA \d+:\d\d/);
-  await phone.screenshot("navigation");
 
   await phone.setOffline(true);
   // 50 m are passed at second 11 and 100 m reached at second 20; the fixes end at 22.
@@ -65,7 +64,6 @@ test("check 7: leaving a planned route by 100 m raises the alert within 15 s", a
     timeout: 3000,
   });
   expect(await page.evaluate(() => globalThis.vibrations)).toBe(1);
-  await phone.screenshot("off-course");
 
   await phone.ride(through("520,-100 520,0 800,0 800,800"));
   await expect(overlay).toContainText("You have arrived");
@@ -86,7 +84,6 @@ test("a route made from a track is chosen in mid-ride, and followed again after 
   await startRide(phone);
   await phone.screenshot("recording-small");
   await button(phone, "Bike and route").click();
-  await phone.screenshot("ride-choices");
   await phone.page.getByRole("radio", { name: /Around the block/ }).click();
   const overlay = () => phone.page.getByTestId("navigation");
   await expect(overlay()).toContainText("2.2 km left");

@@ -27,11 +27,9 @@ test("Home and Achievements follow the account's rides", async ({
     page.getByRole("progressbar", { name: /42\.5\skm of 140\skm/ }),
   ).toBeVisible();
   await expect(page.getByLabel("5 weeks in a row")).toBeVisible();
-  await phone.screenshot("home");
 
   await row(page, /Level 3.*458\skm to level 4/).click();
   await expect(page.getByText("5 of 9")).toBeVisible();
-  await phone.screenshot("achievements");
 });
 
 test("settings change offline, apply at once and survive a kill", async ({
@@ -43,14 +41,11 @@ test("settings change offline, apply at once and survive a kill", async ({
   await phone.setOffline(true);
   await openTab(page, "Profile");
   await expect(row(page, /Weight.*72\.5\skg/)).toBeVisible();
-  await phone.screenshot("profile");
 
   await change(page, "Max heart rate", "400");
   await expect(page.getByText("Enter 230 bpm or less.")).toBeVisible();
-  await phone.screenshot("setting");
   await press(page, "Back");
   await expect(page.getByText("Discard your changes?")).toBeVisible();
-  await phone.screenshot("confirm");
   await press(page, "Cancel");
   await expect(page.getByRole("textbox")).toHaveValue("400");
   await press(page, "Back");

@@ -59,14 +59,12 @@ test("check 12: a public profile and a shared ride open in a browser without sig
   await expect(page.getByRole("dialog")).toBeHidden();
   const profileLink = await copiedBy(page, /^Copy profile link/);
   expect(profileLink).toBe(`${backend.url}/u/hill-rider`);
-  await phone.screenshot("settings-sharing");
   await phone.open(`/app/trips/${rideId}/share`);
   const rideLink = await copiedBy(page, /^Link/);
   await untilAnswers(rideLink, 200);
 
   const seen = visitor.page;
   await expect(seen.getByText(MISSING)).toBeVisible();
-  await visitor.screenshot("public-missing");
   await visitor.open(profileLink);
   await expect(seen.getByRole("heading", { name: "Test Rider" })).toBeVisible();
   await expect(seen.locator("body")).toContainText(
@@ -74,7 +72,6 @@ test("check 12: a public profile and a shared ride open in a browser without sig
   );
   await expect(seen.getByText("Kept private")).toBeHidden();
   await expect(seen.locator("canvas")).toBeVisible();
-  await visitor.screenshot("public-profile");
   await seen.getByRole("button", { name: /Hills/ }).click();
   await expect(seen).toHaveURL(rideLink);
 
@@ -84,7 +81,6 @@ test("check 12: a public profile and a shared ride open in a browser without sig
   ).toBeVisible();
   await expect(seen.locator("body")).toContainText(/Distance\s*25 km/);
   await expect(seen.locator("canvas")).toBeVisible();
-  await visitor.screenshot("public-ride");
   const files = await seen.evaluate(async () =>
     Array.fromAsync((await navigator.storage.getDirectory()).keys()),
   );
@@ -141,7 +137,6 @@ test("deleting the account needs the server, ends its link and clears the phone"
   await press(page, "Delete my account");
   await press(page, "Delete for good");
   await expect(page.getByText("Can't connect")).toBeVisible();
-  await phone.screenshot("delete-account");
   await untilAnswers(link, 200);
 
   await phone.setOffline(false);

@@ -76,7 +76,6 @@ test("check 2: 2 km ridden with the screen locked is one continuous track", asyn
   await phone.ride(TWO_KM);
   await setPageHidden(phone, false);
   await expect(tile(phone, "distance")).toHaveText(/(1\.99|2\.0[01]) km/);
-  await phone.screenshot("recording");
 
   await saveRide(phone, "Locked");
   await expect(text(phone, "Synced")).toBeVisible();
@@ -102,7 +101,6 @@ test("check 3: a stop of 10 s auto-pauses, and moving time does not grow", async
   expect(held).toMatch(/1:0[0-5]$/);
   await phone.ride(fixesStandingAt(TWO_KM[60], 60));
   await expect(tile(phone, "time")).toHaveText(held);
-  await phone.screenshot("auto-paused");
 
   await phone.ride(TWO_KM.slice(61, 91));
   await expect(text(phone, "Auto-paused")).toBeHidden();
@@ -123,7 +121,6 @@ test("check 4: a ride saved offline is pending, and syncs when back online", asy
   await phone.setOffline(true);
   await startRide(phone);
   await phone.ride(fixes);
-  await phone.screenshot("recording-offline");
   await expect.poll(() => trackPixels(phone)).toBeGreaterThan(100);
   await saveRide(phone, "Airplane mode");
   await expect(text(phone, "Pending · safe on this phone")).toBeVisible();
@@ -148,9 +145,8 @@ test("check 5: after a kill in mid-ride, Resume is offered with the points kept"
 
   await expect(text(phone, "Your ride is safe.")).toBeVisible();
   // At most the last 10 s, which is 50 m, are lost.
-  await expect(phone.page.getByTestId("ride-distance")).toHaveText(/1\.0 km/);
+  await expect(phone.page.getByTestId("ride-distanceM")).toHaveText(/1\.0 km/);
   await expect(button(phone, "Save")).toBeVisible();
-  await phone.screenshot("recovery");
   await button(phone, "Resume").click();
   await phone.ride(TWO_KM.slice(206));
   await saveRide(phone);
@@ -171,7 +167,6 @@ test("a ride left on Finish comes back with its name, and is saved once", async 
   await stopRide(phone);
   const name = () => phone.page.getByRole("textbox", { name: "Ride name" });
   await name().fill("To the lake");
-  await phone.screenshot("finish");
   await expect.poll(() => trackPixels(phone)).toBeGreaterThan(100);
   await phone.killAndRelaunch();
   await expect(name()).toHaveValue("To the lake");
@@ -192,7 +187,6 @@ test("a simulated ride runs under the live pill, and can be stopped and discarde
   await expect(tile(phone, "heartRate")).toHaveText(/\d+ bpm/);
   await button(phone, "Minimize").click();
   await button(phone, "Pause").click();
-  await phone.screenshot("live-pill");
   await button(phone, "Paused. Open your ride.").click();
 
   await button(phone, "Hold to stop").press("Enter");

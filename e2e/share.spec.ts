@@ -6,6 +6,7 @@ import { saveTrips } from "@ride-tracker/core/testing/trips";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import sharp from "sharp";
 import { expect, test } from "./support/fixtures";
+import { SCREENSHOTS } from "./support/phone";
 import { fixesThrough, startRide, stopRide } from "./support/recording";
 import { tryRegion } from "./support/region";
 import { openTab, press, RIDER, signUp } from "./support/rider";
@@ -51,9 +52,10 @@ async function openSheet(
 /** Saves the poster, also among the screenshots, and gives a reader of its pixels by shares of its sides. */
 async function savePoster(page, name) {
   const jpeg = await download(page, () => press(page, "Save image"));
-  const folder = new URL("screenshots/", import.meta.url);
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(new URL(`saved-poster-${name}.jpg`, folder), jpeg);
+  if (!process.env.CI) {
+    mkdirSync(SCREENSHOTS, { recursive: true });
+    writeFileSync(`${SCREENSHOTS}/saved-poster-${name}.jpg`, jpeg);
+  }
   const { data, info } = await sharp(jpeg)
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -79,7 +81,6 @@ test("a poster is saved on a map, a color or a photo, with up to four metrics", 
   tryRegion(backend);
   await openSheet(phone, backend);
   await expect(tile(page, "FIT")).toBeDisabled();
-  await phone.screenshot("share");
   await tile(page, "Poster").click();
 
   await expect(
@@ -87,9 +88,8 @@ test("a poster is saved on a map, a color or a photo, with up to four metrics", 
   ).toBeDisabled();
   const onMap = await savePoster(page, "map");
   expect(onMap.count(([red]) => red < 40)).toBeGreaterThan(200);
-  await phone.screenshot("poster-map");
 
-  await page.getByRole("checkbox", { name: "Ascent" }).click();
+  await page.getByRole("checkbox", { name: "Elevation gain" }).click();
   await page.getByRole("checkbox", { name: "Avg heart rate" }).click();
   await expect(page.getByLabel("Poster preview")).toContainText("140bpm");
   await choose(page, "Color");

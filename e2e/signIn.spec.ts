@@ -19,7 +19,6 @@ test("check 1: a new account's Home shows the empty state and a 30 km goal", asy
     phone.page.getByText("No rides yet — start your first."),
   ).toBeVisible();
   await expect(phone.page.getByText("of 30 km")).toBeVisible();
-  await phone.screenshot("home-empty");
 });
 
 test("sign-in explains a bad address, no connection and a wrong code", async ({
@@ -28,7 +27,6 @@ test("sign-in explains a bad address, no connection and a wrong code", async ({
 }) => {
   const { page } = phone;
   await expect(page.getByText("Every ride,")).toBeVisible();
-  await phone.screenshot("welcome");
   await press(page, "Get started");
   await field(page, "Email").fill("rider.example.com");
   await press(page, "Send code");
@@ -76,7 +74,6 @@ test("onboarding questions bad answers, and keeps typed ones through a kill", as
   await expect(page.getByText(/Enter 20\d\d or less\./)).toBeVisible();
   await answer("Birth year", "1990");
   await page.getByRole("radio", { name: "Imperial" }).click();
-  await phone.screenshot("onboarding-units");
   await press(page, "Continue");
   await answer("Weight", "1,234");
   await expect(page.getByText("This can be read two ways.")).toBeVisible();
@@ -89,11 +86,9 @@ test("onboarding questions bad answers, and keeps typed ones through a kill", as
   await expect(field(page, "Weight")).toHaveValue("160.5");
   await press(page, "Continue");
   await expect(page.getByRole("radio", { name: "English" })).toBeChecked();
-  await phone.screenshot("onboarding-language");
   await press(page, "Continue");
   await press(page, "Allow location");
   await expect(page.getByText("while the screen is locked")).toBeVisible();
-  await phone.screenshot("onboarding-permission");
   await press(page, "Allow in the background");
   await press(page, "Allow Bluetooth");
 

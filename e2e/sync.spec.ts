@@ -70,7 +70,6 @@ test("a server restored from a backup gets its missing ride back", async ({
   await expect(page.getByTestId("sync-pill")).toContainText(
     /1 ride waiting to sync.*Next try at/,
   );
-  await phone.screenshot("sync-waiting");
   await backend.start();
   await press(page, "Retry");
   await expect(cards(page)).toContainText(["Synced", "Synced"]);

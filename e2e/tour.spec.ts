@@ -6,11 +6,12 @@ import * as legs from "./tour/legs";
 import { seedAccount } from "./tour/seed";
 import { Tour } from "./tour/Tour";
 
+const WCAG = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
 // Roles and contrast are the same in every language, and the length of words is not.
 const longWords = (process.env.TOUR_LANGUAGES ?? "de ru").split(" ");
 const VARIANTS = [
-  { language: "en", colorScheme: "light", width: 390, axe: true },
-  { language: "en", colorScheme: "dark", width: 390, axe: true },
+  { language: "en", colorScheme: "light", width: 390, axe: WCAG },
+  { language: "en", colorScheme: "dark", width: 390, axe: ["color-contrast"] },
   ...longWords.map((language, index) => ({
     language,
     colorScheme: index % 2 ? "dark" : "light",

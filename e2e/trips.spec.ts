@@ -29,11 +29,6 @@ test("check 10: at age 40 with no override, zone 5 starts at 162 bpm", async ({
   const birthYear = await page.evaluate(() => new Date().getFullYear() - 40);
   await openRide(phone, backend, 3000, { birthYear });
   await expect(page.getByTestId("zone-5")).toContainText(/162–180\sbpm/);
-  await phone.screenshot("ride-detail");
-  await page.getByTestId("zone-5").scrollIntoViewIfNeeded();
-  await phone.screenshot("ride-zones");
-  await page.getByTestId("split").nth(4).scrollIntoViewIfNeeded();
-  await phone.screenshot("ride-splits");
 });
 
 test("trips can be starred, searched and filtered offline", async ({
@@ -82,7 +77,6 @@ test("trips can be starred, searched and filtered offline", async ({
     .getByRole("checkbox", { name: "Favorite", exact: true })
     .nth(1)
     .click();
-  await phone.screenshot("trips");
   await page.getByRole("checkbox", { name: "Favorites" }).click();
   await expect(cards(page)).toHaveText([/Over the pass/]);
   await clear();
@@ -99,7 +93,6 @@ test("trips can be starred, searched and filtered offline", async ({
 
   await press(page, "Distance");
   await page.getByLabel("At least").fill("8,5");
-  await phone.screenshot("trips-distance");
   await press(page, "Done");
   await expect(cards(page)).toHaveText([/Over the pass/]);
   await clear();
@@ -140,7 +133,6 @@ test("a ride's edits work offline, survive a kill and reach the server", async (
   );
   await press(page, "Save notes");
   await press(page, "More");
-  await phone.screenshot("ride-menu");
   await page.getByRole("button", { name: "Rename" }).click();
   await page.getByLabel("Name", { exact: true }).fill("<Lake> & back");
   await press(page, "Save");
@@ -178,7 +170,7 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
   await phone.setOffline(true);
   await cards(page).click();
   await expect(page.getByText("not on this phone yet")).toBeVisible();
-  await expect(page.getByTestId("ride-avgPower")).toContainText("—");
+  await expect(page.getByTestId("ride-avgPowerW")).toContainText("—");
   await phone.screenshot("ride-offline");
   await press(page, "More");
   await page.getByRole("button", { name: "Delete" }).click();
@@ -190,7 +182,6 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
     const pill = await page.getByTestId("sync-pill").boundingBox();
     expect(toast.y + toast.height).toBeLessThan(pill.y - 16);
   }).toPass({ timeout: 20_000 });
-  await phone.screenshot("trips-empty");
 });
 
 test.describe("on a small phone", () => {

@@ -29,10 +29,12 @@ export class Phone {
     if (!executablePath) throw new Error(CHROMIUM_HINT);
     const context = await chromium.launchPersistentContext(this.profile, {
       executablePath,
-      args: ["--enable-unsafe-swiftshader"],
+      args: [
+        "--enable-unsafe-swiftshader",
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
+      ],
       baseURL: this.origins[0],
       viewport: { width: 390, height: 844 },
-      deviceScaleFactor: 1.5,
       isMobile: true,
       hasTouch: true,
       locale: "en-GB",
@@ -44,13 +46,12 @@ export class Phone {
     this.context = context;
     context.setDefaultTimeout(30_000);
     context.on("weberror", (event) => this.problems.push(event.error().stack));
-    await context.route(
-      (url) => !this.origins.includes(url.origin),
-      (route) => {
-        this.problems.push(`Request to ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    // Watched and not routed, since routing would turn the browser's cache off.
+    context.on("request", (request) => {
+      const { origin, protocol } = new URL(request.url());
+      if (protocol.startsWith("http") && !this.origins.includes(origin))
+        this.problems.push(`Request to ${request.url()}`);
+    });
     await context.addInitScript(installFakeGps);
     await this.#keepClockOffset(this.#clockOffset);
     this.page = context.pages()[0];

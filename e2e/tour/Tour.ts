@@ -7,8 +7,6 @@ import { SCREENSHOTS } from "../support/phone";
 import { openTab, press } from "../support/rider";
 import { layoutFaults } from "./layoutFaults";
 
-const WCAG = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
-
 function translator(language) {
   const file = `../../frontend/src/i18n/texts/${language}.json`;
   const translation = JSON.parse(readFileSync(new URL(file, import.meta.url)));
@@ -79,8 +77,7 @@ export class Tour {
   async #violations() {
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()
-      .options({ resultTypes: ["violations"] })
-      .withTags(WCAG)
+      .options({ resultTypes: ["violations"], runOnly: this.axe })
       .analyze();
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html.replace(/ class=".*?"/g, "")}`),

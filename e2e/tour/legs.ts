@@ -20,7 +20,7 @@ export async function signingUp(tour, backend) {
   await tour.control("textbox", "signIn.email").fill(RIDER);
   await tour.stop("sign-in", tour.text("signIn.hint"));
   const code = await backend.codeAfter(() => tour.press("signIn.sendCode"));
-  await tour.stop("code", tour.text("signIn.codeTitle"));
+  await tour.stop("code", tour.text("signIn.codeInTerminal"));
   await tour.control("textbox", "signIn.code").fill(code);
   for (const [question, answer] of [
     ["displayName", "Test Rider"],

@@ -69,7 +69,7 @@ test("a 10-hour ride opens with its map and zones, and draws only the first spli
   await screen.findByText(/^162–180/);
   screen.getByLabelText(trips.detail.map);
   expect(screen.getAllByTestId("split").length).toBeLessThan(30);
-  expect(screen.getByTestId("ride-avgPower")).toHaveTextContent(/—$/);
+  expect(screen.getByTestId("ride-avgPowerW")).toHaveTextContent(/—$/);
 });
 
 test("notes that cannot be saved say so and stay in the editor", async () => {

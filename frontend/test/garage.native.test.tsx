@@ -66,7 +66,7 @@ test("a bike that cannot be saved says so, and keeps what was typed", async () =
     if (text.startsWith("INSERT")) throw new Error("disk is full");
   };
   await press(common.save);
-  await screen.findByText(garage.notSaved);
+  await screen.findByText(common.notSaved);
 
   phone.beforeSql = null;
   await press(common.save);

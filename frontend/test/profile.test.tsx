@@ -69,7 +69,7 @@ test("onboarding outlasts a failed save, then asks for each permission in turn",
   }
   fillDisk();
   await press(common.continue);
-  await screen.findByText(profile.notSaved);
+  await screen.findByText(common.notSaved);
   phone.beforeSql = null;
   await press(common.continue);
 
@@ -116,7 +116,7 @@ test("a setting that cannot be saved stays typed, and saving it undoes no other 
   );
   fillDisk();
   await press(common.save);
-  await screen.findByText(profile.notSaved);
+  await screen.findByText(common.notSaved);
   phone.beforeSql = null;
   await press(common.save);
   await screen.findAllByText("New Name");

@@ -48,7 +48,7 @@ export function PageNotice({
 }
 
 /** Only for places where nothing can work without a connection. */
-export function OfflineNotice({
+export function NeedsConnection({
   onRetry,
   ...texts
 }: {

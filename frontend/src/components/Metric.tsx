@@ -14,7 +14,7 @@ import { Text } from "./Text";
 const LONG_VALUE = 8;
 const UNIT_SIZES = { live: 26, hero: 22, ring: 18, stat: 15, metric: 13 };
 // A phone shrinks a long figure to fit. A browser would cut its digits, so there the unit wraps.
-const FIGURE_LINES = Platform.OS === "web" ? undefined : 1;
+const FITS_ITSELF = Platform.OS !== "web";
 
 interface FigureTextProps {
   figure: Figure | string;
@@ -34,12 +34,13 @@ export function FigureText({
     <Text
       variant={size}
       color={color ?? (value === UNKNOWN ? "secondary" : undefined)}
-      style={
+      style={[
+        FITS_ITSELF && styles.fitted,
         value.length >= LONG_VALUE && {
           fontSize: Number(typography[size].fontSize) * 0.82,
-        }
-      }
-      numberOfLines={FIGURE_LINES}
+        },
+      ]}
+      numberOfLines={FITS_ITSELF ? 1 : undefined}
       adjustsFontSizeToFit
     >
       {value}
@@ -120,6 +121,8 @@ export function StatRow({
 }
 
 const styles = StyleSheet.create({
+  // With a line height, iOS at times shrinks fitted text to almost nothing.
+  fitted: { lineHeight: undefined },
   metric: { gap: 2 },
   center: { alignItems: "center" },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 18 },

@@ -21,7 +21,7 @@ export function SaveButton({
   const { t } = useTranslation();
   return (
     <>
-      <ErrorNotice title={t("profile.notSaved")} error={saving.error} />
+      <ErrorNotice title={t("common.notSaved")} error={saving.error} />
       <Button
         label={label ?? t("common.save")}
         busy={saving.isPending}

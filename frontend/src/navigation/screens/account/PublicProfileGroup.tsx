@@ -63,7 +63,7 @@ export function PublicProfileGroup({
           />
         ) : null}
       </RowGroup>
-      <ErrorNotice title={t("profile.notSaved")} error={update.error} />
+      <ErrorNotice title={t("common.notSaved")} error={update.error} />
       {choosing && (
         <HandleSheet
           current={details?.handle ?? null}

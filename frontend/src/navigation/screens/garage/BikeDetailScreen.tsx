@@ -69,7 +69,7 @@ export function BikeDetailScreen({
           {bike.parts.length + bike.history.length > 0 && (
             <History entries={bike.history} />
           )}
-          <ErrorNotice title={t("garage.notSaved")} error={archive.error} />
+          <ErrorNotice title={t("common.notSaved")} error={archive.error} />
           <Button
             variant="link"
             label={t(bike.archived ? "garage.unarchive" : "garage.archive")}

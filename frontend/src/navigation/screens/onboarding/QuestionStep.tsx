@@ -33,7 +33,7 @@ export function QuestionStep({
       hint={t(`profile.hints.${question}`)}
       footer={
         <>
-          <ErrorNotice title={t("profile.notSaved")} error={error} />
+          <ErrorNotice title={t("common.notSaved")} error={error} />
           <Button label={t("common.continue")} busy={busy} onPress={submit} />
         </>
       }

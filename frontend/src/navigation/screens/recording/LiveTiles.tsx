@@ -28,12 +28,16 @@ export function LiveTiles({
   const { speedKmh, distanceM, movingSec, ascentM } = ride.live;
   const { hr, cadence, powerW } = sensedNow(ride);
   const tiles = [
-    ["distance", format.distance(distanceM, distanceM < 100_000 ? 2 : 1)],
-    ["time", format.duration(movingSec)],
-    ["ascent", format.height(ascentM)],
-    ["heartRate", format.heartRate(hr)],
-    ["cadence", format.cadence(cadence)],
-    ["power", format.power(powerW)],
+    [
+      "distance",
+      t("trips.figure.distance"),
+      format.distance(distanceM, distanceM < 100_000 ? 2 : 1),
+    ],
+    ["time", t("trips.figure.time"), format.duration(movingSec)],
+    ["ascent", t("trips.figure.ascent"), format.height(ascentM)],
+    ["heartRate", t("recording.heartRate"), format.heartRate(hr)],
+    ["cadence", t("recording.cadence"), format.cadence(cadence)],
+    ["power", t("recording.power"), format.power(powerW)],
   ] as const;
   const columns = compact ? 3 : 2;
   return (
@@ -46,7 +50,7 @@ export function LiveTiles({
         figure={format.speed(speedKmh)}
         style={styles.speed}
       />
-      {tiles.map(([name, figure], index) => (
+      {tiles.map(([name, label, figure], index) => (
         <View
           key={name}
           style={[
@@ -59,7 +63,7 @@ export function LiveTiles({
             center
             testID={`live-${name}`}
             size={compact ? "metric" : "stat"}
-            label={t(`recording.${name}`)}
+            label={label}
             figure={figure}
           />
         </View>

@@ -18,12 +18,12 @@ export function RouteFigures({
       <Metric
         testID="route-distance"
         size={size}
-        label={t("routes.distance")}
+        label={t("trips.figure.distance")}
         figure={format.distance(distanceM)}
       />
       <Metric
         size={size}
-        label={t("routes.ascent")}
+        label={t("trips.figure.ascent")}
         figure={
           ascentM === null ? t("routes.ascentUnknown") : format.height(ascentM)
         }

@@ -2,7 +2,7 @@ import { NEW_PLAN, type Plan } from "@ride-tracker/core/routes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  OfflineNotice,
+  NeedsConnection,
   PageNotice,
   Screen,
   Skeleton,
@@ -27,7 +27,7 @@ export function RoutePlannerScreen({
   function obstacle(): ReactNode {
     if (readiness.data === "offline")
       return (
-        <OfflineNotice
+        <NeedsConnection
           title={t("routes.planner.offline")}
           message={t("routes.planner.offlineHint")}
           onRetry={readiness.refetch}

@@ -75,7 +75,7 @@ export function SensorsScreen(): ReactNode {
           message={t("sensors.unsupportedMessage")}
         />
       )}
-      <ErrorNotice title={t("sensors.notSaved")} error={forget.error} />
+      <ErrorNotice title={t("common.notSaved")} error={forget.error} />
       {access ? (
         <Loaded query={sensors}>
           {(known) => (
@@ -121,7 +121,7 @@ function Nearby({
     return null;
   return (
     <Section title={t("sensors.nearby")}>
-      <ErrorNotice title={t("sensors.notSaved")} error={pair.error} />
+      <ErrorNotice title={t("common.notSaved")} error={pair.error} />
       {scan.state === "failed" && (
         <Notice tone="error" message={t("sensors.scanFailed")} />
       )}

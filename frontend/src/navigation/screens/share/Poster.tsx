@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { Text, type TextProps } from "../../../components";
 import { POSTER_COLORS, useTheme } from "../../../constants/theme";
-import { useFormat, type Format } from "../../../i18n";
+import { useFormat } from "../../../i18n";
+import { useRideFigure } from "../../../i18n/rideFigures";
 import { FOOT, MapBackdrop, POSTER_SIZE, TrackDrawing } from "./PosterArt";
 
 export type PosterColor = keyof typeof POSTER_COLORS;
@@ -16,17 +17,6 @@ export type Backdrop =
   | { kind: "photo"; uri: string };
 
 const GAP = 28;
-
-const FORMATS = {
-  distanceM: "distance",
-  movingSec: "duration",
-  avgKmh: "speed",
-  ascentM: "height",
-  maxKmh: "speed",
-  kcal: "energy",
-  avgHr: "heartRate",
-  avgPowerW: "power",
-} as const satisfies Record<PosterMetric, keyof Format>;
 
 interface PosterProps {
   ref: Ref<View>;
@@ -49,6 +39,7 @@ export function Poster({
 }: PosterProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const figureOf = useRideFigure(ride);
   const { colors } = useTheme();
   const [headHeight, setHeadHeight] = useState(0);
   const trackTop = headHeight + GAP;
@@ -109,11 +100,14 @@ export function Poster({
           </Print>
           <View style={styles.metrics}>
             {metrics.map((metric) => {
-              const { value, unit } = format[FORMATS[metric]](ride[metric]);
+              const {
+                label,
+                figure: { value, unit },
+              } = figureOf(metric);
               return (
                 <View key={metric} style={styles.metric}>
                   <Print ink={ink} variant="overline">
-                    {t(`share.metrics.${metric}`)}
+                    {label}
                   </Print>
                   <View style={styles.figure}>
                     <Print ink={ink} variant="stat">

@@ -35,6 +35,7 @@ import { captureView, saveImage } from "../../../device/images";
 import { posterFile, usePosterSharing } from "../../../hooks/usePosterSharing";
 import { usePosterTrack } from "../../../hooks/usePosterTrack";
 import { useRecord } from "../../../hooks/useStoreQuery";
+import { useRideFigure } from "../../../i18n/rideFigures";
 import type { RouteProps } from "../../routes";
 import { BackdropPicker } from "./BackdropPicker";
 import { KeptPoster } from "./KeptPoster";
@@ -73,6 +74,7 @@ function PosterEditor({ ride }: { ride: Stored<"ride"> }): ReactNode {
   const { colors } = useTheme();
   const scale = previewScale(useWindowDimensions());
   const poster = useRef<View>(null);
+  const figureOf = useRideFigure(ride);
   const sharing = usePosterSharing(ride);
   const track = usePosterTrack(ride.id);
   const lines = track.lines ?? NO_LINES;
@@ -179,7 +181,7 @@ function PosterEditor({ ride }: { ride: Stored<"ride"> }): ReactNode {
           {availableMetrics(ride).map((metric) => (
             <Chip
               key={metric}
-              label={t(`share.metrics.${metric}`)}
+              label={figureOf(metric).label}
               selected={metrics.includes(metric)}
               disabled={toggleMetric(metrics, metric) === metrics}
               onPress={() => setMetrics(toggleMetric(metrics, metric))}

@@ -4,13 +4,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
 import { ActivityIndicator } from "react-native-paper";
-import { Button, ErrorNotice, Screen, showToast } from "../../../components";
+import {
+  Button,
+  ErrorNotice,
+  Screen,
+  Text,
+  showToast,
+} from "../../../components";
+import { API_URL } from "../../../constants/config";
 import { radius, typography, useTheme } from "../../../constants/theme";
 import {
   useRequestCode,
   useSignInWithCode,
 } from "../../../hooks/useEmailSignIn";
 import { useHardwareBack } from "../../../hooks/useHardwareBack";
+
+/** The only place where a server may run without mail. */
+const IS_OWN_MACHINE = /\/\/(localhost|127\.0\.0\.1)(:|$)/.test(API_URL);
 
 const isRefusal = (error: unknown): boolean =>
   error instanceof ApiFailure && error.kind === "refused";
@@ -90,6 +100,11 @@ export function CodeStep({
         busy={request.isPending}
         onPress={resend}
       />
+      {IS_OWN_MACHINE && (
+        <Text variant="caption" center>
+          {t("signIn.codeInTerminal")}
+        </Text>
+      )}
     </Screen>
   );
 }
