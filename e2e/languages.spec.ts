@@ -28,7 +28,9 @@ test("a chosen language words the screens and the calendar, and survives a kill"
   await expect(page.getByText(/model-translated/)).toBeVisible();
   await page.getByRole("radio", { name: "Русский" }).click();
   await press(page, "Save");
-  await expect(page.getByRole("button", { name: /Вес.*72,5\sкг/ })).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: /Вес.*72,5\sкг/ }),
+  ).toBeVisible();
 
   page = await phone.killAndRelaunch();
   await expect(page.getByLabel("0 недель подряд")).toBeVisible();
@@ -36,5 +38,7 @@ test("a chosen language words the screens and the calendar, and survives a kill"
   await openTab(page, "Поездки");
   await page.getByText("Даты", { exact: true }).click();
   await expect(page.getByText("пн", { exact: true })).toBeVisible();
-  await expect(page.getByText(/^[а-я]+ \d{4}\sг\.$/)).toBeVisible();
+  await expect(
+    page.getByRole("dialog").getByText(/^[а-я]+ \d{4}\sг\.$/),
+  ).toBeVisible();
 });
