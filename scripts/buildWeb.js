@@ -1,6 +1,7 @@
 import { renameSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { buildServiceWorker } from "./buildServiceWorker.js";
 import { isStale, root, runOrExit } from "./workspace.js";
 
 const frontend = join(root, "frontend");
@@ -25,6 +26,7 @@ export async function buildWebIfStale() {
     ["expo", "export", "--platform", "web", "--output-dir", ".expo/unfinished"],
     { cwd: frontend, env: { EXPO_PUBLIC_SIMULATOR: "1" } },
   );
+  await buildServiceWorker(unfinished);
   rmSync(join(frontend, "dist"), { recursive: true, force: true });
   renameSync(unfinished, join(frontend, "dist"));
 }

@@ -18,6 +18,13 @@ const BANNER = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from "node:module";
 const require = createBundleRequire(import.meta.url);`;
 
+export async function bundle(options) {
+  // Otherwise esbuild's helper process lives as long as the program does.
+  process.env.ESBUILD_WORKER_THREADS = "0";
+  const { buildSync } = await import("esbuild");
+  return buildSync({ bundle: true, ...options });
+}
+
 /** Bundles a program if its sources changed, and returns the bundle's path. */
 export async function bundleProgram(name) {
   const workspace = WORKSPACE_OF_PROGRAM[name];
@@ -27,12 +34,8 @@ export async function bundleProgram(name) {
   if (!isStale(output, [...sources, "package-lock.json"])) return path;
 
   const manifest = JSON.parse(readFileSync(join(root, "package.json"), "utf8"));
-  // Otherwise esbuild's helper process lives as long as the program does.
-  process.env.ESBUILD_WORKER_THREADS = "0";
-  const { buildSync } = await import("esbuild");
-  const { outputFiles } = buildSync({
+  const { outputFiles } = await bundle({
     entryPoints: [join(root, workspace, "src", `${name}.ts`)],
-    bundle: true,
     write: false,
     platform: "node",
     format: "esm",

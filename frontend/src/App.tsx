@@ -7,6 +7,7 @@ import { preloadMap } from "./components/map";
 import { AccountProvider } from "./context/AccountContext";
 import { LookProvider } from "./context/LookProvider";
 import { QueryProvider } from "./context/QueryProvider";
+import { prepareOfflineStart } from "./device/offlineStart";
 import { useAccountDetails } from "./hooks/useAccountDetails";
 import { useReminderNotifications } from "./hooks/useReminderNotifications";
 import { Navigation } from "./navigation/Navigation";
@@ -42,6 +43,7 @@ function AccountServices(): null {
 function RiderApp(): ReactElement {
   useRecorder();
   useEffect(attachSyncTriggers, []);
+  useEffect(prepareOfflineStart, []);
   useEffect(preloadMap, []);
   return (
     <CrashBoundary>
