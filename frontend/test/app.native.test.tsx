@@ -37,7 +37,8 @@ configure({ asyncUtilTimeout: 30_000 });
 
 async function openWithRide(seconds) {
   const { store } = await signInOnboarded();
-  await saveTrips(store, [{ name: "Hill loop" }], rollingTrack(seconds));
+  const track = rollingTrack(seconds).map((it) => ({ ...it, powerW: null }));
+  await saveTrips(store, [{ name: "Hill loop" }], track);
   render(<App />);
   fireEvent.press(await screen.findByLabelText(tabs.Trips));
   return { store, card: await screen.findByText("Hill loop") };

@@ -5,6 +5,7 @@ import { factoryReset, relaunch } from "./support/phone";
 const mockShown = [];
 jest.mock("../src/device/notifications", () => ({
   notify: async ({ title, body }) => void mockShown.push(`${title}: ${body}`),
+  requestNotificationPermission: async () => true,
   dismissNotification: async () => void mockShown.push("dismissed"),
 }));
 

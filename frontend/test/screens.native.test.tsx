@@ -10,11 +10,13 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { App } from "../src/App";
 import { i18n } from "../src/i18n";
 import { common, faults, tabs, trips } from "../src/i18n/texts/en.json";
 import { navigationRef } from "../src/navigation/Navigation";
 import { signInOnboarded } from "./support/accounts";
+import { requestedUrl } from "./support/maplibre";
 
 jest.mock("@ride-tracker/core/api", () => ({
   ...jest.requireActual("@ride-tracker/core/api"),
@@ -106,3 +108,9 @@ test("plural forms are chosen though Hermes has no rules for them", () => {
   );
   expect(suffixes).toEqual(["_one", "_few", "_many"]);
 });
+
+if (Platform.OS === "ios")
+  test("the style that a new map asks for unbidden is not fetched from MapLibre's server", () => {
+    const demo = "https://demotiles.maplibre.org/style.json";
+    expect(requestedUrl(demo)).not.toMatch("maplibre.org");
+  });

@@ -5,6 +5,7 @@ import type {
   RideWarning,
   SaveOptions,
 } from "@ride-tracker/core/recorder";
+import { Platform } from "react-native";
 import { currentAccount, type Account } from "../account";
 import { SIMULATOR_ENABLED } from "../constants/config";
 import {
@@ -12,6 +13,7 @@ import {
   readLocationAccess,
   requestForegroundLocation,
 } from "../device/locationAccess";
+import { requestNotificationPermission } from "../device/notifications";
 import { refresh } from "./lifecycle";
 import { mirror } from "./mirror";
 import { feedAccount, recorderOf } from "./recorders";
@@ -48,6 +50,8 @@ async function decide<T>(
 async function askIfNotPermitted(): Promise<void> {
   if (!(await readLocationAccess()).permitted)
     await requestForegroundLocation();
+  // Without it, Android 13 hides the notification that says a ride is being recorded.
+  if (Platform.OS === "android") await requestNotificationPermission();
   await mirror.readAccess();
 }
 

@@ -57,6 +57,13 @@ test("updates are asked for unfiltered, undeferred and never paused by the syste
   });
 });
 
+test("only Android, which shows a notification for the ride, asks to notify at Start", async () => {
+  await startedRide();
+  expect(
+    require("expo-notifications").requestPermissionsAsync,
+  ).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+});
+
 test.each([-1, 0])(
   "with no UI, a locked keychain and speed %i, a misbehaving service gives the same ride as a perfect one",
   async (speed) => {

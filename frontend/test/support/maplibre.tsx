@@ -15,3 +15,15 @@ export const Camera = part("Camera");
 export const GeoJSONSource = part("GeoJSONSource");
 export const Layer = part("Layer");
 export const ViewAnnotation = part("ViewAnnotation");
+
+const transforms = [];
+export const TransformRequestManager = {
+  addUrlTransform: (transform) => void transforms.push(transform),
+};
+
+/** Where a map's request for `url` goes. */
+export const requestedUrl = (url) =>
+  transforms.reduce(
+    (at, { find, replace }) => at.replace(new RegExp(find), replace),
+    url,
+  );
