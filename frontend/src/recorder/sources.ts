@@ -6,6 +6,7 @@ import {
   stopLocationUpdates,
 } from "../device/locationUpdates";
 import { t } from "../i18n";
+import { adoptProfilePreferences } from "../i18n/profilePreferences";
 import { attachments } from "./attachments";
 import { mirror } from "./mirror";
 import { fedRecorder } from "./recorders";
@@ -34,8 +35,10 @@ async function steer(restart: boolean): Promise<void> {
       ? recorder
       : null,
   );
-  if (!underWay || ride?.simulated) return stopLocationUpdates();
+  if (!recorder || !underWay || ride?.simulated) return stopLocationUpdates();
   if (restart && AppState.currentState !== "background") {
+    // At launch this runs before any screen has read the profile.
+    await adoptProfilePreferences(recorder.store).catch(console.warn);
     await startLocationUpdates({
       title: t("recorder.noticeTitle"),
       body: t("recorder.noticeBody"),
