@@ -45,6 +45,13 @@ describe("every failure has the error shape", () => {
     expect(refusalOf(await backend.request(...request))).toBe(refusal);
   });
 
+  test("a schema's message is given in words", async () => {
+    const reply = await backend.request("POST", "/auth/code", { email: "a" });
+    expect(reply.json().error.message).toBe(
+      "The request's body/email is not valid: not an email.",
+    );
+  });
+
   test("a fault inside is a 500 that gives nothing away, and never a 401", async () => {
     const database = await openTestDatabase();
     const broken = await startBackend(database.db);

@@ -97,7 +97,13 @@ describe.skipIf(!hasValhalla)("npm run region", () => {
   const plannedRoad = { id: 1, refs: [1, 2], tags: { highway: "proposed" } };
   it.each([
     [/^Usage/, () => []],
-    [/no such file/, (dir) => [join(dir, "missing.osm.pbf")]],
+    [/^Usage/, () => ["--help"]],
+    [/missing cannot be used: no such file/, (dir) => [join(dir, "missing")]],
+    [
+      /missing cannot be used/,
+      (dir) => writeGridSources(dir).with(2, join(dir, "missing")),
+    ],
+    [/it is empty or cut off/, withExtract("")],
     [/could not be read as an .osm.pbf/, withExtract("<osm></osm>")],
     [/could not be read/, withExtract(gridExtract().subarray(0, -50))],
     [/could not be read/, withExtract(gridExtract().fill(7, 200, 300))],

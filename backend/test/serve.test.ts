@@ -1,4 +1,9 @@
-import { temporaryDir } from "@ride-tracker/core/testing/folders";
+import {
+  temporaryDir,
+  temporaryFile,
+} from "@ride-tracker/core/testing/folders";
+import { mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { createServerDatabase, runSql, serverUrl } from "./support/database";
 import { spawnServer, startServer } from "./support/serverProcess";
@@ -19,6 +24,28 @@ test("without SMTP it refuses to listen beyond loopback", async () => {
   expect(server.output.stderr).toMatch(
     /^Listening on 192.0.2.1 needs SMTP_URL[^\n]*\n$/,
   );
+});
+
+test.each([
+  [
+    "is a file",
+    () => temporaryFile("data"),
+    /data cannot be used: not a directory\.\n$/,
+  ],
+  [
+    "holds a damaged database",
+    () => {
+      const dir = temporaryDir();
+      mkdirSync(join(dir, "database"));
+      writeFileSync(join(dir, "database/PG_VERSION"), "?");
+      return dir;
+    },
+    /database is damaged.*backup\.\n$/,
+  ],
+])("a DATA_DIR that %s is named", async (_, dataDir, complaint) => {
+  const server = await spawnServer({ DATA_DIR: dataDir() });
+  expect(await server.exited).toBe(1);
+  expect(server.output.stderr).toMatch(complaint);
 });
 
 test.skipIf(serverUrl)(

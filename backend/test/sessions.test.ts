@@ -1,10 +1,10 @@
+import { DAY_MS } from "@ride-tracker/core/ride";
 import { decodeJwt, UnsecuredJWT } from "jose";
 import { expect, test } from "vitest";
 import { signToken } from "../src/security/tokens";
 import { doUpkeep } from "../src/service/upkeep";
 import { backendForTests, dumpDatabase, refusalOf } from "./support/backend";
 
-const DAY = 24 * 60 * 60_000;
 const backend = backendForTests();
 
 const refresh = (refreshToken) =>
@@ -46,7 +46,7 @@ test("replies lost week after week sign nobody out", async () => {
   const rider = await backend.signIn();
   for (let week = 0; week < 5; week++) {
     await renewed(rider);
-    backend.clock.now += 7 * DAY;
+    backend.clock.now += 7 * DAY_MS;
   }
   expect(
     await statusWith((await renewed(await renewed(rider))).accessToken),
@@ -64,9 +64,9 @@ test("a token that rotated after a backup works on the restored server", async (
 
 test("a session ends after a year without use, and its row goes", async () => {
   const [idle, active] = [await backend.signIn(), await backend.signIn()];
-  backend.clock.now += 200 * DAY;
+  backend.clock.now += 200 * DAY_MS;
   const kept = await renewed(active);
-  backend.clock.now += 200 * DAY;
+  backend.clock.now += 200 * DAY_MS;
   expect(refusalOf(await refresh(idle.refreshToken))).toBe("401 session_ended");
   await doUpkeep(backend.context);
   expect((await dumpDatabase(backend.db)).sessions).toHaveLength(1);

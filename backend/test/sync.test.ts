@@ -3,6 +3,7 @@ import {
   MAX_UPLOAD_BYTES,
   PULL_REPLY_SCHEMAS,
 } from "@ride-tracker/core/contract";
+import { DAY_MS } from "@ride-tracker/core/ride";
 import { loadRideTrack, packUpload, syncOnce } from "@ride-tracker/core/sync";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
 import { saveRide } from "@ride-tracker/core/testing/syncing";
@@ -247,7 +248,7 @@ test("after a week offline and a lost refresh reply, the rider is still signed i
   let tokens = await backend.signIn();
   const store = await openTestStore();
   const id = await saveRide(store);
-  backend.clock.now += 7 * 24 * 3_600_000;
+  backend.clock.now += 7 * DAY_MS;
   let losesRefreshReplies = true;
   const api = new ApiClient(
     async (request) => {

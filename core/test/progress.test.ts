@@ -11,6 +11,7 @@ import {
   recordProgress,
   statusOf,
 } from "../src/progress";
+import { HOUR_MS } from "../src/ride";
 import { openTestStore } from "./support/stores";
 import { saveTrips } from "./support/trips";
 
@@ -39,7 +40,7 @@ async function riderOn(localNow, rides = []) {
       store,
       more.map(([start, km]) => ({
         startedAt: new Date(start).toISOString(),
-        endedAt: toInstant(new Date(start).getTime() + 3_600_000),
+        endedAt: toInstant(new Date(start).getTime() + HOUR_MS),
         distanceM: km * 1000,
       })),
     );

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { toInstant } from "../src/contract";
-import { measureTrack } from "../src/ride";
+import { DAY_MS, HOUR_MS, measureTrack } from "../src/ride";
 import {
   countTrips,
   isFiltering,
@@ -44,7 +44,7 @@ describe("the list", () => {
   test("pages hold each matching ride once, newest first, even with equal start times", async () => {
     const bikeId = randomUUID();
     const trip = fc.record({
-      startedAt: fc.nat(8).map((day) => toInstant(day * 86_400_000)),
+      startedAt: fc.nat(8).map((day) => toInstant(day * DAY_MS)),
       distanceM: fc.nat(10).map((half) => half * 500),
       favorite: fc.boolean(),
       bikeId: fc.constantFrom(null, bikeId),
@@ -169,7 +169,7 @@ describe("a ride's sketch", () => {
   test("draws no line across a pause or a long gap", () => {
     const track = rollingTrack(300).map((point, index) => ({
       ...point,
-      t: point.t + (index >= 200 ? 3_600_000 : 0),
+      t: point.t + (index >= 200 ? HOUR_MS : 0),
       afterPause: index === 100,
     }));
     const starts = sketch(track).pieces.map(({ points }) => points[0].lat);

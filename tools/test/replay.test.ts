@@ -1,4 +1,5 @@
 import { writeGpx } from "@ride-tracker/core/files";
+import { HOUR_MS } from "@ride-tracker/core/ride";
 import {
   temporaryDir,
   temporaryFile,
@@ -87,7 +88,7 @@ test("three saved rides, a kill, resume and save give four intact rides", async 
 test("a block of points written twice, and a clock that steps back, change nothing", async () => {
   const odd = points
     .map((point, index) =>
-      index < 300 ? point : { ...point, t: point.t - 3_600_000 },
+      index < 300 ? point : { ...point, t: point.t - HOUR_MS },
     )
     .toSpliced(150, 0, ...points.slice(60, 150));
   const [plain, disturbed] = await Promise.all(

@@ -30,10 +30,10 @@ export function meterReader(db: Db, userId: string): MeterReader {
       startedAt: string;
       distanceM: number;
     }>`
-      SELECT body->>'bikeId' AS "bikeId", body->>'startedAt' AS "startedAt", body->'distanceM' AS "distanceM"
+      SELECT bike_id AS "bikeId", started_at AS "startedAt", distance_m AS "distanceM"
       FROM records
-      WHERE user_id = ${userId} AND kind = 'ride' AND NOT deleted AND body->>'bikeId' IS NOT NULL
-      ORDER BY body->>'startedAt' COLLATE "C" DESC`.execute(db);
+      WHERE user_id = ${userId} AND kind = 'ride' AND NOT deleted AND bike_id IS NOT NULL
+      ORDER BY started_at DESC`.execute(db);
     const ridesLeft = new Map(
       spans.map(({ bikeId }) => [bikeId, [] as typeof rows]),
     );

@@ -38,7 +38,7 @@ async function selectPublished(
     JOIN users ON users.id = ride.user_id
     JOIN ride_files track ON (track.user_id, track.ride_id, track.type) = (ride.user_id, ride.id, 'track')
     LEFT JOIN ride_outlines ON (ride_outlines.user_id, ride_outlines.ride_id) = (ride.user_id, ride.id)
-    WHERE ride.kind = 'ride' AND NOT ride.deleted AND ride.body -> 'isPublic' = 'true'
+    WHERE ride.kind = 'ride' AND NOT ride.deleted AND ride.is_public
       AND NOT EXISTS (
         SELECT FROM records older
         WHERE older.kind = 'ride' AND older.id = ride.id
@@ -63,7 +63,7 @@ export function listPublishedRides(
 ): Promise<PublishedRide[]> {
   return selectPublished(
     db,
-    sql`ride.user_id = ${userId} ORDER BY ride.body ->> 'startedAt' DESC, ride.id OFFSET ${offset} LIMIT ${limit}`,
+    sql`ride.user_id = ${userId} ORDER BY ride.started_at DESC, ride.id OFFSET ${offset} LIMIT ${limit}`,
   );
 }
 
@@ -96,7 +96,7 @@ export function findPublishedProfile(
     .where(column, "=", value)
     .where("kind", "=", "profile")
     .where("records.id", "=", PROFILE_ID)
-    .where(sql<boolean>`body -> 'isPublic' = 'true'`)
+    .where(sql<boolean>`is_public`)
     .executeTakeFirst();
 }
 
@@ -106,12 +106,12 @@ export function riddenMeters(
   userId: string,
   year: number,
 ): Promise<{ totalM: number; yearM: number }> {
-  const meters = sql`sum((body ->> 'distanceM')::float8)`;
+  const meters = sql`sum(distance_m)`;
   return db
     .selectFrom("records")
     .select([
       sql<number>`coalesce(${meters}, 0)`.as("totalM"),
-      sql<number>`coalesce(${meters} FILTER (WHERE body ->> 'startedAt' LIKE ${`${year}-%`}), 0)`.as(
+      sql<number>`coalesce(${meters} FILTER (WHERE started_at LIKE ${`${year}-%`}), 0)`.as(
         "yearM",
       ),
     ])

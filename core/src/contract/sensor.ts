@@ -6,6 +6,5 @@ export const sensorSchema = z.object({
   name,
   wheelCircMm: wholeBetween(500, 3500),
 });
-type Sensor = z.infer<typeof sensorSchema>;
-export type SensorKind = Sensor["kind"];
+export type SensorKind = z.infer<typeof sensorSchema>["kind"];
 export const SENSOR_KINDS = sensorSchema.shape.kind.options;

@@ -8,6 +8,9 @@ export interface OwedRecord {
   isNewRide: boolean;
 }
 
+/** Refused without the API's error shape, as a Wi-Fi login page or a proxy does. That can pass. */
+const TURNED_AWAY = `refusal ->> 'code' IN ('http_403', 'http_404', 'http_405', 'http_407')`;
+
 /** Smallest upload first, so that one too big for the connection holds up no other. */
 export async function listOwed(
   store: Store,
@@ -22,7 +25,7 @@ export async function listOwed(
     }>(
       `SELECT kind, id, json_extract(body, '$.stamps') = '{}' AS unconfirmed,
          (SELECT sum(length(bytes)) FROM ride_files WHERE kind = 'ride' AND ride_id = id) AS bytes
-       FROM records WHERE sync_state <> 'synced' AND (sync_state = 'pending' OR ?)
+       FROM records WHERE sync_state <> 'synced' AND (sync_state = 'pending' OR ? OR ${TURNED_AWAY})
        ORDER BY bytes`,
       [Number(includeFailed)],
     ),

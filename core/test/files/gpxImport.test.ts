@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { importedRide, importedRoute } from "../../src/files";
-import { measureTrack } from "../../src/ride";
+import { HOUR_MS, measureTrack } from "../../src/ride";
 import { gpx, gpxTrack, importOf, trkseg } from "../support/gpxFiles";
 import { RIDE_START, sensorRide } from "../support/rides";
 
@@ -71,7 +71,7 @@ test("a nameless file is named after itself, whatever its extension's case", asy
 describe("times", () => {
   const inZone = (hours, zone) =>
     changed(({ t }) => ({
-      t: new Date(t + hours * 3_600_000).toISOString().replace(".000Z", zone),
+      t: new Date(t + hours * HOUR_MS).toISOString().replace(".000Z", zone),
     }));
 
   test.each([
@@ -103,7 +103,7 @@ describe("times", () => {
     ["the clock steps back an hour", (index) => (index > 99 ? -1 : 0)],
   ])("the ride is whole when %s", async (_, hoursOff) => {
     const ride = await changed(({ t }, index) => ({
-      t: t + hoursOff(index) * 3_600_000,
+      t: t + hoursOff(index) * HOUR_MS,
     }));
     expect(ride.figures.endedAt).toBe(figures.endedAt);
     expect(ride.points[0].t - RIDE_START).toBeOneOf([0, 3000]);

@@ -13,10 +13,9 @@ import {
   retireComponent,
   watchReminders,
 } from "../../src/garage";
+import { HOUR_MS } from "../../src/ride";
 import { CHAIN, ROAD_BIKE, saveBikeRide } from "../support/garage";
 import { openTestStore } from "../support/stores";
-
-const HOUR = 3_600_000;
 
 async function garageWith(chain = {}) {
   const clock = { now: Date.UTC(2026, 5, 1) };
@@ -34,8 +33,8 @@ async function garageWith(chain = {}) {
     bike,
     chain: async () => (await bike()).parts[0],
     async ride(km) {
-      const id = await saveBikeRide(store, bikeId, km, clock.now + HOUR);
-      clock.now += 2 * HOUR;
+      const id = await saveBikeRide(store, bikeId, km, clock.now + HOUR_MS);
+      clock.now += 2 * HOUR_MS;
       return id;
     },
   };
@@ -105,11 +104,11 @@ describe("kilometers", () => {
     const { store, bikeId, chainId, bike, clock } = await garageWith({
       kmAtInstall: 2900,
     });
-    const morning = clock.now + HOUR;
-    clock.now += 8 * HOUR;
+    const morning = clock.now + HOUR_MS;
+    clock.now += 8 * HOUR_MS;
     await replaceComponent(store, chainId, "");
     await saveBikeRide(store, bikeId, 50, morning);
-    await saveBikeRide(store, bikeId, 7, clock.now + HOUR);
+    await saveBikeRide(store, bikeId, 7, clock.now + HOUR_MS);
     expect(await bike()).toMatchObject({
       parts: [
         { label: "Chain", totalKm: 7, serviceIntervalKm: 3000, wear: "ok" },
@@ -217,7 +216,7 @@ describe("service", () => {
     const { store, chainId, ride, clock } = await garageWith();
     await ride(2800);
     await claimReminders(store);
-    clock.now -= HOUR / 2;
+    clock.now -= HOUR_MS / 2;
     await logService(store, chainId, "");
     await ride(2800);
     expect(await claimReminders(store)).toHaveLength(1);

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { HOUR_MS } from "../../src/ride";
 import { placeAt } from "../support/plane";
 import {
   feed,
-  HOUR,
   recorded,
   ridden,
   sample,
@@ -24,22 +24,22 @@ const figuresOf = ({ startedAt, endedAt, points, trackChecksum, ...figures }) =>
 
 describe("a clock step while riding changes nothing", () => {
   const steps = [
-    -365 * 24 * HOUR,
-    -HOUR,
+    -365 * 24 * HOUR_MS,
+    -HOUR_MS,
     -61_500,
     -20_000,
     -4000,
     8000,
     90_000,
-    HOUR,
-    24 * HOUR,
+    HOUR_MS,
+    24 * HOUR_MS,
   ];
 
   test.each(steps)("of %i ms", async (ms) => {
     expect(await recorded(withStep(123, ms))).toEqual(undisturbed);
   });
 
-  test.each([-HOUR, -30_000, 30_000, HOUR])(
+  test.each([-HOUR_MS, -30_000, 30_000, HOUR_MS])(
     "of %i ms inside a batch",
     async (ms) => {
       expect(await recorded(withStep(123, ms), { size: 10 })).toEqual(
@@ -59,11 +59,14 @@ describe("a clock step while riding changes nothing", () => {
   );
 
   test("forwards and then back again", async () => {
-    const stepped = [...withStep(100, HOUR).slice(0, 200), ...fixes.slice(200)];
+    const stepped = [
+      ...withStep(100, HOUR_MS).slice(0, 200),
+      ...fixes.slice(200),
+    ];
     expect(await recorded(stepped)).toEqual(undisturbed);
   });
 
-  test.each([-HOUR, HOUR])(
+  test.each([-HOUR_MS, HOUR_MS])(
     "of %i ms, when a batch from before it comes again",
     async (ms) => {
       const recorder = await startedRecorder();
@@ -76,7 +79,7 @@ describe("a clock step while riding changes nothing", () => {
   );
 });
 
-describe.each([-HOUR, HOUR])(
+describe.each([-HOUR_MS, HOUR_MS])(
   "a clock step of %i ms changes no figure",
   (ms) => {
     test("while standing", async () => {
@@ -161,7 +164,7 @@ describe("real time is left alone", () => {
   test("drift on both sides of a rest does not pass for riding", async () => {
     const drifting = [0, 8, -8, 8, 14, 17.5, 10, 25, 15, 31.5].map(
       (east, second) => ({
-        t: START + second * 1000 + (second < 5 ? 0 : HOUR),
+        t: START + second * 1000 + (second < 5 ? 0 : HOUR_MS),
         ...placeAt([east, 0]),
       }),
     );

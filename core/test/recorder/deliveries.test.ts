@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { HOUR_MS } from "../../src/ride";
 import {
   feed,
-  HOUR,
   recorded,
   ridden,
   saved,
@@ -118,7 +118,7 @@ describe("pauses", () => {
     ).toEqual([steady[130].t]);
   });
 
-  test.each([0, HOUR])(
+  test.each([0, HOUR_MS])(
     "a batch that arrives after Stop, %i ms late, counts up to Stop",
     async (lateMs) => {
       const recorder = await startedRecorder();

@@ -2,6 +2,7 @@ import { openSqlite } from "@ride-tracker/tools/sqlite";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test, vi } from "vitest";
 import { EmptyRideError } from "../../src/recorder";
+import { HOUR_MS } from "../../src/ride";
 import { Store } from "../../src/store";
 import {
   afterKill,
@@ -63,7 +64,7 @@ describe("commits", () => {
 
   test("let a new runtime take every call, also in the middle of a doubt", async () => {
     const stepped = fixes.map((fix, index) =>
-      index < 99 ? fix : { ...fix, t: fix.t - 3_600_000 },
+      index < 99 ? fix : { ...fix, t: fix.t - HOUR_MS },
     );
     let recorder = await startedRecorder();
     for (const fix of stepped) {

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { Recorder } from "../../src/recorder";
+import { HOUR_MS } from "../../src/ride";
 import { placeAt } from "../support/plane";
 import {
   feed,
-  HOUR,
   recorded,
   ridden,
   saved,
@@ -19,7 +19,7 @@ describe("right values", () => {
   test("a first fix an hour old and 3 km away is ignored", async () => {
     const recorder = await startedRecorder();
     await recorder.receive(
-      [{ ...steady[0], ...placeAt([0, 3000]), t: START - HOUR }],
+      [{ ...steady[0], ...placeAt([0, 3000]), t: START - HOUR_MS }],
       START,
     );
     expect(recorder.ride(START).hasFix).toBe(false);
@@ -111,7 +111,7 @@ describe("right values", () => {
       const recorder = await startedRecorder();
       for (const [at, fix] of steady.entries())
         await recorder.receive(
-          at === index ? shifted([fix], 24 * HOUR) : [fix],
+          at === index ? shifted([fix], 24 * HOUR_MS) : [fix],
           fix.t,
         );
       expect(await saved(recorder)).toEqual(
@@ -123,7 +123,7 @@ describe("right values", () => {
   test("after the clock steps back an hour, the rest is recorded", async () => {
     const fixes = [
       ...steady.slice(0, 100),
-      ...shifted(steady.slice(100), -HOUR),
+      ...shifted(steady.slice(100), -HOUR_MS),
     ];
     expect(await recorded(fixes)).toEqual(await recorded(steady));
   });

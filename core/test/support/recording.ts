@@ -6,7 +6,6 @@ import { everySecond } from "./rides";
 import { openTestStore } from "./stores";
 
 export const START = Date.UTC(2026, 5, 6, 8);
-export const HOUR = 3_600_000;
 
 /** One fix a second, due east. Each stretch is `[seconds, km/h]`. */
 export function ridden(stretches, extra = () => ({})) {

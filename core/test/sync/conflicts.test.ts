@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
+import { DAY_MS } from "../../src/ride";
 import { syncWorld } from "../support/syncing";
 
-const YEAR_MS = 365 * 24 * 3_600_000;
+const YEAR_MS = 365 * DAY_MS;
 const bothOrders = test.each([["first"], ["last"]]);
 const inOrder = (order, a, b) => (order === "first" ? [a, b] : [b, a]);
 

@@ -1,6 +1,7 @@
 import { madeUpRide } from "@ride-tracker/tools/madeUpRide";
 import { expect, test } from "vitest";
 import { errorResponse, jsonResponse } from "../../src/in-memory-api";
+import { DAY_MS } from "../../src/ride";
 import {
   carryOver,
   countOwed,
@@ -247,7 +248,7 @@ test("a server restored from last week's backup gets back its rides, edits and d
   const deleted = await a.save();
   await a.sync();
   const restore = repository.backUp();
-  await wait(7 * 24 * 3_600_000);
+  await wait(7 * DAY_MS);
   const lost = await a.save({ source: "fit", original: FIT_BYTES });
   await a.edit(edited, { notes: "After the backup" });
   await a.remove(deleted);

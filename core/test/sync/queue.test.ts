@@ -1,10 +1,7 @@
 import { expect, test } from "vitest";
 import { errorResponse } from "../../src/in-memory-api";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "../../src/ride";
 import { syncWorld } from "../support/syncing";
-
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-const DAY = 24 * 60 * MINUTE;
 
 async function rideSavedDuringOutage(reply = errorResponse(503, "down")) {
   const world = syncWorld();
@@ -33,22 +30,22 @@ test("saving is enough to send a ride", async () => {
 test("two days of 503 give waits from 30 s up to 30 min, and then the ride goes", async () => {
   const { phone, wait, uploadTimes, heal, state } =
     await rideSavedDuringOutage();
-  await wait(2 * DAY);
+  await wait(2 * DAY_MS);
   const times = uploadTimes();
   const waits = times.slice(1).map((time, index) => time - times[index]);
   [30, 60, 120, 240, 480, 960].forEach((seconds, index) => {
-    expect(Math.abs(waits[index] / (seconds * SECOND) - 1)).toBeLessThanOrEqual(
-      0.2,
-    );
+    expect(
+      Math.abs(waits[index] / (seconds * SECOND_MS) - 1),
+    ).toBeLessThanOrEqual(0.2);
   });
-  expect(Math.min(...waits)).toBeGreaterThanOrEqual(30 * SECOND);
-  expect(Math.max(...waits)).toBeLessThanOrEqual(30 * MINUTE);
-  expect(Math.min(...waits.slice(6))).toBeGreaterThanOrEqual(24 * MINUTE);
+  expect(Math.min(...waits)).toBeGreaterThanOrEqual(30 * SECOND_MS);
+  expect(Math.max(...waits)).toBeLessThanOrEqual(30 * MINUTE_MS);
+  expect(Math.min(...waits.slice(6))).toBeGreaterThanOrEqual(24 * MINUTE_MS);
   expect(new Set(waits).size).toBeGreaterThan(20);
   expect(await state()).toBe("pending");
 
   heal();
-  await wait(30 * MINUTE);
+  await wait(30 * MINUTE_MS);
   expect([await state(), phone.schedule]).toEqual(["synced", null]);
 });
 
@@ -57,8 +54,8 @@ test.each(["reconnect", "open", "retry"])(
   async (trigger) => {
     const { phone, queue, clock, wait, heal, state } =
       await rideSavedDuringOutage();
-    await wait(DAY);
-    await wait(phone.schedule.nextTryAt - clock.now + MINUTE);
+    await wait(DAY_MS);
+    await wait(phone.schedule.nextTryAt - clock.now + MINUTE_MS);
     heal();
     await queue.sync(trigger);
     expect(await state()).toBe("synced");
@@ -67,20 +64,20 @@ test.each(["reconnect", "open", "retry"])(
 
 test("a connection whose first request fails is tried again within the minute", async () => {
   const { queue, wait, heal, state } = await rideSavedDuringOutage();
-  await wait(DAY);
+  await wait(DAY_MS);
   await queue.sync("reconnect");
   heal();
-  await wait(MINUTE);
+  await wait(MINUTE_MS);
   expect(await state()).toBe("synced");
 });
 
 test("saving more during an outage does not put off the next try", async () => {
   const { phone, wait } = await rideSavedDuringOutage();
-  await wait(SECOND);
+  await wait(SECOND_MS);
   const { nextTryAt } = phone.schedule;
   for (let count = 0; count < 5; count++) {
     await phone.save();
-    await wait(SECOND);
+    await wait(SECOND_MS);
   }
   expect(phone.schedule.nextTryAt).toBeLessThanOrEqual(nextTryAt);
 });
@@ -90,24 +87,24 @@ test("Retry-After is honoured, by the timer and by saves", async () => {
     ...errorResponse(429, "rate_limited"),
     retryAfter: "600",
   });
-  await wait(MINUTE);
+  await wait(MINUTE_MS);
   await phone.save();
-  await wait(9 * MINUTE - SECOND);
+  await wait(9 * MINUTE_MS - SECOND_MS);
   expect(phone.requests).toHaveLength(1);
-  await wait(SECOND);
+  await wait(SECOND_MS);
   expect(uploadTimes()).toHaveLength(2);
 });
 
 test("the backoff survives a restart", async () => {
   const { phone, queue, clock, wait } = await rideSavedDuringOutage();
-  await wait(DAY);
+  await wait(DAY_MS);
   queue.stop();
-  await wait(DAY);
+  await wait(DAY_MS);
   await phone
     .startQueue(JSON.parse(JSON.stringify(phone.schedule)))
     .sync("open");
   expect(phone.schedule.nextTryAt - clock.now).toBeGreaterThanOrEqual(
-    24 * MINUTE,
+    24 * MINUTE_MS,
   );
 });
 
@@ -120,7 +117,7 @@ test.each([
   "with a saved schedule of %j every unsent ride still goes",
   async (saved) => {
     const { phone, queue, wait, heal, state } = await rideSavedDuringOutage();
-    await wait(MINUTE);
+    await wait(MINUTE_MS);
     queue.stop();
     heal();
     await phone.startQueue(saved).sync("background");
@@ -133,7 +130,7 @@ test("a stopped queue sends nothing more", async () => {
   await wait(0);
   queue.stop();
   await phone.save();
-  await wait(DAY);
+  await wait(DAY_MS);
   expect(uploadTimes()).toHaveLength(1);
 });
 
@@ -151,3 +148,19 @@ test("a ride saved during the pass that ends a Retry-After wait is not forgotten
   await queue.sync("open");
   expect((await phone.ride(saved)).syncState).toBe("synced");
 });
+
+test.each([403, 404, 405])(
+  "a ride that a Wi-Fi login page refuses with %i still goes by itself",
+  async (status) => {
+    const { newPhone, server, wait } = syncWorld();
+    const phone = await newPhone();
+    phone.carry = async () => ({ status, body: Buffer.from("<html>") });
+    const id = await phone.save();
+    await phone.startQueue().sync("open");
+    expect((await phone.ride(id)).syncState).toBe("failed");
+
+    phone.carry = server.transport;
+    await wait(MINUTE_MS);
+    expect((await phone.ride(id)).syncState).toBe("synced");
+  },
+);
