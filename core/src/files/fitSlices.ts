@@ -29,7 +29,7 @@ export function startsFit(bytes: Uint8Array, at = 0): boolean {
   );
 }
 
-function asFile(messages: number[]): ArrayBuffer {
+function asFile(messages: Uint8Array): ArrayBuffer {
   const file = new Uint8Array(SHORT_HEADER + messages.length);
   file[0] = SHORT_HEADER;
   viewOf(file).setUint32(DATA_SIZE_AT, messages.length, true);
@@ -45,12 +45,20 @@ function* sliceMessages(
   end: number,
 ): Generator<FitSlice, number> {
   const definitions = new Map<number, Definition>();
-  let messages: number[] = [];
+  // Narrowing never lengthens a message, and a slice ends soon after its limit.
+  const messages = new Uint8Array(
+    Math.min(Math.max(0, end - start), 2 * MAX_SLICE_BYTES),
+  );
+  let size = 0;
+  const define = ({ narrowed }: Definition): void => {
+    messages.set(narrowed, size);
+    size += narrowed.length;
+  };
   let sliceStart = start;
   let at = start;
   const slice = (): FitSlice => ({
     type: "file",
-    buffer: asFile(messages),
+    buffer: asFile(messages.subarray(0, size)),
     done: at / bytes.length,
   });
   while (at < end) {
@@ -63,14 +71,15 @@ function* sliceMessages(
     const hasFullTime = !compressed && !defines && definition?.hasTime;
     if (at - sliceStart >= (hasFullTime ? SLICE_BYTES : MAX_SLICE_BYTES)) {
       yield slice();
-      messages = [...definitions.values()].flatMap(({ narrowed }) => narrowed);
+      size = 0;
+      definitions.forEach(define);
       sliceStart = at;
     }
     if (defines) {
       const next = readDefinition(bytes.subarray(at, end));
       if (!next) break;
       definitions.set(id, next);
-      messages.push(...next.narrowed);
+      define(next);
       at += next.length;
       continue;
     }
@@ -80,8 +89,8 @@ function* sliceMessages(
       : definition.full;
     if (at + length > end) break;
     if (definition.isRead || definition.hasTime || compressed) {
-      for (let index = 0; index < kept.length; index++)
-        messages[messages.length] = bytes[at + kept[index]];
+      for (let index = 0, count = kept.length; index < count; index++)
+        messages[size++] = bytes[at + kept[index]];
     }
     at += length;
   }

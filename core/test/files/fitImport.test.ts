@@ -33,6 +33,18 @@ test.each([
   expect(first.altM).toBeCloseTo(280, 0);
 });
 
+test("messages and fields that we do not read change nothing", async () => {
+  // Heart rate variability, which has no time, and a device's report with its time last.
+  const others = [
+    [0x44, 0, 0, 78, 0, 1, 0, 2, 0x84, 4, 1, 2],
+    [0x45, 0, 0, 23, 0, 2, 0, 1, 2, 253, 4, 0x86, 5, 7, 0, 0, 0, 0x40],
+  ].flat();
+  const at = whole.length - 2 - 500 * RECORD_BYTES;
+  const bytes = Buffer.from([...whole].toSpliced(at, 0, ...others));
+  bytes.writeUInt32LE(bytes.length - 16, 4);
+  expect(await importOf(bytes)).toMatchObject({ cutOff: false, points });
+});
+
 test("a timer stop is a pause, though the device went on recording", async () => {
   const paused = points
     .filter((_, index) => index <= 100 || index >= 200)
