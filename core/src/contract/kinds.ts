@@ -14,6 +14,8 @@ export interface Kind<Schema extends z.ZodObject = z.ZodObject> {
   schema: Schema;
   /** Fields that may change after creation; each has its own stamp. */
   editable: readonly string[];
+  /** A record can be larger than a ride's upload, so these are sent after the rides. */
+  bulky: boolean;
   /** Records per request, in either direction. */
   pageSize: number;
 }
@@ -24,15 +26,15 @@ function declareKind<Schema extends z.ZodObject>(
   options: {
     id?: z.ZodType<string>;
     editable?: (keyof z.infer<Schema> & string)[];
-    pageSize?: number;
+    bulky?: boolean;
   } = {},
 ): Kind<Schema> {
   const {
     id = uuid,
     editable = Object.keys(schema.shape),
-    pageSize = 200,
+    bulky = false,
   } = options;
-  return { path, schema, id, editable, pageSize };
+  return { path, schema, id, editable, bulky, pageSize: bulky ? 5 : 200 };
 }
 
 /** Everything that syncs. A new kind needs a line here and nothing else. */
@@ -48,7 +50,7 @@ export const KINDS = {
   maintenance: declareKind("/maintenance", maintenanceEventSchema),
   route: declareKind("/routes", routeSchema, {
     editable: ["name"],
-    pageSize: 5,
+    bulky: true,
   }),
   sensor: declareKind("/sensors", sensorSchema),
   goal: declareKind("/goal", goalSchema, {

@@ -24,7 +24,7 @@ import {
 import { editClockTime } from "../store/editClock";
 import { sameTrack } from "../track";
 import { advanceBookmark, readBookmark } from "./bookmark";
-import { listOwed } from "./outbox";
+import { listOwed, type OwedRecord } from "./outbox";
 import { afterReceipt } from "./reconcile";
 import { packUpload } from "./upload";
 
@@ -91,26 +91,31 @@ export class Push {
     const uploads = owed
       .filter(({ isNewRide }) => isNewRide)
       .map(({ id }) => id);
-    for (const kind of KIND_NAMES) {
-      const ids = owed
-        .filter((each) => each.kind === kind && !each.isNewRide)
-        .map(({ id }) => id);
-      const { pageSize } = KINDS[kind];
-      for (let start = 0; start < ids.length; start += pageSize) {
-        uploads.push(
-          ...(await this.send(
-            kind,
-            ids.slice(start, start + pageSize),
-            "fields",
-          )),
-        );
-      }
-    }
+    for (const kind of KIND_NAMES.filter((kind) => !KINDS[kind].bulky))
+      uploads.push(...(await this.sendFields(kind, owed)));
     for (const id of uploads) {
       if ((await this.send("ride", [id], "files")).length > 0)
         this.noteFault(badReply());
     }
+    for (const kind of KIND_NAMES.filter((kind) => KINDS[kind].bulky))
+      await this.sendFields(kind, owed);
     if (this.faults.length > 0) throw this.faults[0];
+  }
+
+  private async sendFields(
+    kind: KindName,
+    owed: OwedRecord[],
+  ): Promise<string[]> {
+    const ids = owed
+      .filter((each) => each.kind === kind && !each.isNewRide)
+      .map(({ id }) => id);
+    const { pageSize } = KINDS[kind];
+    const lacking: string[] = [];
+    for (let start = 0; start < ids.length; start += pageSize) {
+      const page = ids.slice(start, start + pageSize);
+      lacking.push(...(await this.send(kind, page, "fields")));
+    }
+    return lacking;
   }
 
   /** Returns the rides whose files the server turned out to lack. */
