@@ -1,28 +1,24 @@
-import { Command, Option } from "commander";
+import { Option } from "commander";
+import {
+  campaignCommand,
+  runCampaign,
+  type CampaignOptions,
+} from "./campaignCommand";
 import {
   DISTURBANCES,
   runCrashCampaign,
   type Disturbance,
 } from "./crashCampaign/campaign";
 import { recordUntilKilled } from "./crashCampaign/kills";
-import { positiveNumber, printJson, runProgram } from "./program";
+import { printJson } from "./program";
 
-interface Options {
-  runs: number;
-  seed: number;
+interface Options extends CampaignOptions {
   only?: Disturbance;
   victim?: string;
 }
 
-await runProgram(
-  new Command("test:crash")
-    .option(
-      "--runs <count>",
-      "kills, and as many power cuts",
-      positiveNumber,
-      1000,
-    )
-    .option("--seed <number>", "replays a campaign", Number, Date.now() % 1e9)
+await runCampaign(
+  campaignCommand("test:crash", "kills, and as many power cuts")
     .addOption(new Option("--only <disturbance>").choices(DISTURBANCES))
     .addOption(new Option("--victim <orders>").hideHelp())
     .action(async ({ runs, seed, only, victim }: Options) => {

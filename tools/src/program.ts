@@ -21,11 +21,14 @@ function asOneSentence(complaint: string): string {
     .replace(/\. ([A-Z])/, (_, first: string) => `: ${first.toLowerCase()}`);
 }
 
-export async function runProgram(program: Command): Promise<void> {
+export async function runProgram(
+  program: Command,
+  onFailure: (error: unknown) => void = exitWithSentence,
+): Promise<void> {
   for (const command of [program, ...program.commands]) {
     command.showSuggestionAfterError(false).configureOutput({
       outputError: (complaint) => exitWithSentence(asOneSentence(complaint)),
     });
   }
-  await program.parseAsync().catch(exitWithSentence);
+  await program.parseAsync().catch(onFailure);
 }

@@ -3,8 +3,12 @@ import {
   openMemoryDatabase,
   readConfig,
 } from "@ride-tracker/backend";
-import { Command } from "commander";
-import { positiveNumber, printJson, runProgram } from "./program";
+import {
+  campaignCommand,
+  runCampaign,
+  type CampaignOptions,
+} from "./campaignCommand";
+import { printJson } from "./program";
 import { inMemoryStorage, runSyncCampaign } from "./syncCampaign/campaign";
 import { postgresStorage } from "./syncCampaign/postgresStorage";
 
@@ -22,14 +26,13 @@ async function playOnSql(runs: number, seed: number): Promise<void> {
   }
 }
 
-await runProgram(
-  new Command("test:sync")
-    .option("--runs <count>", "scenarios to play", positiveNumber, 1000)
-    .option("--seed <number>", "replays a campaign", Number, Date.now() % 1e9)
-    .action(async ({ runs, seed }: { runs: number; seed: number }) => {
+await runCampaign(
+  campaignCommand("test:sync", "scenarios to play").action(
+    async ({ runs, seed }: CampaignOptions) => {
       const runsOnSql = Math.ceil(runs * SHARE_ON_SQL);
       await runSyncCampaign(runs, seed, inMemoryStorage);
       await playOnSql(runsOnSql, seed);
       printJson({ runs, runsOnSql, seed, failures: 0 });
-    }),
+    },
+  ),
 );

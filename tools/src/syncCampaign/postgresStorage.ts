@@ -6,7 +6,22 @@ import {
 import { randomUUID } from "node:crypto";
 import type { ServerStorage } from "./world";
 
-const SYNC_TABLES = ["records", "ride_files", "sync_commits"] as const;
+/** All but the generated ones. */
+const COLUMNS = {
+  records: [
+    "user_id",
+    "kind",
+    "id",
+    "seq",
+    "deleted",
+    "body",
+    "ledger",
+    "created_at",
+  ],
+  ride_files: ["user_id", "ride_id", "type", "bytes"],
+  sync_commits: ["user_id", "seq", "token"],
+} as const;
+const SYNC_TABLES = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
 
 /** A new account in the backend's database. Its backup is a copy of its rows. */
 export async function postgresStorage(
@@ -23,7 +38,7 @@ export async function postgresStorage(
         SYNC_TABLES.map((table) =>
           db
             .selectFrom(table)
-            .selectAll()
+            .select(COLUMNS[table])
             .where("user_id", "=", userId)
             .execute(),
         ),
