@@ -39,6 +39,6 @@ test("a chosen language words the screens and the calendar, and survives a kill"
   await page.getByText("Даты", { exact: true }).click();
   await expect(page.getByText("пн", { exact: true })).toBeVisible();
   await expect(
-    page.getByRole("dialog").getByText(/^[а-я]+ \d{4}\sг\.$/),
+    page.getByRole("dialog").getByText(/^[А-Я][а-я]+ \d{4}\sг\.$/),
   ).toBeVisible();
 });

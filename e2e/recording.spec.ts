@@ -179,6 +179,21 @@ test("a ride left on Finish comes back with its name, and is saved once", async 
   await expect(text(phone, "To the lake")).toHaveCount(1);
 });
 
+test("the map draws nothing across a pause", async ({ phone }) => {
+  await startRide(phone);
+  await phone.ride(fixesThrough("0,0 100,0"));
+  await button(phone, "Pause").click();
+  await button(phone, "Resume").waitFor();
+  await phone.advanceClock(600_000);
+  await button(phone, "Resume").click();
+  await button(phone, "Pause").waitFor();
+  await phone.ride(fixesThrough("2000,0 2100,0"));
+  await stopRide(phone);
+  await expect.poll(() => trackPixels(phone)).toBeGreaterThan(10);
+  // A line across the whole map would take about a thousand.
+  expect(await trackPixels(phone)).toBeLessThan(200);
+});
+
 test("a simulated ride runs under the live pill, and can be stopped and discarded by keyboard", async ({
   phone,
 }) => {

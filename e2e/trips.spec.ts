@@ -112,6 +112,16 @@ test("trips can be starred, searched and filtered offline", async ({
       timeout: 200,
     });
   }).toPass({ intervals: [100] });
+  // The star does not wait for all these pages to be read again.
+  const starred = await page
+    .getByRole("checkbox", { name: "Favorite", exact: true })
+    .last()
+    .evaluate(async (star) => {
+      star.click();
+      await Promise.resolve();
+      return star.ariaChecked;
+    });
+  expect(starred).toBe("true");
 });
 
 test("a ride's edits work offline, survive a kill and reach the server", async ({

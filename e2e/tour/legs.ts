@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { gpxTrack } from "@ride-tracker/core/testing/gpxFiles";
 import { sensorRide } from "@ride-tracker/core/testing/rides";
 import { fixesStandingAt } from "../support/recording";
@@ -30,6 +31,10 @@ export async function signingUp(tour, backend) {
     ["language"],
   ]) {
     await tour.stop(question, tour.text(`onboarding.questions.${question}`));
+    if (question === "language")
+      await expect(
+        tour.page.getByRole("radio", { checked: true }),
+      ).toBeInViewport();
     if (answer) await tour.page.getByRole("textbox").fill(answer);
     await tour.press("common.continue");
   }

@@ -23,13 +23,15 @@ export function Pill({
   right,
   children,
 }: PropsWithChildren<PillProps>): ReactNode {
-  const { colors, raised } = useTheme();
+  const { colors, dark, raised } = useTheme();
   const { opacity, translateY } = useEntrance(24);
   return (
     <Animated.View
       style={[
         styles.pill,
         raised,
+        // With no shadow, it would melt into the cards below.
+        dark && { borderColor: colors.outline },
         {
           minHeight: height,
           borderRadius: height / 2,

@@ -179,7 +179,12 @@ export function createFormat(
     },
     date(moment, style = "day") {
       const date = new Date(moment ?? NaN);
-      return Number.isNaN(date.getTime()) ? UNKNOWN : dates(style).format(date);
+      if (Number.isNaN(date.getTime())) return UNKNOWN;
+      const text = dates(style).format(date);
+      // A month is only ever a heading, and most languages write it in lower case.
+      return style === "monthYear"
+        ? text[0].toUpperCase() + text.slice(1)
+        : text;
     },
   };
 }

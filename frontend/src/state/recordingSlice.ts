@@ -1,13 +1,16 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Position } from "@ride-tracker/core/geo";
-import type { LiveRide, RideWarning } from "@ride-tracker/core/recorder";
+import type {
+  LiveRide,
+  OutlinePoint,
+  RideWarning,
+} from "@ride-tracker/core/recorder";
 
 /** A mirror of the signed-in account's unfinished ride. The store holds the ride itself. */
 export interface RecordingState {
   /** The store has been asked for an unfinished ride. */
   ready: boolean;
   ride: LiveRide | null;
-  outline: Position[];
+  outline: OutlinePoint[];
   /** The ride was found at launch, and the rider has yet to resume or finish it. */
   recovered: boolean;
   warnings: RideWarning[];

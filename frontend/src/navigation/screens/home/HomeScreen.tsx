@@ -65,7 +65,7 @@ function Standing({
         icon="medal"
         label={monthName}
         detail={text.toNextTier(month)}
-        value={text.tier(month)}
+        value={month.tier ? text.tier(month) : undefined}
         onPress={onPress}
       />
     </RowGroup>

@@ -8,6 +8,7 @@ import {
   type SchemaForm,
 } from "../../../components";
 import { LANGUAGE_NAMES } from "../../../i18n/languages";
+import { phonePreferences } from "../../../i18n/preferences";
 import type { RootParams } from "../../routes";
 
 export type Setting = RootParams["EditSetting"]["setting"];
@@ -72,7 +73,8 @@ export function SettingField({
       );
     }
     case "language": {
-      const options = LANGUAGES.map((value) => ({
+      const own = phonePreferences().language;
+      const options = [...new Set([own, ...LANGUAGES])].map((value) => ({
         value,
         label: LANGUAGE_NAMES[value],
       }));

@@ -70,9 +70,7 @@ export function LivePill(): ReactNode {
         <Dot size={8} color={isMoving(phase) ? "live" : "faint"} />
       )}
       <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={1}>
-          {title}
-        </Text>
+        <Text variant="rowTitle">{title}</Text>
         <Text variant="label" tabular>
           {format.distance(ride.live.distanceM, 2).text}
         </Text>

@@ -9,8 +9,7 @@ export function useOutline(): { track: MapLine[]; position?: Position } {
   return useMemo(() => {
     const track: { points: Position[] }[] = [];
     for (const point of outline) {
-      if ("afterPause" in point || track.length === 0)
-        track.push({ points: [] });
+      if (point.afterPause || track.length === 0) track.push({ points: [] });
       track[track.length - 1].points.push(point);
     }
     return { track, position: outline.at(-1) };

@@ -24,13 +24,14 @@ function MonthHeader({
   addMonth(count: number): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useFormat();
-  const weekday = new Intl.DateTimeFormat(locale, { weekday: "short" });
-  const title = new Intl.DateTimeFormat(locale, {
-    month: "long",
-    year: "numeric",
-    timeZone: "UTC",
-  });
+  const format = useFormat();
+  const weekday = new Intl.DateTimeFormat(format.locale, { weekday: "short" });
+  // The calendar gives a moment in UTC, which may be in another month here.
+  const utc = new Date(month.getTime());
+  const title = format.date(
+    new Date(utc.getUTCFullYear(), utc.getUTCMonth()),
+    "monthYear",
+  );
   return (
     <>
       <View style={styles.row}>
@@ -41,7 +42,7 @@ function MonthHeader({
           onPress={() => addMonth(-1)}
         />
         <Text variant="heading" center style={styles.cell}>
-          {title.format(month.getTime())}
+          {title}
         </Text>
         <RoundButton
           variant="bare"

@@ -1,5 +1,5 @@
 import type { Stored } from "@ride-tracker/core/store";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RoundButton, showToast } from "../../../components";
 import { haptics } from "../../../device/haptics";
@@ -14,20 +14,25 @@ export function FavoriteStar({
 }): ReactNode {
   const { t } = useTranslation();
   const edit = useEditRide(ride.id);
+  // A list scrolled far takes a second to be read again, so a press shows at once.
+  const [pressed, setPressed] = useState<{ on: object; favorite: boolean }>();
+  const { favorite } = pressed?.on === ride ? pressed : ride;
+  const onError = (): void => {
+    setPressed(undefined);
+    showToast(t("trips.changeFailed"));
+  };
   return (
     <RoundButton
       variant={variant}
       role="checkbox"
-      aria-checked={ride.favorite}
+      aria-checked={favorite}
       label={t("trips.favorite")}
-      icon={ride.favorite ? "star" : "star-outline"}
-      color={ride.favorite ? "gold" : "secondary"}
+      icon={favorite ? "star" : "star-outline"}
+      color={favorite ? "gold" : "secondary"}
       onPress={() => {
         haptics.select();
-        edit.mutate(
-          { favorite: !ride.favorite },
-          { onError: () => showToast(t("trips.changeFailed")) },
-        );
+        setPressed({ on: ride, favorite: !favorite });
+        edit.mutate({ favorite: !favorite }, { onError });
       }}
     />
   );
