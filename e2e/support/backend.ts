@@ -28,7 +28,9 @@ export class Backend {
 
   async start() {
     const from = this.output.length;
-    const child = spawn(process.execPath, [await bundleProgram("serve")], {
+    // The setting points the tests at an installed package.
+    const program = process.env.SERVE_PROGRAM ?? (await bundleProgram("serve"));
+    const child = spawn(process.execPath, [program], {
       env: this.env,
     });
     this.#child = child;

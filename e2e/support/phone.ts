@@ -39,6 +39,8 @@ export class Phone {
       hasTouch: true,
       locale: "en-GB",
       timezoneId: "Europe/Berlin",
+      // It would copy the whole app into every fresh profile.
+      serviceWorkers: "block",
       reducedMotion: "reduce",
       permissions: ["geolocation", "notifications", "clipboard-read"],
       ...this.options,
