@@ -7,6 +7,9 @@ import { instant, uuid } from "./values";
 /** Milliseconds since 1970, by editable field. */
 export type Stamps = Record<string, number>;
 
+/** The extra stamp that tells when a field was written on its author's own clock. */
+export const authorStampOf = (field: string): string => `${field}@author`;
+
 /** A record with its fields beside the sync marks. A deleted one has no fields. */
 export interface SyncRecord {
   id: string;

@@ -1,4 +1,5 @@
 import {
+  authorStampOf,
   toInstant,
   type Change,
   type Stamps,
@@ -83,6 +84,14 @@ function judgeCopy(
   if (seen > now + CLOCK_TOLERANCE_MS) return null;
   const stamps = { [field]: Math.max(seen, current + 1) };
   const author = sent.authors?.[field];
+  // One phone's writes are in the order of its own clock, whatever the server made of that.
+  const written = authorStampOf(field);
+  if (
+    author &&
+    author === held.authors?.[field] &&
+    sent.stamps[written] < held.stamps[written]
+  )
+    return null;
   if (field !== PRIVACY_FIELD)
     return seen > current ? { stamps, author } : null;
   if (!sent[field]) {
@@ -144,8 +153,12 @@ export function settle(
     Object.assign(record.stamps, win.stamps);
     if (win.author) authors[field] = win.author;
     else delete authors[field];
+    const written = authorStampOf(field);
+    record.stamps[written] = edited
+      ? edits[field]
+      : (sent.stamps[written] ?? 0);
   }
-  const newest = Math.max(0, ...Object.values(record.stamps));
+  const newest = Math.max(0, ...editable.map((field) => record.stamps[field]));
   if (newest > 0) record.updatedAt = toInstant(newest);
   return { record, ledger };
 }

@@ -1,4 +1,5 @@
 import {
+  authorStampOf,
   KINDS,
   type Change,
   type KindName,
@@ -38,7 +39,11 @@ function keeping(
   return {
     ...(overlay([...kept, "updatedAt"], local, remote) as SyncRecord),
     // A stamp says what the edit replaced, so a newer one must not slip under it.
-    stamps: overlay(kept, local.stamps, remote.stamps),
+    stamps: overlay(
+      [...kept, ...kept.map(authorStampOf)],
+      local.stamps,
+      remote.stamps,
+    ),
     authors: overlay(kept, local.authors, remote.authors),
   };
 }

@@ -136,3 +136,38 @@ test("after a restore, a slow phone still overwrites its own edit whose reply it
   await syncAll(a, b);
   expect((await b.ride(id)).name).toBe("Second");
 });
+
+test("an edit from before a phone's clock was set back does not beat a later one", async () => {
+  const { twoPhones, syncAll, wait } = syncWorld();
+  const { a, b, id } = await twoPhones(YEAR_MS);
+  await a.edit(id, { name: "Earlier" });
+  await wait(60_000);
+  await b.edit(id, { name: "Later" });
+  await wait(60_000);
+  a.skewMs = 0;
+  await syncAll(b, a);
+  expect([await a.ride(id), await b.ride(id)]).toMatchObject([
+    { name: "Later" },
+    { name: "Later" },
+  ]);
+});
+
+test("after a restore, another phone's copy does not undo what its author has since changed", async () => {
+  const { newPhone, repository, server, syncAll, wait } = syncWorld();
+  const [a, b] = [await newPhone(), await newPhone()];
+  const restore = repository.backUp();
+  a.carry = (request) =>
+    server.transport(request).then(() => Promise.reject(new Error("lost")));
+  const id = await a.save();
+  await a.sync().catch(() => {});
+  await a.edit(id, { isPublic: true });
+  await a.sync().catch(() => {});
+  await b.sync();
+  await wait(60_000);
+  await a.edit(id, { name: "Later", isPublic: false });
+
+  restore();
+  Object.assign(a, { carry: server.transport, skewMs: YEAR_MS });
+  await syncAll(a, b);
+  expect(await b.ride(id)).toMatchObject({ name: "Later", isPublic: false });
+});
