@@ -7,9 +7,8 @@ import {
 import { CHAIN, ROAD_BIKE } from "@ride-tracker/core/testing/garage";
 import { expect, test } from "./support/fixtures";
 import { fixesThrough, saveRide, startRide } from "./support/recording";
-import { openTab, press, RIDER, signUp } from "./support/rider";
+import { field, openTab, press, RIDER, signUp } from "./support/rider";
 
-const field = (page, name) => page.getByRole("textbox", { name });
 const button = (page, name) => page.getByRole("button", { name });
 const chainBar = (page) =>
   page.getByRole("progressbar", { name: "Wear: Chain" });

@@ -5,10 +5,16 @@ import { fitFile } from "@ride-tracker/core/testing/fitFiles";
 import { gpx, gpxTrack } from "@ride-tracker/core/testing/gpxFiles";
 import { sensorRide } from "@ride-tracker/core/testing/rides";
 import { expect, test } from "./support/fixtures";
-import { chooseFile, openTab, press, RIDER, signUp } from "./support/rider";
+import {
+  cards,
+  chooseFile,
+  openTab,
+  press,
+  RIDER,
+  signUp,
+} from "./support/rider";
 
 const points = sensorRide(600);
-const cards = (page) => page.getByTestId("trip-card");
 
 async function openImport(page) {
   await openTab(page, "Trips");

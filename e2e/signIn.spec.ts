@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import {
+  field,
   RIDER,
   openTab,
   press,
@@ -7,8 +8,6 @@ import {
   signUp,
   skipPermissions,
 } from "./support/rider";
-
-const field = (page, name) => page.getByRole("textbox", { name });
 
 test("check 1: a new account's Home shows the empty state and a 30 km goal", async ({
   phone,

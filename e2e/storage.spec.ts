@@ -6,7 +6,7 @@ import { openTab, press, signUp } from "./support/rider";
 async function signOut(page) {
   await openTab(page, "Profile");
   await press(page, "Sign out");
-  await page.getByRole("button", { name: "Sign out" }).last().click();
+  await press(page.getByRole("alertdialog"), "Sign out");
 }
 
 test("a stored session survives a kill and opens offline", async ({

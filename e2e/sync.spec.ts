@@ -1,9 +1,7 @@
 import { cpSync, readFileSync, rmSync } from "node:fs";
 import { expect, test } from "./support/fixtures";
 import { fixesThrough, saveRide, startRide } from "./support/recording";
-import { openTab, press, RIDER, signUp } from "./support/rider";
-
-const cards = (page) => page.getByTestId("trip-card");
+import { cards, openTab, press, RIDER, signUp } from "./support/rider";
 
 async function record(phone, name) {
   await openTab(phone.page, "Home");

@@ -2,9 +2,7 @@ import { addBike } from "@ride-tracker/core/garage";
 import { rollingTrack, saveTrips } from "@ride-tracker/core/testing/trips";
 import { readFileSync } from "node:fs";
 import { expect, test } from "./support/fixtures";
-import { openTab, press, RIDER, signUp } from "./support/rider";
-
-const cards = (page) => page.getByTestId("trip-card");
+import { cards, openTab, press, RIDER, signUp } from "./support/rider";
 
 async function openTripsWith(phone, backend, seed, rider) {
   await backend.onOtherPhone(RIDER, seed);

@@ -2,6 +2,9 @@ import { expect } from "@playwright/test";
 
 export const RIDER = "rider@example.com";
 
+export const field = (page, name) => page.getByRole("textbox", { name });
+export const cards = (page) => page.getByTestId("trip-card");
+
 export function press(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   text: { flex: 1 },
-  action: { alignSelf: "center", maxWidth: "38%" },
+  action: { alignSelf: "center", maxWidth: "45%" },
 });
