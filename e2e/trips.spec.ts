@@ -173,7 +173,9 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
   backend,
 }) => {
   const { page } = phone;
-  await openTripsWith(phone, backend, (store) => saveTrips(store, [{}]));
+  await openTripsWith(phone, backend, (store) =>
+    saveTrips(store, [{ avgPowerW: null }]),
+  );
   await expect(cards(page)).toHaveCount(1);
   await phone.setOffline(true);
   await cards(page).click();
