@@ -1,4 +1,4 @@
-import { renameSync, rmSync } from "node:fs";
+import { mkdirSync, renameSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { buildServiceWorker } from "./buildServiceWorker.js";
@@ -21,10 +21,13 @@ export async function buildWebIfStale() {
   if (!isStale("frontend/dist/index.html", SOURCES)) return;
   // Built aside, so that an interrupted build never passes for a finished one.
   const unfinished = join(frontend, ".expo", "unfinished");
+  // Metro caches in the temporary folder, where another user's cache would be read-only.
+  const TMPDIR = join(frontend, ".expo", "tmp");
+  mkdirSync(TMPDIR, { recursive: true });
   runOrExit(
     "npx",
     ["expo", "export", "--platform", "web", "--output-dir", ".expo/unfinished"],
-    { cwd: frontend, env: { EXPO_PUBLIC_SIMULATOR: "1" } },
+    { cwd: frontend, env: { EXPO_PUBLIC_SIMULATOR: "1", TMPDIR } },
   );
   await buildServiceWorker(unfinished);
   rmSync(join(frontend, "dist"), { recursive: true, force: true });
