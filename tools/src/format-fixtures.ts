@@ -8,8 +8,7 @@ import {
 import { ApiClient, fixedToken } from "@ride-tracker/core/api";
 import { syncOnce } from "@ride-tracker/core/sync";
 import { Command } from "commander";
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { packFolder } from "./formatFixtures/archive";
 import { contentsOf } from "./formatFixtures/contents";
@@ -21,9 +20,10 @@ import {
 } from "./formatFixtures/rider";
 import { openStoreIn } from "./nodeStore";
 import { runProgram } from "./program";
+import { makeTemporaryFolder } from "./temporaryFolder";
 
 /** Leaves a phone store and an embedded server database in `folder`, and says what they hold. */
-async function liveALittle(folder: string): Promise<object> {
+async function writeStoredData(folder: string): Promise<object> {
   const config = readConfig({
     DATA_DIR: join(folder, "server"),
     PUBLIC_URL: "https://rides.example.org",
@@ -66,10 +66,10 @@ await runProgram(
     .argument("<dir>", "a new folder, named after the release")
     .action(async (output: string) => {
       mkdirSync(output);
-      const folder = mkdtempSync(join(tmpdir(), "ride-fixtures-"));
-      const expected = await liveALittle(folder);
+      const { path: folder, remove } = makeTemporaryFolder();
+      const expected = await writeStoredData(folder);
       writeFileSync(join(output, "data.tar.br"), packFolder(folder));
       writeFileSync(join(output, "expected.json"), JSON.stringify(expected));
-      rmSync(folder, { recursive: true });
+      remove();
     }),
 );

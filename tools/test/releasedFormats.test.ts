@@ -1,0 +1,89 @@
+import { injectTransport, openDatabase } from "@ride-tracker/backend";
+import { startBackend } from "@ride-tracker/backend/testing/backend";
+import { temporaryDir } from "@ride-tracker/core/testing/folders";
+import { ApiClient, fixedToken } from "@ride-tracker/core/api";
+import { Recorder } from "@ride-tracker/core/recorder";
+import { countOwed, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
+import { openTestStore } from "@ride-tracker/core/testing/stores";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { expect, onTestFinished, test } from "vitest";
+import { unpackFolder } from "../src/formatFixtures/archive";
+import { contentsOf } from "../src/formatFixtures/contents";
+import { RIDE_SECONDS, recordRide, rideOn } from "../src/formatFixtures/rider";
+import { openStoreIn } from "../src/nodeStore";
+
+// These files are what riders and operators have on disk. Never rewrite one: add a migration.
+const RELEASES = join(import.meta.dirname, "releases");
+const eachRelease = test.each(readdirSync(RELEASES));
+
+async function openRelease(version) {
+  const folder = temporaryDir();
+  unpackFolder(readFileSync(join(RELEASES, version, "data.tar.br")), folder);
+  const expected = JSON.parse(
+    readFileSync(join(RELEASES, version, "expected.json"), "utf8"),
+  );
+  return { folder, expected, store: await openStoreIn(join(folder, "phone")) };
+}
+
+eachRelease(
+  "the phone store of %s opens whole, and its unfinished ride carries on",
+  async (version) => {
+    const { store, expected } = await openRelease(version);
+    expect(await contentsOf(store)).toMatchObject(expected.phone);
+
+    const recorder = await Recorder.open(store);
+    expect(recorder.ride()).toMatchObject({
+      status: "recording",
+      pointCount: RIDE_SECONDS / 2,
+    });
+    await rideOn(recorder, RIDE_SECONDS / 2, RIDE_SECONDS);
+    const resumed = await store.get(
+      "ride",
+      await recorder.save({ name: "Resumed" }),
+    );
+    const undisturbed = await store.get(
+      "ride",
+      await recordRide(store, 1, "Undisturbed"),
+    );
+    expect(resumed.pointCount).toBe(RIDE_SECONDS);
+    expect(resumed.distanceM / undisturbed.distanceM).toBeCloseTo(1, 2);
+  },
+);
+
+eachRelease(
+  "the server database of %s opens whole, with its session and links, and takes what the phone owes",
+  async (version) => {
+    const { folder, store, expected } = await openRelease(version);
+    const db = await openDatabase({ dataDir: join(folder, "server") });
+    onTestFinished(() => db.destroy());
+    const backend = await startBackend(db);
+    backend.clock.now = expected.writtenAt;
+    const { accessToken } = (
+      await backend.request("POST", "/auth/refresh", {
+        refreshToken: expected.refreshToken,
+      })
+    ).json();
+    const api = new ApiClient(
+      injectTransport(backend.app),
+      fixedToken(accessToken),
+    );
+    expect(
+      (await backend.request("GET", `/r/${expected.publicRide.id}`)).json(),
+    ).toMatchObject(expected.publicRide);
+
+    const newPhone = await openTestStore();
+    async function contentsOnServer() {
+      await syncOnce(newPhone, api);
+      for (const { id } of await newPhone.list("ride"))
+        await loadRideTrack(newPhone, api, id);
+      return contentsOf(newPhone);
+    }
+    expect(await contentsOnServer()).toMatchObject(expected.synced);
+
+    await syncOnce(store, api);
+    expect(Object.values(await countOwed(store))).toEqual([0, 0, 0, 0]);
+    expect(await contentsOnServer()).toEqual(await contentsOf(store));
+    expect((await contentsOf(newPhone)).files).toEqual(expected.phone.files);
+  },
+);
