@@ -1,4 +1,5 @@
 import type { Sql } from "./database";
+import { placeholdersFor } from "./statements";
 
 /** A ride's encoded track, and the FIT file that it was imported from. */
 export type RideFileType = "track" | "original";
@@ -28,8 +29,11 @@ export function writeRideFile(
   ]);
 }
 
-export function deleteRideFiles(sql: Sql, rideId: string): Promise<void> {
-  return sql.run("DELETE FROM ride_files WHERE ride_id = ?", [rideId]);
+export function deleteRideFiles(sql: Sql, rideIds: string[]): Promise<void> {
+  return sql.run(
+    `DELETE FROM ride_files WHERE ride_id IN ${placeholdersFor(rideIds)}`,
+    rideIds,
+  );
 }
 
 export async function listRideFiles(

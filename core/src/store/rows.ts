@@ -1,7 +1,15 @@
-import type { Change, ErrorReply, FieldsOf, KindName, Ride } from "../contract";
+import type {
+  Change,
+  ErrorReply,
+  FieldsOf,
+  KindName,
+  Ride,
+  SyncRecord,
+} from "../contract";
 import type { Sql, SqlValue } from "./database";
 import { deleteRideFiles } from "./rideFiles";
-import { indexRide, unindexRide } from "./rideIndex";
+import { indexRides, unindexRides } from "./rideIndex";
+import { placeholdersFor, replaceRows } from "./statements";
 
 /** A ride that is still being recorded is `local`, and not yet a record. */
 export type SyncState = "pending" | "synced" | "failed";
@@ -39,36 +47,65 @@ export async function selectRows(
   }));
 }
 
+/** By id. Takes at most a page of ids. */
+export async function readRows(
+  sql: Sql,
+  kind: KindName,
+  ids: string[],
+): Promise<Map<string, RecordRow>> {
+  const rows = await selectRows(
+    sql,
+    `WHERE kind = ? AND id IN ${placeholdersFor(ids)}`,
+    [kind, ...ids],
+  );
+  return new Map(rows.map((row) => [row.record.id, row]));
+}
+
 export async function readRow(
   sql: Sql,
   kind: KindName,
   id: string,
 ): Promise<RecordRow | undefined> {
-  return (await selectRows(sql, "WHERE kind = ? AND id = ?", [kind, id]))[0];
+  return (await readRows(sql, kind, [id])).get(id);
 }
 
-export async function writeRow(
+/** Takes at most a page of rows. */
+export async function writeRows(
+  sql: Sql,
+  kind: KindName,
+  rows: RecordRow[],
+): Promise<void> {
+  await replaceRows(
+    sql,
+    "records",
+    rows.map(({ record, syncState, refusal, edits }) => [
+      kind,
+      record.id,
+      Number(record.deleted),
+      syncState,
+      refusal && JSON.stringify(refusal),
+      JSON.stringify(edits),
+      JSON.stringify(record),
+    ]),
+  );
+  if (kind !== "ride") return;
+  const rides = rows.map(({ record }) => record as SyncRecord & Ride);
+  await indexRides(
+    sql,
+    rides.filter(({ deleted }) => !deleted),
+  );
+  const deletedIds = rides.filter(({ deleted }) => deleted).map(({ id }) => id);
+  if (deletedIds.length === 0) return;
+  await unindexRides(sql, deletedIds);
+  await deleteRideFiles(sql, deletedIds);
+}
+
+export function writeRow(
   sql: Sql,
   kind: KindName,
   row: RecordRow,
 ): Promise<void> {
-  const { record } = row;
-  await sql.run("INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?)", [
-    kind,
-    record.id,
-    Number(record.deleted),
-    row.syncState,
-    row.refusal && JSON.stringify(row.refusal),
-    JSON.stringify(row.edits),
-    JSON.stringify(record),
-  ]);
-  if (kind !== "ride") return;
-  if (record.deleted) {
-    await unindexRide(sql, record.id);
-    await deleteRideFiles(sql, record.id);
-  } else {
-    await indexRide(sql, record.id, record as unknown as Ride);
-  }
+  return writeRows(sql, kind, [row]);
 }
 
 export function toStored<K extends KindName>({

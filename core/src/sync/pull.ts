@@ -7,7 +7,7 @@ import {
   type History,
   type KindName,
 } from "../contract";
-import { readRow, writeRow, type Store } from "../store";
+import { readRows, writeRows, type Store } from "../store";
 import { advanceBookmark, readBookmark } from "./bookmark";
 import { afterPull } from "./reconcile";
 
@@ -41,13 +41,18 @@ async function pullKind(
       return page;
     }
     await store.database.transaction(async (sql) => {
-      for (const remote of page.records) {
-        await writeRow(
-          sql,
-          kind,
-          afterPull(kind, await readRow(sql, kind, remote.id), remote),
-        );
-      }
+      const local = await readRows(
+        sql,
+        kind,
+        page.records.map(({ id }) => id),
+      );
+      await writeRows(
+        sql,
+        kind,
+        page.records.map((remote) =>
+          afterPull(kind, local.get(remote.id), remote),
+        ),
+      );
       await advanceBookmark(sql, page, { [kind]: page.cursor });
     });
     store.announce({ kinds: [kind], origin: "sync" });

@@ -15,6 +15,7 @@ import {
   listRideFiles,
   readRideFile,
   readRow,
+  readRows,
   readSetting,
   writeRow,
   writeSetting,
@@ -168,11 +169,11 @@ export class Push {
   private requestFor(kind: KindName, ids: string[]): Promise<PushRequest> {
     const { environment } = this.store;
     return this.store.database.read(async (sql) => {
-      const changes: Change[] = [];
-      for (const id of ids) {
-        const row = await readRow(sql, kind, id);
-        if (row) changes.push({ record: row.record, edits: row.edits });
-      }
+      const rows = await readRows(sql, kind, ids);
+      const changes = [...rows.values()].map(({ record, edits }) => ({
+        record,
+        edits,
+      }));
       let phoneId = await readSetting<string>(sql, "phoneId");
       if (!phoneId)
         await writeSetting(sql, "phoneId", (phoneId = environment.newId()));
