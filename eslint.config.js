@@ -40,7 +40,8 @@ const shownToRider = `:matches(${[
   "CallExpression[callee.name=showToast]",
 ]})`;
 const choice = ":matches(ConditionalExpression, LogicalExpression)";
-const words = ":matches(Literal[value=/\\p{L}/u], TemplateLiteral:has(> TemplateElement[value.cooked=/\\p{L}/u]))";
+const words =
+  ":matches(Literal[value=/\\p{L}/u], TemplateLiteral:has(> TemplateElement[value.cooked=/\\p{L}/u]))";
 const untranslatedText = [
   "JSXText[value=/\\p{L}/u]",
   `${shownToRider} > ${words}`,

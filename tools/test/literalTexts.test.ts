@@ -26,7 +26,7 @@ test.each([
   "<Section note={`${count} rides`} />",
   '<Notice actions={[{ label: "Retry" }]} />',
   'confirm({ title: "Delete?" })',
-  'notify({ body: `${count} rides` })',
+  "notify({ body: `${count} rides` })",
   'showToast("Saved")',
 ])("the linter refuses the untranslated text in %s", async (expression) => {
   expect(await complaintsAbout(expression)).toEqual([

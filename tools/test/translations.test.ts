@@ -46,7 +46,9 @@ describe.each(["frontend", "backend"])("the %s's texts", (workspace) => {
     (code) => {
       const texts = textsIn(code);
       expect(
-        Object.fromEntries(texts.map(([key, text]) => [key, variablesOf(text)])),
+        Object.fromEntries(
+          texts.map(([key, text]) => [key, variablesOf(text)]),
+        ),
       ).toEqual(Object.fromEntries(neededBy(code, english)));
       expect(texts.filter(([, text]) => !text.trim())).toEqual([]);
     },

@@ -9,7 +9,12 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 import type { Context } from "../context";
 import { notFound } from "../http/errors";
-import { pageLanguage, sendPage, wantsPage, type LinkPreview } from "../http/webPage";
+import {
+  pageLanguage,
+  sendPage,
+  wantsPage,
+  type LinkPreview,
+} from "../http/webPage";
 import { translatorFor } from "../i18n";
 import { readPublicProfile, readSharedRide } from "../service/publicPages";
 import type { App } from "./types";

@@ -50,7 +50,10 @@ export async function sendPage(
   config: Config,
   preview?: LinkPreview,
 ): Promise<never> {
-  const html = (await readFile(indexPage(config), "utf8")).replace('<html lang="en"', `<html lang="${pageLanguage(reply.request)}"`);
+  const html = (await readFile(indexPage(config), "utf8")).replace(
+    '<html lang="en"',
+    `<html lang="${pageLanguage(reply.request)}"`,
+  );
   return reply
     .type("text/html; charset=utf-8")
     .send(preview ? withPreview(html, preview) : html) as never;
