@@ -67,7 +67,7 @@ function judgeEdit(
   }
   // Going private always wins, and dates from its arrival so that no older copy outranks it.
   return {
-    stamps: { [field]: current > 0 ? Math.max(stamp, now) : stamp },
+    stamps: { [field]: Math.max(stamp, now) },
     author: sawCurrent ? author : undefined,
   };
 }

@@ -171,3 +171,26 @@ test("after a restore, another phone's copy does not undo what its author has si
   await syncAll(a, b);
   expect(await b.ride(id)).toMatchObject({ name: "Later", isPublic: false });
 });
+
+test("going private wins when a restored server first hears of the ride through that edit", async () => {
+  const { newPhone, syncAll, repository, server, wait } = syncWorld();
+  const restore = repository.backUp();
+  const [a, b] = [await newPhone(YEAR_MS), await newPhone()];
+  const id = await a.save();
+  a.carry = (request) =>
+    server.transport(request).then(() => Promise.reject(new Error("reset")));
+  await expect(a.sync()).rejects.toThrow();
+  await b.sync();
+  await wait(1000);
+  await b.edit(id, { isPublic: true });
+  await b.sync();
+  await wait(1000);
+  await a.edit(id, { isPublic: true });
+  await a.edit(id, { isPublic: false });
+  a.skewMs = 0;
+  a.carry = server.transport;
+  restore();
+  await wait(1000);
+  await syncAll(a, b);
+  expect((await b.ride(id)).isPublic).toBe(false);
+});
