@@ -6,7 +6,10 @@ import {
   type SyncRecord,
 } from "../contract";
 
-/** Each phone's latest edit of a record that was judged; one sent again is skipped. */
+/**
+ * Each phone's latest edit of a record that was judged; one sent again is skipped. After a
+ * restore it also has, by phone and field, the edits that other phones show to have been judged.
+ */
 export type Ledger = Record<string, number>;
 
 export interface Settled {
@@ -38,6 +41,37 @@ interface Win {
 const onServerClock = (time: number, { aheadMs, now }: Sender): number =>
   Math.max(0, Math.min(time - aheadMs, now));
 
+const judgedUpTo = (ledger: Ledger, author: string, field: string): number =>
+  Math.max(ledger[author] ?? 0, ledger[`${author} ${field}`] ?? 0);
+
+/** Going private is left out: judging that again can only make a record private. */
+function noteJudgedElsewhere(
+  ledger: Ledger,
+  sent: SyncRecord,
+  field: string,
+): void {
+  const author = sent.authors?.[field];
+  const written = sent.stamps[authorStampOf(field)];
+  if (
+    author &&
+    field !== PRIVACY_FIELD &&
+    written > judgedUpTo(ledger, author, field)
+  )
+    ledger[`${author} ${field}`] = written;
+}
+
+/**
+ * Above 0 if one phone wrote the field of both, and that of `a` later. Its own clock orders its
+ * writes, whatever the server made of that. `NaN` if they are not one phone's.
+ */
+function writtenAfter(a: SyncRecord, b: SyncRecord, field: string): number {
+  const author = a.authors?.[field];
+  const written = authorStampOf(field);
+  return author && author === b.authors?.[field]
+    ? a.stamps[written] - b.stamps[written]
+    : NaN;
+}
+
 /** An edit wins over what its phone had seen, and otherwise by being newer. */
 function judgeEdit(
   field: string,
@@ -46,10 +80,13 @@ function judgeEdit(
   sender: Sender,
 ): Win | null {
   const { phoneId: author, now } = sender;
-  if (edits[field] <= (held.ledger[author] ?? 0)) return null;
+  if (edits[field] <= judgedUpTo(held.ledger, author, field)) return null;
   const current = held.record.stamps[field] ?? 0;
   const seen = sent.stamps[field] ?? 0;
-  const sawCurrent = seen >= current || held.record.authors?.[field] === author;
+  const sawCurrent =
+    seen >= current ||
+    held.record.authors?.[field] === author ||
+    writtenAfter(sent, held.record, field) >= 0;
   const time = onServerClock(edits[field], sender);
   const stamp = Math.max(time, current + 1, Math.min(seen + 1, now));
 
@@ -84,14 +121,7 @@ function judgeCopy(
   if (seen > now + CLOCK_TOLERANCE_MS) return null;
   const stamps = { [field]: Math.max(seen, current + 1) };
   const author = sent.authors?.[field];
-  // One phone's writes are in the order of its own clock, whatever the server made of that.
-  const written = authorStampOf(field);
-  if (
-    author &&
-    author === held.authors?.[field] &&
-    sent.stamps[written] < held.stamps[written]
-  )
-    return null;
+  if (writtenAfter(held, sent, field) > 0) return null;
   if (field !== PRIVACY_FIELD)
     return seen > current ? { stamps, author } : null;
   if (!sent[field]) {
@@ -143,6 +173,7 @@ export function settle(
     const win = edited
       ? judgeEdit(field, before, change, sender)
       : judgeCopy(field, before.record, sent, sender.now);
+    noteJudgedElsewhere(ledger, sent, field);
     if (edited)
       ledger[sender.phoneId] = Math.max(
         ledger[sender.phoneId] ?? 0,

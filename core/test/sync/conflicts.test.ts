@@ -194,3 +194,21 @@ test("going private wins when a restored server first hears of the ride through 
   await syncAll(a, b);
   expect((await b.ride(id)).isPublic).toBe(false);
 });
+
+test("after a restore, an edit that is sent again does not undo one made over it", async () => {
+  const { newPhone, syncAll, repository, server } = syncWorld();
+  const restore = repository.backUp();
+  const [a, slow] = [await newPhone(), await newPhone(-YEAR_MS)];
+  const id = await a.save();
+  a.carry = (request) =>
+    server.transport(request).then(() => Promise.reject(new Error("reset")));
+  await expect(a.sync()).rejects.toThrow();
+  a.carry = server.transport;
+  await slow.sync();
+  restore();
+  await slow.sync();
+  await a.sync();
+  await slow.edit(id, { name: "Renamed" });
+  await syncAll(slow, a);
+  expect((await a.ride(id)).name).toBe("Renamed");
+});
