@@ -1,15 +1,14 @@
 import { simplifyLine, type Position } from "../geo";
 import { sum } from "../numbers";
-import { MINUTE_MS } from "../ride";
+import { breaksIn, MINUTE_MS } from "../ride";
 import type { TrackPoint } from "../track";
 import { closestApproachM, hiddenCenter, HIDDEN_RADIUS_M } from "./circles";
 
 const TOLERANCE_M = 3;
 const MAX_POINTS = 2000;
 const MAX_LINES = 200;
-
-const isRidden = (from: TrackPoint, to: TrackPoint): boolean =>
-  !to.afterPause && to.t - from.t <= 10 * MINUTE_MS;
+/** A longer gap may be bridged, but can as well lead to a stray fix, away from the rider's door. */
+const LONGEST_SHOWN_GAP_MS = 10 * MINUTE_MS;
 
 /** The runs of `line` that are left when the steps that fail `keeps` are taken out. */
 function runsOf<P>(
@@ -41,7 +40,11 @@ export function visibleLines(
   track: readonly TrackPoint[],
   secret: string,
 ): Position[][] {
-  const ridden = runsOf(track, isRidden);
+  const breaks = breaksIn(track);
+  const ridden = runsOf(
+    track,
+    (from, to) => !breaks.has(to) && to.t - from.t <= LONGEST_SHOWN_GAP_MS,
+  );
   if (ridden.length === 0) return [];
   // The track may begin or end with a stray fix, far from where the riding did.
   const ends = new Set([

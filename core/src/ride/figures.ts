@@ -2,7 +2,6 @@ import { toInstant, type RideFigures, type Split } from "../contract";
 import type { TrackPoint } from "../track";
 import { averagePower, calories } from "./energy";
 import { addPoint, startMetrics, type MetricsState } from "./metrics";
-import { MEMORY_MS } from "./motion";
 import { averageOf, splitBetween, wholeSeconds } from "./totals";
 import { kmhOver } from "./units";
 
@@ -21,21 +20,18 @@ export interface LiveReadings {
 
 const hundredths = (value: number): number => Math.round(value * 100) / 100;
 
-/** Give `now`, on the points' clock, for a silent receiver to read as a stop. */
-export function liveReadings(state: MetricsState, now?: number): LiveReadings {
-  const { totals, motion, endedAt } = state;
-  const silent =
-    now !== undefined && endedAt !== null && now - endedAt >= MEMORY_MS;
+export function liveReadings(state: MetricsState): LiveReadings {
+  const { totals, motion } = state;
   return {
     distanceM: Math.round(totals.distanceM),
     movingSec: wholeSeconds(totals.movingMs),
     ascentM: state.climb.readings > 0 ? Math.round(totals.ascentM) : null,
-    speedKmh: silent ? null : motion.autoPaused ? 0 : motion.speedKmh,
+    speedKmh: motion.autoPaused ? 0 : motion.speedKmh,
     avgKmh:
       totals.movingMs > 0
         ? hundredths(kmhOver(totals.distanceM, totals.movingMs))
         : 0,
-    autoPaused: motion.autoPaused || silent,
+    autoPaused: motion.autoPaused,
   };
 }
 

@@ -8,6 +8,7 @@ export {
   type JumpFilterState,
 } from "./jumps";
 export { addPoint, startMetrics, type MetricsState } from "./metrics";
+export { breaksIn, forEachRiddenStep, type SkippedGaps } from "./motion";
 export * from "./series";
 export * from "./units";
 export * from "./zones";

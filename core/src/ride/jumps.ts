@@ -13,14 +13,14 @@ const MAX_FALSE_START_POINTS = 120;
 const FALSE_START_JUMP_M = 1000;
 
 /** Plain JSON of bounded size. */
-export interface JumpFilterState {
-  last: TrackPoint | null;
-  held: TrackPoint[];
+export interface JumpFilterState<P extends TrackPoint = TrackPoint> {
+  last: P | null;
+  held: P[];
   /** A dropped point was the first after a pause, so the next one takes its place. */
   pauseOwed: boolean;
 }
 
-export function startJumpFilter(): JumpFilterState {
+export function startJumpFilter<P extends TrackPoint>(): JumpFilterState<P> {
   return { last: null, held: [], pauseOwed: false };
 }
 
@@ -33,7 +33,7 @@ function canReach(from: TrackPoint, to: TrackPoint): boolean {
 }
 
 /** The candidates that lead up to the newest of them without a jump. */
-function agreeingRun(candidates: readonly TrackPoint[]): TrackPoint[] {
+function agreeingRun<P extends TrackPoint>(candidates: readonly P[]): P[] {
   const run = candidates.slice(-1);
   for (let index = candidates.length - 2; index >= 0; index--) {
     if (canReach(candidates[index], run[0])) run.unshift(candidates[index]);
@@ -41,8 +41,11 @@ function agreeingRun(candidates: readonly TrackPoint[]): TrackPoint[] {
   return run;
 }
 
-function release(state: JumpFilterState, run: TrackPoint[]): TrackPoint[] {
-  const released: TrackPoint[] = [];
+function release<P extends TrackPoint>(
+  state: JumpFilterState<P>,
+  run: P[],
+): P[] {
+  const released: P[] = [];
   for (const point of state.held) {
     state.pauseOwed ||= point.afterPause;
     if (!run.includes(point)) continue;
@@ -59,10 +62,10 @@ function release(state: JumpFilterState, run: TrackPoint[]): TrackPoint[] {
  * Returns the points now believed: usually this one, none while it is in doubt,
  * or several once later fixes have agreed with it.
  */
-export function filterJumps(
-  state: JumpFilterState,
-  point: TrackPoint,
-): TrackPoint[] {
+export function filterJumps<P extends TrackPoint>(
+  state: JumpFilterState<P>,
+  point: P,
+): P[] {
   const { last, held } = state;
   const stepM = last ? metersBetween(last, point) : Infinity;
   const inReach = last !== null && isPossibleStep(stepM, point.t - last.t);
@@ -84,7 +87,9 @@ export function filterJumps(
 }
 
 /** At the end of a ride: the held points that nothing speaks against. */
-export function flushJumpFilter(state: JumpFilterState): TrackPoint[] {
+export function flushJumpFilter<P extends TrackPoint>(
+  state: JumpFilterState<P>,
+): P[] {
   const { last, held } = state;
   return release(
     state,

@@ -53,8 +53,8 @@ export function startMetrics(): MetricsState {
   };
 }
 
-export function readingMs(from: TrackPoint, to: TrackPoint): number {
-  return Math.min(to.t - from.t, MAX_READING_MS);
+export function readingMs(stepMs: number): number {
+  return Math.min(stepMs, MAX_READING_MS);
 }
 
 function noteSpeed(
@@ -79,10 +79,10 @@ function countStep(
   from: TrackPoint,
   to: TrackPoint,
   meters: number,
+  ms: number,
   finished: Split[],
 ): void {
   const { totals, climb } = state;
-  const ms = to.t - from.t;
   const splitEndM = state.splitStart.distanceM + SPLIT_M;
   const before = totals.distanceM + meters >= splitEndM ? { ...totals } : null;
 
@@ -95,7 +95,7 @@ function countStep(
   totals.distanceM += meters;
   totals.movingMs += ms;
   totals.ascentM = climb.ascentM;
-  const sensorMs = readingMs(from, to);
+  const sensorMs = readingMs(ms);
   if (to.hr !== null) {
     totals.hrSum += to.hr * sensorMs;
     totals.hrMs += sensorMs;
@@ -123,8 +123,8 @@ export function addPoint(state: MetricsState, point: TrackPoint): Split[] {
     state.maxHr = point.hr;
   const { topSpeed } = state;
   topSpeed.deviceKmh = Math.max(topSpeed.deviceKmh, deviceKmh(point) ?? 0);
-  advance(state.motion, point, (from, to, meters) =>
-    countStep(state, from, to, meters, finished),
+  advance(state.motion, point, (from, to, meters, ms) =>
+    countStep(state, from, to, meters, ms, finished),
   );
   return finished;
 }

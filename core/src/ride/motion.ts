@@ -1,23 +1,30 @@
 import { metersBetween } from "../geo";
 import type { TrackPoint } from "../track";
+import { bridgedMs, MAX_BRIDGE_MS, type Pace } from "./gaps";
 import { IMPOSSIBLE_KMH, isPossibleStep } from "./jumps";
 import { extendStride, startStride, type Stride } from "./stride";
-import { KMH_PER_MS, kmhOver, MINUTE_MS, SECOND_MS } from "./units";
+import { KMH_PER_MS, kmhOver, metersAt, SECOND_MS } from "./units";
 
 const HOLD_BELOW_KMH = 2;
 const RESUME_ABOVE_KMH = 4;
 const AUTO_PAUSE_AFTER_MS = 5 * SECOND_MS;
 const GAP_MS = 5 * SECOND_MS;
-const MAX_BRIDGE_MS = 10 * MINUTE_MS;
-const MAX_BRIDGE_KMH = 80;
+/** A slow gap that ends nearer than this led nowhere. */
+const GROUND_M = 100;
 /** Over less time than this, drift reads as riding. */
 const SPEED_WINDOW_MS = 4 * SECOND_MS;
-export const MEMORY_MS = 8 * SECOND_MS;
+const MEMORY_MS = 8 * SECOND_MS;
 /** Denser points add nothing but noise, and would let `recent` grow. */
 const MIN_STEP_MS = 400;
 
+/** The gaps that covered ground and were not bridged, and their length in a straight line. */
+export interface SkippedGaps {
+  count: number;
+  distanceM: number;
+}
+
 /** Tells riding from standing. */
-export interface Motion {
+export interface Motion extends Pace {
   /** The last few seconds of points since the last break, oldest first. */
   recent: TrackPoint[];
   /** The time up to which riding has been counted. */
@@ -25,14 +32,17 @@ export interface Motion {
   /** `null` after a break. */
   stride: Stride | null;
   autoPaused: boolean;
-  speedKmh: number | null;
+  /** How often the line has broken, for a pause, a gap or a jump. */
+  breaks: number;
+  skipped: SkippedGaps;
 }
 
-/** Receives each stretch that counts as riding, in order. */
+/** Receives each step that counts as riding, in order. `ms` is its moving time. */
 export type StepListener = (
   from: TrackPoint,
   to: TrackPoint,
   meters: number,
+  ms: number,
 ) => void;
 
 export function startMotion(): Motion {
@@ -42,6 +52,10 @@ export function startMotion(): Motion {
     stride: null,
     autoPaused: false,
     speedKmh: null,
+    riddenM: 0,
+    riddenMs: 0,
+    breaks: 0,
+    skipped: { count: 0, distanceM: 0 },
   };
 }
 
@@ -78,8 +92,7 @@ function progressKmh(recent: TrackPoint[], point: TrackPoint): number {
 /** Setting off is noticed late; this is the time of the point where it began. */
 function departureTime(standing: TrackPoint[], point: TrackPoint): number {
   const lead = (from: TrackPoint): number =>
-    metersBetween(from, point) -
-    ((point.t - from.t) / SECOND_MS) * (RESUME_ABOVE_KMH / KMH_PER_MS);
+    metersBetween(from, point) - metersAt(RESUME_ABOVE_KMH, point.t - from.t);
   return standing.reduce((best, from) =>
     lead(from) >= lead(best) ? from : best,
   ).t;
@@ -92,13 +105,17 @@ function holdBelowKmh(recent: TrackPoint[], point: TrackPoint): number {
     : HOLD_BELOW_KMH;
 }
 
-function gained(
+function rideStep(
   motion: Motion,
   from: TrackPoint,
   to: TrackPoint,
   stepM: number,
-): number {
-  return extendStride((motion.stride ??= startStride(from)), to, stepM);
+  onStep: StepListener,
+): void {
+  const meters = extendStride((motion.stride ??= startStride(from)), to, stepM);
+  motion.riddenM += meters;
+  motion.riddenMs += to.t - from.t;
+  onStep(from, to, meters, to.t - from.t);
 }
 
 function restartAt(motion: Motion, point: TrackPoint): void {
@@ -108,6 +125,11 @@ function restartAt(motion: Motion, point: TrackPoint): void {
   motion.speedKmh = deviceKmh(point);
 }
 
+function breakAt(motion: Motion, point: TrackPoint): void {
+  if (motion.recent.length > 0) motion.breaks++;
+  restartAt(motion, point);
+}
+
 function crossGap(
   motion: Motion,
   from: TrackPoint,
@@ -115,13 +137,21 @@ function crossGap(
   meters: number,
   onStep: StepListener,
 ): void {
-  const ms = to.t - from.t;
-  const kmh = kmhOver(meters, ms);
+  const kmh = kmhOver(meters, to.t - from.t);
   motion.autoPaused = kmh < RESUME_ABOVE_KMH;
+  if (motion.autoPaused && meters < GROUND_M)
+    return (to.t - from.t > MAX_BRIDGE_MS ? breakAt : restartAt)(motion, to);
+  const ms = bridgedMs(meters, to.t - from.t, motion);
+  if (ms === null) {
+    const { count, distanceM } = motion.skipped;
+    motion.skipped = { count: count + 1, distanceM: distanceM + meters };
+    return breakAt(motion, to);
+  }
   restartAt(motion, to);
-  if (motion.autoPaused || kmh > MAX_BRIDGE_KMH || ms > MAX_BRIDGE_MS) return;
   motion.speedKmh ??= kmh;
-  onStep(from, to, meters);
+  motion.riddenM += meters;
+  motion.riddenMs += ms;
+  onStep(from, to, meters, ms);
 }
 
 /** Takes the next point, and reports the steps that it shows to be riding. */
@@ -133,14 +163,14 @@ export function advance(
   const { recent } = motion;
   if (recent.length === 0 || point.afterPause) {
     motion.autoPaused = false;
-    return restartAt(motion, point);
+    return breakAt(motion, point);
   }
   const last = recent[recent.length - 1];
   const ms = point.t - last.t;
   if (ms < MIN_STEP_MS) return;
   const meters = metersBetween(last, point);
   if (ms >= GAP_MS) return crossGap(motion, last, point, meters, onStep);
-  if (!isPossibleStep(meters, ms)) return restartAt(motion, point);
+  if (!isPossibleStep(meters, ms)) return breakAt(motion, point);
 
   const measured = deviceKmh(point);
   motion.speedKmh = measured ?? displacementKmh(recent, point);
@@ -158,9 +188,9 @@ export function advance(
     while (index > 0 && recent[index].t > motion.countedTo) index--;
     for (; index < recent.length - 1; index++) {
       const [from, to] = [recent[index], recent[index + 1]];
-      onStep(from, to, gained(motion, from, to, metersBetween(from, to)));
+      rideStep(motion, from, to, metersBetween(from, to), onStep);
     }
-    onStep(last, point, gained(motion, last, point, meters));
+    rideStep(motion, last, point, meters, onStep);
     motion.countedTo = point.t;
   }
   recent.push(point);
@@ -173,4 +203,15 @@ export function forEachRiddenStep(
 ): void {
   const motion = startMotion();
   for (const point of points) advance(motion, point, onStep);
+}
+
+/** The points before which a track's line breaks. */
+export function breaksIn(points: readonly TrackPoint[]): Set<TrackPoint> {
+  const motion = startMotion();
+  const breaks = new Set<TrackPoint>();
+  for (const point of points) {
+    advance(motion, point, () => {});
+    if (motion.breaks > breaks.size) breaks.add(point);
+  }
+  return breaks;
 }

@@ -29,8 +29,7 @@ function sumStretches(
   count: number,
 ): Sums[] {
   const stretches: Sums[] = [];
-  forEachRiddenStep(points, (from, to, meters) => {
-    const ms = to.t - from.t;
+  forEachRiddenStep(points, (from, to, meters, ms) => {
     for (let left = 1; left > 0;) {
       let sums = stretches[stretches.length - 1];
       if (!sums || (sums.meters >= stretchM && stretches.length < count)) {

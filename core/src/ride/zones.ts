@@ -41,10 +41,10 @@ export function timeInZones(
 ): TimeInZone[] {
   const zones = heartRateZones(maxHr);
   const ms = zones.map(() => 0);
-  forEachRiddenStep(points, (from, to) => {
+  forEachRiddenStep(points, (_from, to, _meters, stepMs) => {
     let index = zones.length - 1;
     while (index >= 0 && (to.hr ?? 0) < zones[index].fromBpm) index--;
-    if (index >= 0) ms[index] += readingMs(from, to);
+    if (index >= 0) ms[index] += readingMs(stepMs);
   });
   return zones.map((zone, index) => ({
     ...zone,

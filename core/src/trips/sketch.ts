@@ -1,5 +1,5 @@
 import type { Position } from "../geo";
-import { MINUTE_MS, rideSeries } from "../ride";
+import { breaksIn, rideSeries } from "../ride";
 import type { TrackPoint } from "../track";
 
 /** More than a phone's map can show, and few enough to draw at once. */
@@ -7,7 +7,6 @@ const MAX_STEPS = 2000;
 const MAX_STRETCHES = 200;
 /** Over less, GPS drift would colour the line. */
 const MIN_STRETCH_M = 40;
-const BREAK_AFTER_MS = 10 * MINUTE_MS;
 /** Crawls and sprints lie outside the scale, or they would flatten the rest. */
 const SCALE_MARGIN = 0.05;
 /** So that a steady ride is drawn in one colour. */
@@ -44,10 +43,11 @@ function piecesOf(
 ): SketchPiece[] {
   const stride = Math.ceil(track.length / MAX_STEPS);
   const pieces: SketchPiece[] = [];
+  const breaks = breaksIn(track);
   let startsPiece = true;
-  track.forEach(({ t, lat, lon }, index) => {
+  track.forEach(({ lat, lon }, index) => {
     const next: TrackPoint | undefined = track[index + 1];
-    const endsPiece = !next || next.afterPause || next.t - t > BREAK_AFTER_MS;
+    const endsPiece = !next || breaks.has(next);
     if (startsPiece) {
       pieces.push({ points: [{ lat, lon }], kmh: [] });
     } else if (endsPiece || index % stride === 0) {

@@ -103,12 +103,12 @@ test("32 levels are allowed", async () => {
 });
 
 test("more kilometers than a ride can hold are refused", async () => {
-  const [start, end] = rideNorth([{ sec: 600, kmh: 75 }]).filter(
-    (_, second) => second % 600 === 0,
+  const [start, end] = rideNorth([{ sec: 300, kmh: 75 }]).filter(
+    (_, second) => second % 300 === 0,
   );
-  const shuttle = Array.from({ length: 4100 }, (_, index) => ({
+  const shuttle = Array.from({ length: 8200 }, (_, index) => ({
     ...(index % 2 ? end : start),
-    t: start.t + index * 600_000,
+    t: start.t + index * 300_000,
   }));
   await expect(importOf(fitFile(shuttle))).rejects.toMatchObject({
     code: "tooLong",

@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { METERS_PER_DEGREE } from "../../src/geo";
 import {
   addPoint,
+  breaksIn,
   liveReadings,
   measureTrack,
   startMetrics,
@@ -108,39 +109,62 @@ describe("auto-pause", () => {
     expect(live.filter(({ autoPaused }) => autoPaused)).toEqual([]);
     expect(live.at(-1)).toMatchObject({ movingSec: 120, distanceM: 600 });
   });
-
-  test("a silent receiver reads as a stop of unknown speed", () => {
-    const state = startMetrics();
-    const points = rideNorth([{ sec: 10, kmh: 18 }]);
-    for (const point of points) addPoint(state, point);
-    const after = (sec) => liveReadings(state, points[10].t + sec * 1000);
-    expect(after(3)).toMatchObject({ autoPaused: false, speedKmh: 18 });
-    expect(after(9)).toMatchObject({ autoPaused: true, speedKmh: null });
-  });
 });
 
 describe("a gap between fixes", () => {
+  const withGap = (gap, kmh = 18) =>
+    rideNorth([{ sec: 60, kmh }, gap, { sec: 60, kmh }]).toSpliced(
+      61,
+      gap.sec - 1,
+    );
   const across = (gap, change = {}) => {
-    const [before, , after] = stopFor(0);
-    const points = rideNorth([before, gap, after]);
-    points.splice(61, gap.sec - 1);
+    const points = withGap(gap);
     Object.assign(points[61], change);
     return measureTrack(points);
   };
 
   test.each([
     [{ sec: 120, kmh: 30 }, 240, 1600],
-    [{ sec: 600, kmh: 6 }, 720, 1600],
-  ])("%o is bridged", (gap, movingSec, distanceM) => {
+    [{ sec: 30, kmh: 70 }, 150, 1183],
+    [{ sec: 660, kmh: 18 }, 780, 3900],
+    [{ sec: 3600, kmh: 24 }, 3720, 24_600],
+    [{ sec: 60, kmh: 6 }, 180, 700],
+  ])("%o is bridged at 18 km/h", (gap, movingSec, distanceM) => {
     expect(across(gap)).toMatchObject({ movingSec, distanceM });
+    expect(breaksIn(withGap(gap)).size).toBe(0);
   });
 
   test.each([
-    { sec: 120, kmh: 3.9 },
-    { sec: 120, kmh: 81 },
-    { sec: 601, kmh: 20 },
-  ])("%o is paused time", (gap) => {
+    [{ sec: 600, kmh: 6 }, 520, 1600],
+    [{ sec: 2400, kmh: 1.5 }, 520, 1600],
+  ])(
+    "%o held a rest, and adds only part of its time",
+    (gap, movingSec, distanceM) => {
+      expect(across(gap)).toMatchObject({ movingSec, distanceM });
+    },
+  );
+
+  test.each([
+    { sec: 20, kmh: 81 },
+    { sec: 480, kmh: 52 },
+    { sec: 3601, kmh: 18 },
+  ])("%o was not ridden, and breaks the line", (gap) => {
+    const points = withGap(gap);
     expect(across(gap)).toMatchObject({ movingSec: 120, distanceM: 600 });
+    expect([...breaksIn(points)]).toEqual([points[61]]);
+  });
+
+  test("that a faster rider could have ridden is bridged for that rider", () => {
+    const gap = { sec: 1200, kmh: 40 };
+    expect(measureTrack(withGap(gap, 18)).distanceM).toBe(600);
+    expect(measureTrack(withGap(gap, 36)).distanceM).toBe(14_533);
+  });
+
+  test("that leads nowhere is standing", () => {
+    expect(across({ sec: 600, kmh: 0.3 })).toMatchObject({
+      movingSec: 120,
+      distanceM: 600,
+    });
   });
 
   test.each([2, 120])("a manual pause of %i s is never bridged", (sec) => {
