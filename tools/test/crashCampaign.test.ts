@@ -27,17 +27,23 @@ test.each([
   {
     bug: "commits that come too seldom",
     only: "kills",
-    change: [/BATCH_MS = 10 \*/, "BATCH_MS = 40 *"],
+    change: [/COMMIT_EVERY_MS = 10 \*/, "COMMIT_EVERY_MS = 40 *"],
     verdict: /More than the last 10 s were lost/,
   },
   {
     bug: "a batch forgotten when its write fails",
     only: "writes",
     change: [
-      /this\.unwritten\.push\(batch\d*\)/,
-      "this.unwritten.length = 0; $&",
+      /this\.unwritten\.batches\.push\(this\.open\)/,
+      "this.unwritten.batches.length = 0; $&",
     ],
     verdict: /differ from the undisturbed/,
+  },
+  {
+    bug: "a small clock offset that is taken for a delay",
+    only: "power",
+    change: [/(clock\d*\.offsetMs) = ageMs;/, "$1 = ageMs > 12e4 ? ageMs : 0;"],
+    verdict: /A clock offset or a backlog changed the ride/,
   },
   {
     bug: "a Save that commits before the ride is written",

@@ -5,8 +5,9 @@ import { ApiClient, fixedToken } from "@ride-tracker/core/api";
 import { Recorder } from "@ride-tracker/core/recorder";
 import { countOwed, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { brotliDecompressSync } from "node:zlib";
 import { expect, onTestFinished, test } from "vitest";
 import { unpackFolder } from "../src/formatFixtures/archive";
 import { contentsOf } from "../src/formatFixtures/contents";
@@ -50,6 +51,32 @@ eachRelease(
     expect(resumed.distanceM / undisturbed.distanceM).toBeCloseTo(1, 2);
   },
 );
+
+test("a ride that 0.1.0 left paused resumes, and saves with both of its pauses", async () => {
+  const folder = temporaryDir();
+  const packed = readFileSync(join(RELEASES, "0.1.0", "paused-ride.db.br"));
+  writeFileSync(join(folder, "store.db"), brotliDecompressSync(packed));
+  const store = await openStoreIn(folder);
+  const recorder = await Recorder.open(store);
+  const { startedAt, ...found } = recorder.ride();
+  expect(found).toMatchObject({
+    status: "paused",
+    pointCount: 126,
+    figures: { movingSec: 124 },
+  });
+
+  await recorder.resume(startedAt + 180_000);
+  await rideOn(recorder, 179, 220);
+  const reopened = await Recorder.open(store);
+  await reopened.loadOutline();
+  expect(new Set(reopened.outline().map(({ line }) => line)).size).toBe(3);
+  expect(
+    await store.get("ride", await reopened.save({ name: "Paused" })),
+  ).toMatchObject({
+    pointCount: 167,
+    movingSec: 164,
+  });
+});
 
 eachRelease(
   "the server database of %s opens whole, with its session and links, and takes what the phone owes",

@@ -2,6 +2,7 @@ import { SECOND_MS, type LiveReadings } from "../ride";
 import type { Store } from "../store";
 import type { TrackPoint } from "../track";
 import type { SensorReading } from "./fix";
+import type { Reminder } from "./reminders";
 
 const LONGEST_PREPARATION_MS = 2 * SECOND_MS;
 
@@ -10,6 +11,11 @@ interface SensorSource {
   readingAt(t: number): SensorReading;
   /** Told when a ride is under way, also after a relaunch, and when it has ended. */
   setRiding?(riding: boolean): void;
+}
+
+export interface Observation extends LiveReadings {
+  /** The point comes from a backlog, and the rider is long past it. */
+  late: boolean;
 }
 
 export interface PointObserver<State = unknown> {
@@ -22,19 +28,20 @@ export interface PointObserver<State = unknown> {
   observe(
     state: State | undefined,
     point: TrackPoint,
-    live: LiveReadings,
+    live: Observation,
   ): State | undefined;
 }
 
 export interface Attachments {
   sensors?: SensorSource;
   observer?: PointObserver;
+  onReminder?(reminder: Reminder, store: Store): void;
   /** Hears of each fault that the recorder rides out. */
   onFault?(error: unknown): void;
 }
 
-/** Stands between the recorder and its attachments, so that none can fail or stall a ride. */
-export class Shield {
+/** Wraps the attachments, so that none can fail or stall a ride. */
+export class GuardedAttachments {
   private preparing = false;
 
   constructor(private readonly attachments: Attachments) {}
@@ -63,11 +70,7 @@ export class Shield {
     });
   }
 
-  observe(
-    state: unknown,
-    point: TrackPoint,
-    live: () => LiveReadings,
-  ): unknown {
+  observe(state: unknown, point: TrackPoint, live: () => Observation): unknown {
     const { observer } = this.attachments;
     if (!observer) return state;
     return this.attempt(() => {
@@ -76,6 +79,13 @@ export class Shield {
       JSON.stringify(next);
       return next;
     }, state);
+  }
+
+  remind(reminder: Reminder, store: Store): void {
+    this.attempt(
+      () => this.attachments.onReminder?.(reminder, store),
+      undefined,
+    );
   }
 
   attempt<T>(work: () => T, otherwise: T): T {

@@ -1,104 +1,93 @@
-import { lengthOf, metersBetween, type Position } from "../geo";
-import { kmhOver, MINUTE_MS, SECOND_MS } from "../ride";
-import type { Arrival } from "./fix";
+import { metersBetween } from "../geo";
+import { MINUTE_MS, SECOND_MS } from "../ride";
+import type { Candidate } from "./fix";
+import {
+  dueStepMs,
+  FIXES_TO_AGREE,
+  paceOf,
+  timeToReach,
+  type TimedPosition,
+} from "./pace";
+import { CLOCK_SLACK_MS, timingOf, type PhoneClock } from "./phoneClock";
 
-// The evidence that tells a stepped clock from a gap, a late batch or a repeat.
-
-export interface Mark extends Position {
-  t: number;
-}
-
-/** How many fixes make a pace, and must agree before a new clock is believed. */
-export const FIXES_TO_AGREE = 5;
-export const GAP_MS = 5 * SECOND_MS;
+/** Just under a second, so that jitter does not halve a 1 Hz source. */
+const MIN_STEP_MS = 900;
+const GAP_MS = 5 * SECOND_MS;
 const LONG_GAP_MS = 10 * MINUTE_MS;
-const CLOCK_SLACK_MS = 2 * SECOND_MS;
-/** Late and repeated batches come in a burst, or between current ones; a clock keeps going. */
-const PATIENCE_MS = 30 * SECOND_MS;
-/** Drift does not keep this speed in one direction over several fixes. */
-const CLEARLY_RIDING_KMH = 10;
-const MIN_STRAIGHTNESS = 0.75;
-const DENSE_STEP_MS = 2 * SECOND_MS;
-const ASSUMED_KMH = 15;
+const LONGEST_STEP_IN_RUN_MS = 30 * SECOND_MS;
+const MAX_HELD = 300;
 
-interface Pace {
-  kmh: number;
-  stepMs: number;
+/** Turns the fixes' times, which can step and repeat, into the ride's, which only advance. Plain JSON. */
+export interface StepFilter {
+  /** The last few accepted fixes, with their own times, and their leg. */
+  recent: TimedPosition[];
+  leg: number;
+  /** The ride's time minus the fixes'. */
+  shiftMs: number;
+  /** Where the fixes' clock stood when it last stepped back. */
+  steppedBackFrom: number | null;
+  /** Runs in doubt: much later than the last fix, and not later than it. */
+  ahead: Candidate[];
+  behind: Candidate[];
 }
 
-/** The pace of a dense run of fixes, if it clearly shows riding. */
-function paceOf(marks: readonly Mark[]): Pace | null {
-  if (marks.length < FIXES_TO_AGREE) return null;
-  const [first, last] = [marks[0], marks[marks.length - 1]];
-  const meters = metersBetween(first, last);
-  if (meters < MIN_STRAIGHTNESS * lengthOf(marks)) return null;
-  const kmh = kmhOver(meters, last.t - first.t);
-  const stepMs = Math.round((last.t - first.t) / (marks.length - 1));
-  return kmh >= CLEARLY_RIDING_KMH && stepMs <= DENSE_STEP_MS
-    ? { kmh, stepMs }
-    : null;
+export function startStepFilter(): StepFilter {
+  return {
+    recent: [],
+    leg: 0,
+    shiftMs: 0,
+    steppedBackFrom: null,
+    ahead: [],
+    behind: [],
+  };
 }
 
-function ridingMs(from: Position, to: Position, kmh: number): number {
-  return (kmhOver(metersBetween(from, to), SECOND_MS) / kmh) * SECOND_MS;
+function lastOf({ recent }: StepFilter): TimedPosition | undefined {
+  return recent[recent.length - 1];
 }
 
-/** The usual time between fixes, if `next` lies just where the next fix was due. */
-function dueStepMs(recent: readonly Mark[], next: Position): number | null {
-  const pace = paceOf(recent);
-  if (!pace) return null;
-  const steps =
-    ridingMs(recent[recent.length - 1], next, pace.kmh) / pace.stepMs;
-  return steps > 0.4 && steps < 1.6 ? pace.stepMs : null;
-}
-
-export function isFromFuture({ point, arrivedAt }: Arrival): boolean {
-  return point.t > arrivedAt + CLOCK_SLACK_MS;
-}
-
-/** Whether a fix that is later than the last needs others to confirm its time. */
-export function leapsAhead(
-  recent: readonly Mark[],
-  arrival: Arrival,
-  lastTime: number,
-): boolean {
-  const gapMs = arrival.point.t - lastTime;
-  if (gapMs <= GAP_MS) return false;
-  return (
-    isFromFuture(arrival) ||
-    (recent.length > 0 && gapMs > LONG_GAP_MS) ||
-    dueStepMs(recent, arrival.point) !== null
+/** By time, except that fixes from before a step back go ahead of those after it. */
+export function inRidingOrder(
+  filter: StepFilter,
+  fixes: readonly Candidate[],
+): Candidate[] {
+  const sorted = [...fixes].sort((a, b) => a.t - b.t);
+  const last = lastOf(filter);
+  if (!last || filter.behind.length > 0) return sorted;
+  const firstLater = Math.max(
+    0,
+    sorted.findIndex(({ t }) => t > last.t),
   );
+  return [...sorted.slice(firstLater), ...sorted.slice(0, firstLater)];
 }
 
-/** Nobody rides at speed, vanishes, and rides on at speed from the very next spot. */
-export function steppedForwards(
-  recent: readonly Mark[],
-  run: readonly Arrival[],
-): boolean {
-  return (
-    dueStepMs(recent, run[0].point) !== null &&
-    paceOf(run.map(({ point }) => point)) !== null
-  );
+function accept(filter: StepFilter, fix: Candidate): Candidate[] {
+  const last = lastOf(filter);
+  if (last && fix.t - last.t < MIN_STEP_MS) return [];
+  filter.leg = fix.leg;
+  filter.recent.push({ t: fix.t, lat: fix.lat, lon: fix.lon });
+  if (filter.recent.length > FIXES_TO_AGREE) filter.recent.shift();
+  return [filter.shiftMs ? { ...fix, t: fix.t + filter.shiftMs } : fix];
 }
 
-/** The phone's own clock reads earlier than `lastTime`, and the run agrees with it. */
-export function phoneSteppedBack(
-  lastTime: number,
-  run: readonly Arrival[],
-): boolean {
-  const newest = run[run.length - 1];
-  return (
-    run.length >= FIXES_TO_AGREE &&
-    newest.arrivedAt < lastTime - CLOCK_SLACK_MS &&
-    !isFromFuture(newest)
-  );
+function release(filter: StepFilter, run: readonly Candidate[]): Candidate[] {
+  filter.ahead = [];
+  filter.behind = [];
+  return run.flatMap((fix) => accept(filter, fix));
+}
+
+/** Makes the first fix of a new clock follow on from the last of the old. */
+function joinClocks(filter: StepFilter, first: Candidate): void {
+  const { recent } = filter;
+  filter.shiftMs +=
+    recent[recent.length - 1].t + timeToReach(recent, first) - first.t;
+  filter.recent = [];
 }
 
 /** A repeat leads up to the last fix; this run starts there, and is elsewhere at its time. */
-export function overtakes(last: Mark, run: readonly Arrival[]): boolean {
-  const newest = run[run.length - 1].point;
-  const startM = metersBetween(last, run[0].point);
+function overtakes(last: TimedPosition, run: readonly Candidate[]): boolean {
+  const newest = run[run.length - 1];
+  const startM = metersBetween(last, run[0]);
   return (
     last.t - newest.t < SECOND_MS &&
     startM < 50 &&
@@ -106,21 +95,105 @@ export function overtakes(last: Mark, run: readonly Arrival[]): boolean {
   );
 }
 
-export function keepsGoing(run: readonly Arrival[]): boolean {
-  const [first, newest] = [run[0], run[run.length - 1]];
-  return (
-    run.length >= FIXES_TO_AGREE &&
-    newest.arrivedAt - first.arrivedAt >= PATIENCE_MS &&
-    newest.point.t - first.point.t >= PATIENCE_MS
+function holdBehind(
+  filter: StepFilter,
+  clock: PhoneClock,
+  fix: Candidate,
+  last: TimedPosition,
+): Candidate[] {
+  const run = filter.behind;
+  const isRepeat = filter.recent.some(
+    ({ t, lat, lon }) => t === fix.t && lat === fix.lat && lon === fix.lon,
   );
+  if (isRepeat) {
+    filter.behind = [];
+    return [];
+  }
+  const newest: Candidate | undefined = run[run.length - 1];
+  if (newest && fix.t <= newest.t && fix.t >= run[0].t) return [];
+  if (newest && (fix.t < newest.t || fix.t - newest.t > LONGEST_STEP_IN_RUN_MS))
+    run.length = 0;
+  if (run.push(fix) > MAX_HELD) run.shift();
+
+  // Late and repeated batches are behind too, but are not on time.
+  const steppedBack =
+    run.length >= FIXES_TO_AGREE &&
+    timingOf(clock, fix) === "onTime" &&
+    fix.t < last.t - CLOCK_SLACK_MS;
+  if (steppedBack) filter.steppedBackFrom = last.t;
+  else if (!overtakes(last, run)) return [];
+  joinClocks(filter, run[0]);
+  return release(filter, run);
 }
 
-/** The best guess at the time between the last fix of one clock and the first of the next. */
-export function timeAcrossStep(
-  recent: readonly Mark[],
-  next: Position,
-): number {
-  const kmh = paceOf(recent)?.kmh ?? ASSUMED_KMH;
-  const guessMs = Math.round(ridingMs(recent[recent.length - 1], next, kmh));
-  return dueStepMs(recent, next) ?? Math.max(guessMs, SECOND_MS);
+function holdAhead(filter: StepFilter, fix: Candidate): Candidate[] {
+  const run = filter.ahead;
+  if (run.push(fix) < FIXES_TO_AGREE) return [];
+  // Nobody rides at speed, vanishes, and rides on at speed from the very next spot.
+  const steppedForwards =
+    run[0].leg === filter.leg &&
+    dueStepMs(filter.recent, run[0]) !== null &&
+    paceOf(run) !== null;
+  if (steppedForwards) joinClocks(filter, run[0]);
+  return release(filter, run);
+}
+
+/** Takes a fix that comes after a gap, or is the first. */
+function takeAfterGap(
+  filter: StepFilter,
+  clock: PhoneClock,
+  fix: Candidate,
+): Candidate[] {
+  const last = lastOf(filter);
+  const { steppedBackFrom } = filter;
+  if (timingOf(clock, fix) === "early") {
+    const isFromBeforeStep =
+      steppedBackFrom !== null &&
+      Math.abs(fix.t - steppedBackFrom) < LONG_GAP_MS;
+    return isFromBeforeStep ? [] : holdAhead(filter, fix);
+  }
+  const inDoubt =
+    last &&
+    (fix.t - last.t > LONG_GAP_MS || dueStepMs(filter.recent, fix) !== null);
+  return inDoubt ? holdAhead(filter, fix) : accept(filter, fix);
+}
+
+/**
+ * Takes the next fix and changes `filter`. Returns the fixes now believed, with
+ * the ride's times: usually this one, none while its time is in doubt, or several.
+ */
+export function filterClockSteps(
+  filter: StepFilter,
+  clock: PhoneClock,
+  fix: Candidate,
+): Candidate[] {
+  const last = lastOf(filter);
+  if (last && fix.t <= last.t) return holdBehind(filter, clock, fix, last);
+  filter.behind = [];
+  // A ride is dated as its rider's phone would date it, since a receiver can be years out.
+  if (!last && Math.abs(clock.offsetMs) > CLOCK_SLACK_MS)
+    filter.shiftMs = Math.round(clock.offsetMs);
+
+  const run = filter.ahead;
+  if (run.length > 0 && fix.t >= run[0].t) {
+    const stepMs = fix.t - run[run.length - 1].t;
+    if (stepMs <= 0) return [];
+    if (stepMs <= GAP_MS) return holdAhead(filter, fix);
+    return [...release(filter, run), ...filterClockSteps(filter, clock, fix)];
+  }
+  filter.ahead = [];
+  return last && fix.t - last.t <= GAP_MS
+    ? accept(filter, fix)
+    : takeAfterGap(filter, clock, fix);
+}
+
+/** At the end of a ride: the held fixes that nothing speaks against. */
+export function flushStepFilter(
+  filter: StepFilter,
+  clock: PhoneClock,
+): Candidate[] {
+  return release(
+    filter,
+    filter.ahead.filter((fix) => timingOf(clock, fix) !== "early"),
+  );
 }

@@ -8,7 +8,7 @@ export type SensorReading = Partial<
 
 /** A position as its source reports it, unchecked. */
 export interface Fix extends SensorReading {
-  /** Milliseconds since 1970, on a clock that may step. */
+  /** Milliseconds since 1970, on a clock that may step and may differ from the phone's. */
   t: number;
   lat: number;
   lon: number;
@@ -18,10 +18,12 @@ export interface Fix extends SensorReading {
   altitudeAccuracyM?: number | null;
 }
 
-/** A usable fix, and when the phone's own clock says that it was delivered. */
-export interface Arrival {
-  point: TrackPoint;
+/** A usable fix on its way through the filters, which end in a `TrackPoint`. */
+export interface Candidate extends TrackPoint {
+  /** When it was delivered, on the phone's clock. */
   arrivedAt: number;
+  /** The leg in which it was taken, once `assignLeg` has passed it on. */
+  leg: number;
 }
 
 /** Phones mark an invalid reading with an accuracy of 0 or less. */
@@ -32,10 +34,14 @@ function isWithin(
   return accuracyM == null || (accuracyM > 0 && accuracyM <= worst);
 }
 
-/** The rounded point, with what the sensors measured, or `null` for a fix to drop. */
-export function toPoint(fix: Fix, sensed: SensorReading): TrackPoint | null {
+/** The rounded fix, with what the sensors measured, or `null` for one to drop. */
+export function toCandidate(
+  fix: Fix,
+  sensed: SensorReading,
+  arrivedAt: number,
+): Candidate | null {
   if (!isWithin(fix.accuracyM, WORST_ACCURACY_M)) return null;
-  return toTrackPoint({
+  const point = toTrackPoint({
     t: fix.t,
     lat: fix.lat,
     lon: fix.lon,
@@ -46,4 +52,5 @@ export function toPoint(fix: Fix, sensed: SensorReading): TrackPoint | null {
     cadence: sensed.cadence ?? fix.cadence,
     powerW: sensed.powerW ?? fix.powerW,
   });
+  return point && { ...point, arrivedAt, leg: 0 };
 }

@@ -1,134 +1,143 @@
-import { rideFigures, SECOND_MS } from "../ride";
+import { measureTrack, SECOND_MS } from "../ride";
 import { newRide, type Store } from "../store";
-import { encodeTrack } from "../track";
-import type { Shield } from "./attachments";
-import type { Arrival } from "./fix";
-import {
-  clearJournal,
-  readBatches,
-  writeProgress,
-  type Batch,
-} from "./journal";
-import { Outline, type OutlinePoint } from "./outline";
-import {
-  takeArrivals,
-  takeHeld,
-  type RideState,
-  type Stretch,
-} from "./rideState";
+import { encodeTrack, type TrackPoint } from "../track";
+import type { GuardedAttachments } from "./attachments";
+import { Intake, INTERRUPTION_MS, newestTime, type Delivery } from "./intake";
+import { clearJournal, readRideState } from "./journal";
+import { currentLeg, isPause, ridingLegFrom } from "./legs";
+import { timingOf } from "./phoneClock";
+import { PointLog } from "./pointLog";
+import { takeReminder } from "./reminders";
+import { changeStatus, wentSomewhere, type RideState } from "./rideState";
+import { startSummary } from "./summary";
+import { upgradeRideState, type RideStateV1 } from "./upgrade";
+import { removeStretch } from "./waiting";
 
-const BATCH_MS = 10 * SECOND_MS;
+const COMMIT_EVERY_MS = 10 * SECOND_MS;
 
-export interface Delivery {
-  arrivals: Arrival[];
-  /** The times of all its fixes, usable or not. */
-  times: number[];
+export class EmptyRideError extends Error {
+  constructor() {
+    super("The ride went nowhere, so there is nothing to save.");
+  }
 }
 
-/** The unfinished ride, and the little of it that is not on disk yet. One call at a time. */
+/** The unfinished ride, and what can be done to it. One call at a time. */
 export class OpenRide {
+  readonly log: PointLog;
+  readonly intake: Intake;
   /** Something in memory has yet to be written. */
   dirty = false;
-  private open: Stretch = { points: [], splits: [] };
-  /** More than one only while writes fail. */
-  private unwritten: Batch[] = [];
-  private outline: Outline | null;
   private triedAtFixTime = 0;
 
   constructor(
     private readonly store: Store,
-    private readonly shield: Shield,
+    private readonly attachments: GuardedAttachments,
     readonly state: RideState,
   ) {
-    this.outline = state.batchCount === 0 ? new Outline() : null;
+    this.log = new PointLog(store.database, state);
+    this.intake = new Intake(state, this.log, attachments);
+  }
+
+  /** The store's unfinished ride. Reads a single row, unless an earlier release left the ride. */
+  static read(
+    store: Store,
+    attachments: GuardedAttachments,
+  ): Promise<OpenRide | null> {
+    return store.database.read(async (sql) => {
+      const state = (await readRideState(sql)) as
+        RideState | RideStateV1 | null;
+      if (!state) return null;
+      if ("version" in state) return new OpenRide(store, attachments, state);
+      const ride = new OpenRide(store, attachments, upgradeRideState(state));
+      ride.replacePoints(await ride.log.read(sql));
+      return ride;
+    });
   }
 
   /** Returns whether a commit is due, by the fixes' own times: timers stop in the background. */
-  take({ arrivals, times }: Delivery): boolean {
-    this.state.fixCount += times.length;
-    if (takeArrivals(this.state, arrivals, this.open, this.shield))
-      this.dirty = true;
-    if (
-      !this.dirty ||
-      !times.some((t) => Math.abs(t - this.triedAtFixTime) >= BATCH_MS)
-    )
-      return false;
-    this.triedAtFixTime = times.reduce(
-      (newest, t) => (t > newest ? t : newest),
-      0,
-    );
-    return true;
+  take(deliveries: readonly Delivery[]): boolean {
+    if (this.intake.take(deliveries)) this.dirty = true;
+    const reminded = this.remind(deliveries[deliveries.length - 1]);
+    const fixes = deliveries.flatMap((delivery) => delivery.fixes);
+    const due =
+      this.dirty &&
+      fixes.some(
+        ({ t }) => Math.abs(t - this.triedAtFixTime) >= COMMIT_EVERY_MS,
+      );
+    if (due) this.triedAtFixTime = newestTime(fixes);
+    return due || reminded;
   }
 
-  takeHeld(): void {
-    takeHeld(this.state, this.open, this.shield);
+  /** Makes a waiting stretch part of the ride. From inside its pause, that resumes the ride. */
+  async addWaiting(from: number, at: number): Promise<void> {
+    const { state } = this;
+    const stretch = state.waiting.stretches.find(
+      (other) => other.from === from,
+    );
+    if (!stretch) return;
+    const comesLast = from > (state.summary.lastPoint?.t ?? 0);
+    const [added, ridden] = await this.store.database.read(async (sql) => [
+      await this.log.readWaiting(sql, stretch),
+      comesLast ? [] : await this.log.read(sql),
+    ]);
+    this.dropWaiting(from);
+    if (comesLast) {
+      for (const point of added) this.intake.append(point);
+      state.leg = ridingLegFrom(stretch.leg);
+    } else {
+      const later = ridden.splice(ridden.findIndex(({ t }) => t > from));
+      later[0].afterPause = later[0].t - stretch.to >= INTERRUPTION_MS;
+      this.replacePoints([...ridden, ...added, ...later]);
+    }
+    if (isPause(stretch.leg) && stretch.leg === currentLeg(state.filters.legs))
+      await this.resume(at);
   }
 
-  /** If this rejects, everything is still in memory for the next try. */
-  async commit(): Promise<void> {
-    this.sealBatch();
-    await this.store.database.transaction((sql) =>
-      writeProgress(sql, this.state, this.unwritten),
-    );
-    this.unwritten = [];
-    this.dirty = false;
+  /** Also answers the offer of an interrupted ride, so what has waited for that counts. */
+  async resume(at: number): Promise<void> {
+    this.intake.offeredAt = null;
+    changeStatus(this.state, "recording", at);
+    for (const { cause, from } of [...this.state.waiting.stretches]) {
+      if (cause === "interruption") await this.addWaiting(from, at);
+    }
+  }
+
+  dropWaiting(from: number): void {
+    const stretch = removeStretch(this.state.waiting, from);
+    if (stretch) this.log.dropWaiting(stretch);
   }
 
   /** One transaction makes the ride and removes its journal, so a kill leaves one or the other. */
-  async save(name: string): Promise<void> {
-    this.sealBatch();
-    const { id, bikeId, routeId, metrics, weightKg } = this.state;
+  async save(name: string, endAt = Infinity): Promise<void> {
+    const { id, bikeId, routeId, weightKg } = this.state;
     await this.store.write(async (writer) => {
-      const batches = [
-        ...(await readBatches(writer.sql, 0, this.writtenBatches)),
-        ...this.unwritten,
-      ];
-      const splits = batches.flatMap((batch) => batch.splits);
-      const track = encodeTrack(batches.flatMap((batch) => batch.points));
+      const points = (await this.log.read(writer.sql)).filter(
+        ({ t }) => t <= endAt,
+      );
+      const figures = measureTrack(points, weightKg);
+      if (!wentSomewhere(figures)) throw new EmptyRideError();
       // First, so that on a full disk the ride can take the journal's pages.
       await clearJournal(writer.sql);
       await writer.createRide(
         id,
-        newRide(rideFigures(metrics, splits, weightKg), {
-          name,
-          bikeId,
-          routeId,
-        }),
-        track,
+        newRide(figures, { name, bikeId, routeId }),
+        encodeTrack(points),
       );
     });
   }
 
-  /** Empty for a recovered ride until `loadOutline` has run. */
-  line(): OutlinePoint[] {
-    return this.outline?.line(this.openBatch()) ?? [];
+  private replacePoints(points: readonly TrackPoint[]): void {
+    this.state.summary = startSummary();
+    this.log.restart();
+    for (const point of points) this.intake.append(point);
   }
 
-  async loadOutline(): Promise<void> {
-    if (this.outline) return;
-    const outline = await this.store.database.read((sql) =>
-      Outline.read(sql, this.writtenBatches),
-    );
-    for (const batch of this.unwritten) outline.add(batch);
-    this.outline = outline;
-  }
-
-  private get writtenBatches(): number {
-    return this.state.batchCount - this.unwritten.length;
-  }
-
-  private openBatch(): Batch {
-    const { batchCount, pauseCount } = this.state;
-    const later = this.open.points.slice(1).filter((point) => point.afterPause);
-    return { seq: batchCount, leg: pauseCount - later.length, ...this.open };
-  }
-
-  private sealBatch(): void {
-    if (this.open.points.length === 0) return;
-    const batch = this.openBatch();
-    this.state.batchCount++;
-    this.open = { points: [], splits: [] };
-    this.unwritten.push(batch);
-    this.outline?.add(batch);
+  /** Only a current delivery shows how things stand: in the middle of a backlog, more is to come. */
+  private remind({ fixes, at }: Delivery): boolean {
+    const newest = { t: newestTime(fixes), arrivedAt: at };
+    if (timingOf(this.state.filters.clock, newest) === "late") return false;
+    const reminder = takeReminder(this.state, at);
+    if (reminder) this.attachments.remind(reminder, this.store);
+    return reminder !== null;
   }
 }

@@ -1,10 +1,11 @@
 import { oneAtATime } from "../async";
 import { PROFILE_ID } from "../contract";
 import type { Store } from "../store";
-import { Shield, type Attachments } from "./attachments";
-import { toPoint, type Fix } from "./fix";
-import { clearJournal, readRideState } from "./journal";
-import { OpenRide, type Delivery } from "./openRide";
+import { GuardedAttachments, type Attachments } from "./attachments";
+import type { Fix } from "./fix";
+import type { Delivery } from "./intake";
+import { clearJournal } from "./journal";
+import { EmptyRideError, OpenRide } from "./openRide";
 import type { OutlinePoint } from "./outline";
 import {
   changeChoice,
@@ -15,12 +16,6 @@ import {
   type RideChoice,
 } from "./rideState";
 
-export class EmptyRideError extends Error {
-  constructor() {
-    super("There is no recorded track to save.");
-  }
-}
-
 export interface StartOptions extends RideChoice {
   id?: string;
   simulated?: boolean;
@@ -29,10 +24,17 @@ export interface StartOptions extends RideChoice {
 
 export interface SaveOptions extends Pick<RideChoice, "bikeId"> {
   name: string;
+  /** The `t` of one of the ride's `stops`. What follows it is dropped. */
+  endAt?: number;
 }
 
 /** `committed`: all that the ride holds is now on disk. */
 export type RecorderEvent = "changed" | "committed";
+
+interface Queued {
+  deliveries: Delivery[];
+  taken: Promise<void>;
+}
 
 /**
  * Records one ride at a time into a store; keep one recorder for each store. Calls may overlap,
@@ -45,28 +47,32 @@ export class Recorder {
   private failing = false;
   private lastSavedId: string | null = null;
   /** Deliveries that wait their turn together are sorted together. */
-  private waiting: { delivery: Delivery; taken: Promise<void> } | null = null;
+  private queued: Queued | null = null;
   private readonly listeners = new Set<(event: RecorderEvent) => void>();
   private readonly queue = oneAtATime();
 
   private constructor(
     readonly store: Store,
-    private readonly shield: Shield,
+    private readonly attachments: GuardedAttachments,
   ) {}
 
-  /** Picks up the store's unfinished ride, if it has one, by reading a single row. */
+  /** Picks up the store's unfinished ride, if it has one. */
   static async open(
     store: Store,
     attachments: Attachments = {},
   ): Promise<Recorder> {
-    const recorder = new Recorder(store, new Shield(attachments));
-    const state = await store.database.read(readRideState);
-    if (state) recorder.current = new OpenRide(store, recorder.shield, state);
+    const recorder = new Recorder(store, new GuardedAttachments(attachments));
+    recorder.current = await OpenRide.read(store, recorder.attachments);
     return recorder;
   }
 
   get storageFailing(): boolean {
     return this.failing;
+  }
+
+  /** The rider has been offered the ride, and has yet to answer. */
+  get isOnOffer(): boolean {
+    return this.current?.intake.offeredAt != null;
   }
 
   ride(at = this.now()): LiveRide | null {
@@ -75,11 +81,11 @@ export class Recorder {
 
   /** Of bounded size. A recovered ride has it once `loadOutline` has run. */
   outline(): OutlinePoint[] {
-    return this.current?.line() ?? [];
+    return this.current?.log.outlinePoints() ?? [];
   }
 
   loadOutline(): Promise<void> {
-    return this.inTurn(async () => this.current?.loadOutline());
+    return this.inTurn(async () => this.current?.log.loadOutline());
   }
 
   subscribe(listener: (event: RecorderEvent) => void): () => void {
@@ -98,20 +104,24 @@ export class Recorder {
         startedAt: at,
         weightKg: profile?.weightKg,
       });
-      this.current = new OpenRide(this.store, this.shield, state);
+      this.current = new OpenRide(this.store, this.attachments, state);
       this.lastSavedId = null;
       await this.write(this.current);
     });
   }
 
+  /**
+   * Call when the rider is shown an interrupted ride. Fixes that continue it still
+   * count; those after a gap wait, and count on `resume`.
+   */
+  offer(at = this.now()): void {
+    if (this.current) this.current.intake.offeredAt ??= at;
+  }
+
   /** Takes fixes in any order, late or repeated. Resolves after the commit, if one was due. */
   receive(fixes: readonly Fix[], at = this.now()): Promise<void> {
-    const { delivery, taken } = this.waiting ?? this.awaitTurn();
-    for (const fix of fixes) {
-      const point = toPoint(fix, this.shield.readingAt(fix.t));
-      if (point) delivery.arrivals.push({ point, arrivedAt: at });
-      delivery.times.push(fix.t);
-    }
+    const { deliveries, taken } = this.queued ?? this.awaitTurn();
+    deliveries.push({ fixes, at });
     return taken;
   }
 
@@ -129,14 +139,24 @@ export class Recorder {
   }
 
   resume(at = this.now()): Promise<void> {
-    return this.change(({ state }) => changeStatus(state, "recording", at));
+    return this.change((ride) => ride.resume(at));
   }
 
   stop(at = this.now()): Promise<void> {
     return this.change((ride) => {
       changeStatus(ride.state, "finished", at);
-      ride.takeHeld();
+      ride.intake.takeHeld();
+      ride.intake.offeredAt = null;
     });
+  }
+
+  /** Makes a waiting stretch part of the ride. From inside its pause, that resumes the ride. */
+  addWaiting(from: number, at = this.now()): Promise<void> {
+    return this.change((ride) => ride.addWaiting(from, at));
+  }
+
+  dropWaiting(from: number): Promise<void> {
+    return this.change((ride) => ride.dropWaiting(from));
   }
 
   choose(choice: RideChoice): Promise<void> {
@@ -144,14 +164,14 @@ export class Recorder {
   }
 
   /** Resolves with the ride's id, also when repeated. After a rejection the ride is still here. */
-  save({ name, bikeId }: SaveOptions): Promise<string> {
+  save({ name, bikeId, endAt }: SaveOptions): Promise<string> {
     return this.inTurn(async () => {
       const ride = this.current;
       if (!ride && this.lastSavedId) return this.lastSavedId;
-      ride?.takeHeld();
-      if (!ride?.state.pointCount) throw new EmptyRideError();
+      if (!ride) throw new EmptyRideError();
+      ride.intake.takeHeld();
       changeChoice(ride.state, { bikeId });
-      await ride.save(name);
+      await ride.save(name, endAt);
       this.close();
       return (this.lastSavedId = ride.state.id);
     });
@@ -170,38 +190,45 @@ export class Recorder {
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    this.waiting = null;
+    this.queued = null;
     return this.queue(() => work().finally(() => this.announce("changed")));
   }
 
-  private awaitTurn(): { delivery: Delivery; taken: Promise<void> } {
-    const delivery: Delivery = { arrivals: [], times: [] };
+  private awaitTurn(): Queued {
+    const deliveries: Delivery[] = [];
     const taken = this.inTurn(async () => {
       const ride = this.current;
-      if (ride) await this.shield.prepare(this.store, ride.state.routeId);
-      if (this.waiting?.delivery === delivery) this.waiting = null;
-      if (ride?.take(delivery)) await this.write(ride);
+      if (ride) await this.attachments.prepare(this.store, ride.state.routeId);
+      if (this.queued?.deliveries === deliveries) this.queued = null;
+      if (ride?.take(deliveries)) await this.write(ride);
     });
-    return (this.waiting = { delivery, taken });
+    return (this.queued = { deliveries, taken });
   }
 
-  private change(apply: (ride: OpenRide) => void): Promise<void> {
+  private change(
+    apply: (ride: OpenRide) => void | Promise<void>,
+  ): Promise<void> {
     return this.inTurn(async () => {
-      if (!this.current) return;
-      apply(this.current);
-      await this.write(this.current);
+      const ride = this.current;
+      if (!ride) return;
+      try {
+        await apply(ride);
+      } finally {
+        await this.write(ride);
+      }
     });
   }
 
   private async write(ride: OpenRide): Promise<void> {
     ride.dirty = true;
     try {
-      await ride.commit();
+      await ride.log.commit();
+      ride.dirty = false;
       this.failing = false;
       this.announce("committed");
     } catch (error) {
       this.failing = true;
-      this.shield.report(error);
+      this.attachments.report(error);
     }
   }
 
@@ -212,6 +239,6 @@ export class Recorder {
 
   private announce(event: RecorderEvent): void {
     for (const listener of this.listeners)
-      this.shield.attempt(() => listener(event), undefined);
+      this.attachments.attempt(() => listener(event), undefined);
   }
 }

@@ -1,28 +1,16 @@
-import type { RideFigures, Split } from "../contract";
-import {
-  addPoint,
-  filterJumps,
-  flushJumpFilter,
-  liveReadings,
-  rideFigures,
-  startJumpFilter,
-  startMetrics,
-  type JumpFilterState,
-  type LiveReadings,
-  type MetricsState,
-} from "../ride";
+import { liveReadings, SECOND_MS, type LiveReadings } from "../ride";
 import type { TrackPoint } from "../track";
-import type { Shield } from "./attachments";
-import type { Arrival } from "./fix";
-import { assignLeg, beginPause, startLegs, type Legs } from "./pauses";
-import {
-  flushTimeline,
-  inRidingOrder,
-  lastMark,
-  placeInTime,
-  startTimeline,
-  type Timeline,
-} from "./timeline";
+import { startFilters, type Filters } from "./filters";
+import { currentLeg, isPause } from "./legs";
+import { longStops, type Ending, type Stop } from "./longStops";
+import { endingOf, startSummary, type Summary } from "./summary";
+import { startWaiting, type Waiting, type WaitingStretch } from "./waiting";
+
+export const RIDE_STATE_VERSION = 2;
+/** Less than this is the drift of a phone that went nowhere. */
+const MIN_RIDE_M = 20;
+/** Without a fix for this long, the speed is not known. */
+const STALE_AFTER_MS = 8 * SECOND_MS;
 
 export type RideStatus = "recording" | "paused" | "finished";
 
@@ -34,41 +22,46 @@ export interface RideChoice {
 interface RideFacts extends Required<RideChoice> {
   id: string;
   status: RideStatus;
+  /** These three are on the phone's clock. */
   startedAt: number;
+  statusSince: number;
+  /** When the newest usable fix was taken. */
+  lastFixAt: number | null;
   simulated: boolean;
-  pointCount: number;
-  lastPoint: TrackPoint | null;
   /** Every fix delivered so far, usable or not. */
   fixCount: number;
-  /** When a usable fix last arrived, or else the rider started or resumed. */
-  heardAt: number;
   /** The observer's state. */
   observed?: unknown;
 }
 
 /** All that is needed to carry on with a ride. Plain JSON of bounded size, changed in place. */
 export interface RideState extends RideFacts {
+  version: typeof RIDE_STATE_VERSION;
   weightKg?: number;
   batchCount: number;
-  /** Of the manual pauses that accepted points have passed. */
-  pauseCount: number;
-  legs: Legs;
-  timeline: Timeline;
-  jumps: JumpFilterState;
-  metrics: MetricsState;
+  /** The leg of the last point. A point of a later one comes after a pause. */
+  leg: number;
+  /** The last cause for a reminder, by the ride's time at which it began. */
+  remindedOf: number;
+  filters: Filters;
+  summary: Summary;
+  waiting: Waiting;
 }
 
 /** An unfinished ride as screens see it. */
-export interface LiveRide extends RideFacts {
-  hasFix: boolean;
+export interface LiveRide extends RideFacts, Pick<Ending, "skipped"> {
+  pointCount: number;
+  lastPoint: TrackPoint | null;
   live: LiveReadings;
-  figures: Omit<RideFigures, "splits"> | null;
-}
-
-/** Accepted points, and the kilometer splits that they finished. */
-export interface Stretch {
-  points: TrackPoint[];
-  splits: Split[];
+  figures: Ending["figures"] | null;
+  /** Fixes have come before, and none in the last few seconds. */
+  stale: boolean;
+  /** Whether it went anywhere. */
+  canSave: boolean;
+  /** Where it can be ended instead of at its last point. */
+  stops: Stop[];
+  /** `resumes` marks the one from the current pause. */
+  waiting: (WaitingStretch & { resumes: boolean })[];
 }
 
 export function startRide(
@@ -76,23 +69,23 @@ export function startRide(
     RideChoice & { simulated?: boolean },
 ): RideState {
   return {
+    version: RIDE_STATE_VERSION,
     id: facts.id,
     status: "recording",
     startedAt: facts.startedAt,
+    statusSince: facts.startedAt,
+    lastFixAt: null,
     bikeId: facts.bikeId ?? null,
     routeId: facts.routeId ?? null,
     simulated: facts.simulated ?? false,
     weightKg: facts.weightKg,
-    pointCount: 0,
-    lastPoint: null,
     fixCount: 0,
-    heardAt: facts.startedAt,
     batchCount: 0,
-    pauseCount: 0,
-    legs: startLegs(facts.startedAt),
-    timeline: startTimeline(),
-    jumps: startJumpFilter(),
-    metrics: startMetrics(),
+    leg: 1,
+    remindedOf: 0,
+    filters: startFilters(facts.startedAt),
+    summary: startSummary(),
+    waiting: startWaiting(),
   };
 }
 
@@ -103,19 +96,23 @@ export function isUnderWay(
   return ride != null && ride.status !== "finished";
 }
 
+export function wentSomewhere({ distanceM }: { distanceM: number }): boolean {
+  return distanceM >= MIN_RIDE_M;
+}
+
 export function changeStatus(
   ride: RideState,
   status: RideStatus,
   at: number,
 ): void {
-  const { pauses } = ride.legs;
-  if (ride.status === "recording" && status !== "recording")
-    beginPause(ride.legs, at, lastMark(ride.timeline)?.t, ride.heardAt);
-  if (ride.status !== "recording" && status === "recording") {
-    pauses[pauses.length - 1].to = at;
-    ride.heardAt = at;
-  }
+  if (status === ride.status) return;
+  const { starts } = ride.filters.legs;
+  starts.push(at);
+  // Stop ends a pause too: what the rider adds from that pause must not reach past it.
+  if (ride.status === "paused" && status === "finished") starts.push(at);
+  ride.waiting.lately = [];
   ride.status = status;
+  ride.statusSince = at;
 }
 
 export function changeChoice(
@@ -128,79 +125,39 @@ export function changeChoice(
   ride.observed = undefined;
 }
 
-function append(
-  ride: RideState,
-  point: TrackPoint,
-  into: Stretch,
-  shield: Shield,
-): void {
-  if (ride.pointCount++ === 0) point.afterPause = false;
-  if (point.afterPause) ride.pauseCount++;
-  ride.lastPoint = { ...point };
-  into.points.push(point);
-  into.splits.push(...addPoint(ride.metrics, point));
-  ride.observed = shield.observe(ride.observed, point, () =>
-    liveReadings(ride.metrics),
-  );
-}
-
-function screen(
-  ride: RideState,
-  candidates: TrackPoint[],
-  into: Stretch,
-  shield: Shield,
-): void {
-  for (const candidate of candidates) {
-    for (const point of filterJumps(ride.jumps, candidate))
-      append(ride, point, into, shield);
-  }
-}
-
-/** Puts the fixes that pass every rule `into` the open stretch. False if all fell in a pause. */
-export function takeArrivals(
-  ride: RideState,
-  arrivals: readonly Arrival[],
-  into: Stretch,
-  shield: Shield,
-): boolean {
-  let changed = false;
-  for (const arrival of inRidingOrder(ride.timeline, arrivals)) {
-    const sighting = assignLeg(ride.legs, arrival);
-    if (!sighting) continue;
-    changed = true;
-    ride.heardAt = arrival.arrivedAt;
-    screen(ride, placeInTime(ride.timeline, sighting), into, shield);
-  }
-  return changed;
-}
-
-/** At the end of a ride, no later fix will confirm those still in doubt. */
-export function takeHeld(ride: RideState, into: Stretch, shield: Shield): void {
-  screen(ride, flushTimeline(ride.timeline), into, shield);
-  for (const point of flushJumpFilter(ride.jumps))
-    append(ride, point, into, shield);
-}
-
 export function toLiveRide(ride: RideState, now: number): LiveRide {
   const {
+    version,
     weightKg,
     batchCount,
-    pauseCount,
-    legs,
-    timeline,
-    jumps,
-    metrics,
+    leg,
+    remindedOf,
+    filters,
+    summary,
+    waiting,
     ...facts
   } = ride;
-  const { splits, ...figures } = rideFigures(metrics, [], weightKg);
-  const rideNow = (ride.lastPoint?.t ?? 0) + now - ride.heardAt;
+  const { figures, skipped } = endingOf(summary, weightKg);
+  const stale = now - (ride.lastFixAt ?? now) >= STALE_AFTER_MS;
+  const live = liveReadings(summary.metrics);
   return {
     ...facts,
-    hasFix: lastMark(timeline) !== undefined,
+    pointCount: summary.pointCount,
+    lastPoint: summary.lastPoint,
     live:
-      ride.status === "recording"
-        ? liveReadings(metrics, rideNow)
-        : { ...liveReadings(metrics), speedKmh: null, autoPaused: false },
-    figures: ride.pointCount > 0 ? figures : null,
+      ride.status === "recording" && !stale
+        ? live
+        : { ...live, speedKmh: null, autoPaused: false },
+    stale,
+    figures: summary.pointCount > 0 ? figures : null,
+    skipped,
+    canSave: wentSomewhere(figures),
+    stops: longStops(summary.stops).filter((stop) =>
+      wentSomewhere(stop.figures),
+    ),
+    waiting: waiting.stretches.map(({ leg, ...stretch }) => ({
+      ...stretch,
+      resumes: isPause(leg) && leg === currentLeg(filters.legs),
+    })),
   };
 }

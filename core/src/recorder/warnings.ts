@@ -15,6 +15,7 @@ export type RideWarning =
   | "permissionRevoked"
   | "locationOff"
   | "approximateOnly"
+  | "startFailed"
   | "signalLost"
   | "waitingForGps"
   | "backgroundDenied";
@@ -23,40 +24,39 @@ export interface RideConditions {
   ride: LiveRide | null;
   access: LocationAccess;
   storageFailing: boolean;
+  /** The system refused to start location updates. */
+  startFailed: boolean;
   now: number;
 }
 
 /** Updates can be registered and deliver nothing, so only the age of the last fix counts. */
-export function isSilent(ride: LiveRide, now: number): boolean {
-  return (
-    ride.status === "recording" && now - ride.heardAt >= SIGNAL_LOST_AFTER_MS
-  );
+export function isSilent({ lastFixAt }: LiveRide, now: number): boolean {
+  return lastFixAt === null || now - lastFixAt >= SIGNAL_LOST_AFTER_MS;
 }
 
 /** Why no fixes come, naming only the first cause to put right. */
 function obstacle(
   ride: LiveRide,
-  access: LocationAccess,
-  now: number,
+  { access, startFailed, now }: RideConditions,
 ): RideWarning | null {
   // With location off, iOS reports every app's permission as denied.
   if (!access.switchedOn) return "locationOff";
   if (!access.permitted) return "permissionRevoked";
   if (!access.precise) return "approximateOnly";
-  if (!ride.hasFix) return ride.status === "recording" ? "waitingForGps" : null;
-  return isSilent(ride, now) ? "signalLost" : null;
+  if (!isSilent(ride, now)) return null;
+  if (startFailed) return "startFailed";
+  if (ride.status !== "recording") return null;
+  return (ride.lastFixAt ?? 0) < ride.statusSince
+    ? "waitingForGps"
+    : "signalLost";
 }
 
 /** What stands between the rider and a complete ride, most urgent first. */
-export function rideWarnings({
-  ride,
-  access,
-  storageFailing,
-  now,
-}: RideConditions): RideWarning[] {
+export function rideWarnings(conditions: RideConditions): RideWarning[] {
+  const { ride, access, storageFailing } = conditions;
   const warnings: RideWarning[] = storageFailing ? ["storage"] : [];
   if (!ride || !isUnderWay(ride) || ride.simulated) return warnings;
-  const cause = obstacle(ride, access, now);
+  const cause = obstacle(ride, conditions);
   if (cause) warnings.push(cause);
   if (access.permitted && !access.inBackground)
     warnings.push("backgroundDenied");

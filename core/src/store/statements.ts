@@ -5,15 +5,20 @@ export function placeholdersFor(values: readonly unknown[]): string {
   return `(${values.map(() => "?").join()})`;
 }
 
-/** One statement for all rows: on a phone each is a trip to another thread. */
+/** Keeps a statement well within SQLite's limit on parameters. */
+const ROWS_PER_STATEMENT = 500;
+
+/** One statement for many rows: on a phone each is a trip to another thread. */
 export async function replaceRows(
   sql: Sql,
   table: string,
   rows: SqlValue[][],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  await sql.run(
-    `INSERT OR REPLACE INTO ${table} VALUES ${rows.map(placeholdersFor).join()}`,
-    rows.flat(),
-  );
+  for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
+    const some = rows.slice(from, from + ROWS_PER_STATEMENT);
+    await sql.run(
+      `INSERT OR REPLACE INTO ${table} VALUES ${some.map(placeholdersFor).join()}`,
+      some.flat(),
+    );
+  }
 }

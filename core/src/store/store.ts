@@ -2,6 +2,7 @@ import type { KindName } from "../contract";
 import { Database, type Sql, type SqlDriver } from "./database";
 import { MIGRATIONS } from "./migrations";
 import { readRow, selectRows, toStored, type Stored } from "./rows";
+import { readSetting, writeSetting } from "./settings";
 import { Writer } from "./writer";
 
 /** What `core` cannot make for itself. */
@@ -56,6 +57,16 @@ export class Store {
 
   list<K extends KindName>(kind: K): Promise<Stored<K>[]> {
     return this.database.read((sql) => listRecords(sql, kind));
+  }
+
+  /** A small durable value that stays on this phone. */
+  setting<T>(key: string): Promise<T | undefined> {
+    return this.database.read((sql) => readSetting<T>(sql, key));
+  }
+
+  /** `undefined` removes the setting. */
+  setSetting(key: string, value: unknown): Promise<void> {
+    return this.database.transaction((sql) => writeSetting(sql, key, value));
   }
 
   /** One durable transaction. Inside it, read through `writer.sql`, not through the store. */

@@ -126,6 +126,96 @@ describe.each([-HOUR_MS, HOUR_MS])(
   },
 );
 
+describe("a phone whose clock differs from the fixes'", () => {
+  // 1,800 m, a pause that is ridden through, and 1,800 m more.
+  const steady = ridden([[660, 24]]);
+  async function withOnePause(skewAt, options = {}) {
+    const recorder = await startedRecorder({
+      at: START + skewAt(0),
+      ...options,
+    });
+    for (const [second, fix] of steady.entries()) {
+      if (second === 390) await recorder.resume(fix.t + skewAt(second));
+      await recorder.receive([fix], fix.t + skewAt(second));
+      if (second === 270) await recorder.pause(fix.t + skewAt(second));
+    }
+    await recorder.stop(steady.at(-1).t + skewAt(660));
+    return saved(recorder);
+  }
+  const WHOLE = { distanceM: 3600, movingSec: 540, pointCount: 542 };
+
+  test.each(
+    [500, 1000, 2001, 3000, 30_000, 119_000, 121_000, HOUR_MS].flatMap((ms) => [
+      ms,
+      -ms,
+    ]),
+  )("by %i ms records the whole ride", async (ms) =>
+    expect(await withOnePause(() => ms)).toMatchObject(WHOLE),
+  );
+
+  test("by any amount records the whole ride", async () => {
+    const offset = fc.oneof(
+      fc.integer({ min: -200_000, max: 200_000 }),
+      fc.integer(),
+    );
+    await fc.assert(
+      fc.asyncProperty(offset, async (ms) => {
+        expect(await withOnePause(() => ms)).toMatchObject(WHOLE);
+      }),
+      { seed: 12, numRuns: 60 },
+    );
+  });
+
+  test.each(
+    [100, 265, 300, 385, 395].flatMap((at) => [
+      [at, HOUR_MS],
+      [at, -HOUR_MS],
+    ]),
+  )("from second %i on, by %i ms, records the whole ride", async (at, ms) => {
+    expect(
+      await withOnePause((second) => (second < at ? 0 : ms)),
+    ).toMatchObject(WHOLE);
+  });
+
+  test("keeps a pause that begins before the difference has shown", async () => {
+    const skewMs = 60_000;
+    const recorder = await startedRecorder({ at: START + skewMs });
+    await feed(recorder, steady.slice(0, 2), { skewMs });
+    await recorder.pause(steady[1].t + skewMs);
+    await recorder.resume(steady[31].t + skewMs);
+    await feed(recorder, steady.slice(31), { skewMs });
+    expect((await saved(recorder)).movingSec).toBe(630);
+  });
+
+  test("dates the ride as the phone would", async () => {
+    const twentyYears = 20 * 365 * 24 * HOUR_MS;
+    expect((await withOnePause(() => twentyYears)).startedAt).toBe(
+      new Date(START + twentyYears).toISOString(),
+    );
+  });
+
+  test("gives each point the sensor readings of its own moment", async () => {
+    const readingAt = (at) => ({ powerW: (at - START - 45_000) / 1000 });
+    const { points } = await withOnePause(() => 45_000, {
+      attachments: { sensors: { readingAt } },
+    });
+    expect(points[100].powerW).toBe(100);
+  });
+
+  test.each([-45_000, 45_000])(
+    "by %i ms sorts a queued backlog into the right legs",
+    async (skewMs) => {
+      const recorder = await startedRecorder({ at: START + skewMs });
+      await feed(recorder, steady.slice(0, 100), { skewMs });
+      await recorder.pause(steady[270].t + skewMs);
+      await recorder.resume(steady[390].t + skewMs);
+      for (const fix of steady.slice(100))
+        await recorder.receive([fix], steady.at(-1).t + skewMs);
+      expect(await saved(recorder)).toMatchObject(WHOLE);
+    },
+  );
+});
+
 describe("real time is left alone", () => {
   test("under drifting positions, jittery times, gaps and repeated batches", async () => {
     const second = fc.record({

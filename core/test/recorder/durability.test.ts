@@ -228,7 +228,7 @@ describe("the outline", () => {
       expect(outline.length).toBeGreaterThanOrEqual(Math.min(seconds, 300));
       expect(outline.length).toBeLessThanOrEqual(1300);
       expect(outline[0].lat).toBeCloseTo(fixes[0].lat, 5);
-      expect(outline.at(-1)).toEqual({ lat, lon });
+      expect(outline.at(-1)).toMatchObject({ lat, lon });
 
       const recovered = await afterKill(recorder);
       await recovered.loadOutline();
@@ -239,9 +239,12 @@ describe("the outline", () => {
   test("and the running state are all that a long ride keeps in memory", async () => {
     const recorder = await startedRecorder();
     await feed(recorder, sample(36_000), { size: 10 });
-    const held = JSON.stringify(recorder, (key, value) =>
-      key === "store" ? undefined : value,
-    );
+    const seen = new Set([recorder.store, recorder.store.database]);
+    const held = JSON.stringify(recorder, (_, value) => {
+      if (typeof value !== "object") return value;
+      return seen.has(value) ? undefined : seen.add(value) && value;
+    });
     expect(held.match(/"lat"/g).length).toBeLessThan(1400);
+    expect(held.match(/"lat"/g).length).toBeGreaterThan(1000);
   });
 });

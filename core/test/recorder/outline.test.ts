@@ -1,6 +1,12 @@
 import { expect, test } from "vitest";
 import { metersBetween } from "../../src/geo";
-import { afterKill, feed, ridden, startedRecorder } from "../support/recording";
+import {
+  afterKill,
+  breaksAtSec,
+  feed,
+  ridden,
+  startedRecorder,
+} from "../support/recording";
 
 test("the live line breaks at each manual pause, however old, and after a kill", async () => {
   const fixes = ridden([[1000, 18]]);
@@ -19,16 +25,24 @@ test("the live line breaks at each manual pause, however old, and after a kill",
     await feed(recorder, fixes.slice(from, to));
   }
   const line = recorder.outline();
-  const breaksAtSec = line
-    .filter(({ afterPause }) => afterPause)
-    .map((point) => Math.round(metersBetween(fixes[0], point) / 5));
-  expect(breaksAtSec).toEqual([200, 950, 990]);
+  expect(breaksAtSec(line)).toEqual([200, 950, 990]);
 
   await recorder.commit();
   const recovered = await afterKill(recorder);
   await recovered.loadOutline();
   expect(recovered.outline().slice(-200)).toEqual(line.slice(-200));
-  expect(
-    recovered.outline().filter(({ afterPause }) => afterPause),
-  ).toHaveLength(3);
+  expect(breaksAtSec(recovered.outline())).toEqual([200, 950, 990]);
+});
+
+test("a backlog is outlined as finely as fixes that came one by one", async () => {
+  const fixes = ridden([[3600, 18]]);
+  const recorder = await startedRecorder();
+  await feed(recorder, fixes, { size: fixes.length });
+  const line = recorder.outline();
+  expect(line.length).toBeLessThan(700);
+  line
+    .slice(1)
+    .forEach((point, index) =>
+      expect(metersBetween(line[index], point)).toBeLessThan(61),
+    );
 });

@@ -22,7 +22,7 @@ describe("right values", () => {
       [{ ...steady[0], ...placeAt([0, 3000]), t: START - HOUR_MS }],
       START,
     );
-    expect(recorder.ride(START).hasFix).toBe(false);
+    expect(recorder.ride(START).lastFixAt).toBeNull();
     await feed(recorder, steady);
     expect(await saved(recorder)).toEqual(await recorded(steady));
   });

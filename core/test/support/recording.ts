@@ -67,3 +67,9 @@ export const sample = (seconds) =>
 /** What a new process would find: only what was committed. */
 export const afterKill = (recorder, attachments) =>
   Recorder.open(recorder.store, attachments);
+
+/** The seconds of the ride at which an outline starts a new line. */
+export const breaksAtSec = (outline) =>
+  outline
+    .filter(({ line }, index) => index > 0 && line !== outline[index - 1].line)
+    .map(({ t }) => (t - START) / 1000);

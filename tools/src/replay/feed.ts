@@ -26,15 +26,13 @@ function pacer(rate: number): (rideMs: number) => Promise<void> {
 export interface FeedOptions {
   /** Times real time; by default as fast as possible. */
   rate?: number;
-  /** Runs after each point has been handed over, with its index. */
-  afterPoint?(index: number): void;
 }
 
 /** Rides the points that the recorder's ride has not had yet, pauses included, and stops. */
 export async function feedPoints(
   recorder: Recorder,
   points: readonly TrackPoint[],
-  { rate = Infinity, afterPoint }: FeedOptions = {},
+  { rate = Infinity }: FeedOptions = {},
 ): Promise<void> {
   const clock = deliveryTimes(points);
   const wait = pacer(rate);
@@ -52,7 +50,6 @@ export async function feedPoints(
     await wait(Math.max(0, Math.min(clock[index], next) - before));
     if (paused) await recorder.resume(clock[index]);
     await recorder.receive([point], clock[index]);
-    afterPoint?.(index);
   }
   await recorder.stop(clock[points.length - 1]);
 }

@@ -65,7 +65,7 @@ export async function replayRide(
       at: Math.min(...points.slice(0, 2).map(({ t }) => t)),
     });
     await feedPoints(recorder, points, options);
-    if ((recorder.ride()?.pointCount ?? 0) < 2) {
+    if (!recorder.ride()?.canSave) {
       await recorder.discard();
       throw new RideFileError("noTimes");
     }

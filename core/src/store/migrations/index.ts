@@ -1,6 +1,12 @@
 import { records } from "./001-records";
 import { recording } from "./002-recording";
 import { routeList } from "./003-routeList";
+import { waitingPoints } from "./004-waitingPoints";
 
 /** In order. A released migration never changes; its position is the store's version. */
-export const MIGRATIONS: readonly string[] = [records, recording, routeList];
+export const MIGRATIONS: readonly string[] = [
+  records,
+  recording,
+  routeList,
+  waitingPoints,
+];
