@@ -2,7 +2,9 @@
 import type { ExpoConfig } from "expo/config";
 import {
   AndroidConfig,
+  CodeGenerator,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withInfoPlist,
@@ -14,6 +16,7 @@ import { permissionPrompts } from "./src/i18n/texts/en.json";
 
 const APP_ID = process.env.APP_ID ?? "org.bikeridetracker.app";
 const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "";
+const IOS_SCENES = process.env.IOS_SCENES !== "0";
 
 /** iOS shows its permission prompts itself, so their translations go into the build. */
 function translatedPrompts(): Record<string, { ios: Record<string, string> }> {
@@ -93,7 +96,7 @@ const config: ExpoConfig = {
     [
       "expo-build-properties",
       // Without scenes an app built with Xcode 27 crashes at launch.
-      { ios: { enableSceneSupport: process.env.IOS_SCENES !== "0" } },
+      { ios: { enableSceneSupport: IOS_SCENES } },
     ],
     "expo-font",
     "expo-localization",
@@ -169,6 +172,33 @@ function withReachableBackend(base: ExpoConfig): ExpoConfig {
   );
 }
 
-export default withReachableBackend(
-  withScanningApartFromLocation(withoutUnusedCapabilities(config)),
-);
+// Not in a development build, whose launcher has yet to ask which bundle to load.
+const START_JAVASCRIPT = `#if !DEBUG
+    factory.rootViewFactory.initializeReactHost(
+      launchOptions: launchOptions,
+      bundleConfiguration: factory.bundleConfiguration,
+      devMenuConfiguration: RCTDevMenuConfiguration.default())
+#endif`;
+
+/** Expo starts JavaScript when a scene connects, and iOS connects none when it relaunches the app for a fix. */
+function withJavaScriptAtLaunch(base: ExpoConfig): ExpoConfig {
+  if (!IOS_SCENES) return base;
+  return withAppDelegate(base, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: START_JAVASCRIPT,
+      tag: "javascript-at-launch",
+      anchor: /return super\.application\(application, didFinishLaunching/,
+      offset: 0,
+      comment: "//",
+    }).contents;
+    return mod;
+  });
+}
+
+export default [
+  withoutUnusedCapabilities,
+  withScanningApartFromLocation,
+  withReachableBackend,
+  withJavaScriptAtLaunch,
+].reduce((app, plugin) => plugin(app), config);
