@@ -103,6 +103,7 @@ export default defineConfig(
           "Buffer",
           "CompressionStream",
           "DecompressionStream",
+          "FinalizationRegistry",
           "TextDecoder",
           "crypto",
         ].map((name) => ({ name, message: notInHermes })),

@@ -216,3 +216,93 @@ test("a simulated ride runs under the live pill, and can be stopped and discarde
   await openTab(page, "Trips");
   await expect(page.getByText("No trips yet")).toBeVisible();
 });
+
+test("a simulated ride is named as one", async ({ phone }) => {
+  await button(phone, "Simulate a ride").click();
+  await expect(tile(phone, "distance")).toHaveText(/0\.[1-9]|[1-9]\./);
+  await saveRide(phone, "Trial");
+  await expect(text(phone, "Simulated: Trial")).toBeVisible();
+});
+
+test("the recovery offer's Save saves, and what came after the gap stays out", async ({
+  phone,
+  backend,
+}) => {
+  await startRide(phone);
+  await phone.ride(TWO_KM);
+  await phone.kill();
+  await phone.launch();
+  await phone.advanceClock(480_000);
+  await phone.ride(fixesThrough("7900,1300 8200,1300"));
+  await expect(phone.page.getByText(/ 300.m from/)).toBeVisible();
+  await expect(phone.page.getByTestId("ride-distanceM")).toHaveText(/2\.0.km/);
+  await expect(button(phone, "Discard ride")).toBeInViewport();
+  await button(phone, "Save").click();
+  await expect(text(phone, "Synced")).toBeVisible();
+  expect((await rideOnServer(backend)).distanceM).toBeCloseTo(2000, -2);
+});
+
+test("a forgotten Resume is made up for, and a forgotten Stop is cut off", async ({
+  phone,
+  backend,
+}) => {
+  await startRide(phone);
+  await phone.ride(fixesThrough("0,0 500,0"));
+  await button(phone, "Pause").click();
+  await expect(phone.page.getByTestId("ride-status")).toHaveText("Paused");
+  await phone.ride(fixesThrough("505,0 1005,0"));
+  await button(phone, "Resume from there").click();
+  await expect(tile(phone, "distance")).toHaveText(/1\.00.km/);
+
+  const toTheCar = fixesThrough("1010,0 1500,0");
+  await phone.ride(toTheCar);
+  await phone.ride(fixesStandingAt(toTheCar.at(-1), 400));
+  await phone.ride(fixesThrough("1500,0 2500,0"));
+  await stopRide(phone);
+  await expect(phone.page.getByTestId("ride-distanceM")).toHaveText(/2\.5.km/);
+  await button(phone, "End earlier").click();
+  await phone.page
+    .getByRole("radio", { name: /a stop of 7 min 1\.5.km/ })
+    .click();
+  await expect(phone.page.getByTestId("ride-distanceM")).toHaveText(/1\.5.km/);
+  await phone.screenshot("finish-ended-earlier");
+  await button(phone, "Save").click();
+  await expect(text(phone, "Synced")).toBeVisible();
+  expect((await rideOnServer(backend)).distanceM).toBeCloseTo(1500, -2);
+});
+
+test("on a small phone Discard is in view, and a reload leaves no second Finish behind", async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startRide(phone);
+  await phone.ride(fixesThrough("0,0 300,0"));
+  await stopRide(phone);
+  await expect(button(phone, "Discard ride")).toBeInViewport({ ratio: 1 });
+  await phone.screenshot("finish-small");
+  await page.reload();
+  await button(phone, "Resume").click();
+  await button(phone, "Hold to stop").waitFor();
+  await button(phone, "Minimize").click();
+  await expect(button(phone, "Open your ride")).toBeVisible();
+  await expect(page.getByText("Well ridden.")).toHaveCount(0);
+});
+
+test("signing out says what becomes of the ride, and the pill is on a pushed screen too", async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await startRide(phone);
+  await phone.ride(fixesThrough("0,0 300,0"));
+  await button(phone, "Minimize").click();
+  await openTab(page, "Profile");
+  await button(phone, "Sign out").click();
+  await expect(page.getByRole("alertdialog")).toContainText("Recording stops.");
+  await button(phone, "Cancel").click();
+  await page.getByRole("button", { name: /^Weight/ }).click();
+  await expect(button(phone, "Save")).toBeInViewport({ ratio: 1 });
+  await phone.screenshot("live-pill-form");
+  await page.getByRole("button", { name: /\. Open your ride\.$/ }).click();
+  await expect(tile(phone, "distance")).toHaveText(/0\.30.km/);
+});

@@ -20,7 +20,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
   );
 
 // These values are written into cached modules. Without this, a store build
-// made after `npm start` would keep the simulator.
+// made after a trial one would keep its address and its simulator.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)
     .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))

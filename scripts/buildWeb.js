@@ -16,7 +16,7 @@ const SOURCES = [
   "package-lock.json",
 ];
 
-/** Builds the web app, with the ride simulator, into `frontend/dist`. */
+/** Builds the web app into `frontend/dist`. */
 export async function buildWebIfStale() {
   if (!isStale("frontend/dist/index.html", SOURCES)) return;
   // Built aside, so that an interrupted build never passes for a finished one.
@@ -27,7 +27,7 @@ export async function buildWebIfStale() {
   runOrExit(
     "npx",
     ["expo", "export", "--platform", "web", "--output-dir", ".expo/unfinished"],
-    { cwd: frontend, env: { EXPO_PUBLIC_SIMULATOR: "1", TMPDIR } },
+    { cwd: frontend, env: { TMPDIR } },
   );
   await buildServiceWorker(unfinished);
   rmSync(join(frontend, "dist"), { recursive: true, force: true });

@@ -1,4 +1,4 @@
-// Redraws frontend/assets from the app's mark: `node scripts/drawIcons.js`.
+// Redraws the icons in frontend/assets and frontend/public from the app's mark: `node scripts/drawIcons.js`.
 import { mkdirSync, readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
@@ -43,6 +43,8 @@ const PICTURES = {
   "notification-icon": { pixels: 96, share: 0.96, dotInk: line },
   "splash-light": { share: 0.76, ink: ground },
   "splash-dark": { share: 0.76 },
+  "../public/icon-192": { pixels: 192, share: 0.68, fill: ground },
+  "../public/icon-512": { pixels: 512, share: 0.6, fill: ground },
 };
 
 mkdirSync(assets, { recursive: true });

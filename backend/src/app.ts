@@ -83,7 +83,7 @@ export async function buildApp({
     throw notFound();
   });
   await setUpHeaders(app, config);
-  await serveWebApp(app, config.webDir);
+  await serveWebApp(app, config);
   await app.register(async (api: App) => addApi(api, context));
   await app.ready();
   return app;

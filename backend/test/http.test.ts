@@ -128,6 +128,21 @@ describe("rate limits", () => {
   });
 });
 
+test("the web app is told to offer simulated rides only without a public address", async () => {
+  const webDir = temporaryDir();
+  writeFileSync(join(webDir, "index.html"), "<html><head></head></html>");
+  for (const publicUrl of [undefined, "https://rides.example.org"]) {
+    const { request } = await startBackend(backend.db, { webDir, publicUrl });
+    for (const path of ["/", "/index.html", "/app/trips"]) {
+      const { body } = await request("GET", path);
+      expect([path, body.includes('<meta name="simulator">')]).toEqual([
+        path,
+        !publicUrl,
+      ]);
+    }
+  }
+});
+
 test("the web build is compressed, cached by name and fenced in", async () => {
   const parent = temporaryDir();
   const webDir = join(parent, "web");

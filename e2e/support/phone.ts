@@ -31,7 +31,7 @@ export class Phone {
       executablePath,
       args: [
         "--enable-unsafe-swiftshader",
-        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
+        "--host-resolver-rules=MAP rides.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
       ],
       baseURL: this.origins[0],
       viewport: { width: 390, height: 844 },

@@ -130,12 +130,22 @@ export async function riding(tour) {
   await phone.ride(fixesStandingAt(away.at(-1), 10));
   await tour.stop("off-course", tour.text("recording.status.autoPaused"));
   await tour.press("recording.pause");
+  await phone.ride(fixesStandingAt(away.at(-1), 330));
+  await phone.ride(onGrid("505,-120 505,-400"));
+  await tour.stop("riding-while-paused", tour.text("recording.waiting.resume"));
   await tour.press("recording.minimize");
   await tour.stop("live-pill", tour.text("recording.openRide"));
+  await tour.press("progress.achievements");
+  await tour.stop("live-pill-pushed", tour.text("progress.badges"));
 
   await page.reload();
   await tour.stop("recovery", tour.text("recording.recovery.headline"));
-  await tour.press("common.save");
+  await tour.press("recording.resume");
+  await phone.ride(onGrid("505,-400 505,-500"));
+  await phone.advanceClock(120_000);
+  await phone.ride(onGrid("505,-3500 505,-3600"));
+  await stopButton.click({ delay: 1300 });
+  await peek(tour, "ending", tour.control("button", "recording.ending.choose"));
   await tour.stop("finish", tour.text("recording.finish.headline"));
   await tour.press("recording.finish.discard");
   await tour.stop("confirm", page.getByRole("alertdialog"));

@@ -1,12 +1,13 @@
 import { routeFromPoints } from "@ride-tracker/core/routes";
-import { path, placeAt } from "@ride-tracker/core/testing/plane";
+import { path, placeAt, walk } from "@ride-tracker/core/testing/plane";
 import { factoryReset, relaunch } from "./support/phone";
 
 const mockShown = [];
 jest.mock("../src/device/notifications", () => ({
   notify: async ({ title, body }) => void mockShown.push(`${title}: ${body}`),
   requestNotificationPermission: async () => true,
-  dismissNotification: async () => void mockShown.push("dismissed"),
+  cancelNotification: async (id) =>
+    id === "guidance" && mockShown.push("dismissed"),
 }));
 
 // It would register its hooks again after each relaunch, and nothing is rendered here.
@@ -27,7 +28,7 @@ function launchLocked() {
   return {
     vibrate: jest.spyOn(Vibration, "vibrate").mockImplementation(),
     ridePath: require("./support/ridePath").ridePath,
-    recorder: () => require("../src/recorder/recorders").fedRecorder(),
+    recorder: () => require("../src/recorder/recorders").activeRecorder(),
   };
 }
 
@@ -112,4 +113,23 @@ test("deleting the route ends its alerts", async () => {
   ).store.write((writer) => writer.remove("route", ROUTE_ID));
   await app.ridePath("100,-5 100,-200");
   expect(app.vibrate).not.toHaveBeenCalled();
+});
+
+test("a backlog moves guidance on, and announces none of the turns that are long past", async () => {
+  await startOnRoute();
+  const { recorder, ridePath } = launchLocked();
+  await ridePath("0,0 100,0");
+  const { deliver } = require("./support/locationService");
+  const queued = walk(path("105,0 600,0 600,200"), 5).map((spot, index) => {
+    const { lat, lon } = placeAt(spot);
+    const coords = { latitude: lat, longitude: lon, speed: 5, accuracy: 5 };
+    return { timestamp: Date.now() + 1000 * (index + 1), coords };
+  });
+  Date.now.mockReturnValue(queued.at(-1).timestamp);
+  await deliver(queued);
+  expect(mockShown).toEqual([]);
+  expect((await recorder()).ride().observed.guidance.remainingM).toBeCloseTo(
+    200,
+    -1,
+  );
 });

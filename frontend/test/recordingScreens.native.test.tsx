@@ -7,14 +7,15 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import { App } from "../src/App";
-import { common, recording } from "../src/i18n/texts/en.json";
+import { common, profile, recording, tabs } from "../src/i18n/texts/en.json";
 import { navigationRef } from "../src/navigation/Navigation";
 import { rideControls } from "../src/recorder";
 import { refresh } from "../src/recorder/lifecycle";
 import "../src/recorder/locationTask";
 import { signInOnboarded } from "./support/accounts";
+import { awakeTags } from "./support/expoKeepAwake";
 import { resetLocationService, system } from "./support/locationService";
 import { phone } from "./support/phone";
 import { ridePath } from "./support/ridePath";
@@ -77,6 +78,11 @@ test.each([
     system[access] = false;
     await act(refresh);
     await screen.findByText(title);
+    expect(screen.getByTestId("ride-status")).toHaveTextContent(
+      recording.status[
+        access === "inBackground" ? "recording" : "notRecording"
+      ],
+    );
     await press(action);
     await waitFor(() => expect(screen.queryAllByText(title).length).toBe(0));
   },
@@ -91,6 +97,51 @@ test("a lost signal shows on the live pill too", async () => {
   Date.now.mockReturnValue(Date.now() + 120_000);
   await act(refresh);
   await screen.findByLabelText("GPS signal lost. Open your ride.");
+});
+
+test("fixes that cease do not read as an auto-pause", async () => {
+  await startRide();
+  await act(() => ridePath("0,0 50,0"));
+  for (const silentMs of [10_000, 60_000]) {
+    Date.now.mockReturnValue(Date.now() + silentMs);
+    await act(refresh);
+    expect(screen.getByTestId("ride-status")).toHaveTextContent(
+      recording.status.noSignal,
+    );
+  }
+});
+
+test("the screen stays on while Recording is shown, unless that is turned off", async () => {
+  await startRide();
+  await waitFor(() => expect(awakeTags.size).toBe(1));
+  await press(recording.minimize);
+  await waitFor(() => expect(awakeTags.size).toBe(0));
+
+  await press(tabs.Profile);
+  await press(profile.keepScreenOn);
+  await waitFor(() =>
+    expect(screen.getByLabelText(profile.keepScreenOn)).not.toBeChecked(),
+  );
+  await press(/Open your ride\.$/);
+  await screen.findByLabelText(recording.holdToStop);
+  expect(awakeTags.size).toBe(0);
+});
+
+test("only Android hints at battery optimization, once, and opens that setting", async () => {
+  const sendIntent = jest.spyOn(Linking, "sendIntent").mockResolvedValue();
+  await startRide();
+  await waitFor(() => expect(awakeTags.size).toBe(1));
+  if (Platform.OS === "android") {
+    await screen.findByText(recording.batteryHint);
+    await press(common.openSettings);
+    expect(sendIntent).toHaveBeenCalledWith(
+      "android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS",
+    );
+    await press(recording.minimize);
+    await press(/Open your ride\.$/);
+    await screen.findByLabelText(recording.holdToStop);
+  }
+  expect(screen.queryByText(recording.batteryHint)).toBeNull();
 });
 
 test("a failed save says so and keeps the ride, its name and its bike", async () => {
@@ -125,7 +176,6 @@ test("Finish can go back to riding, and a blank name becomes the time of day", a
   await act(() => ridePath("0,0 100,0"));
   await holdStop();
   await press(recording.resume);
-  await isOn("Recording");
   await holdStop();
   await waitFor(() =>
     expect(screen.getByLabelText(common.share)).toBeEnabled(),
@@ -137,8 +187,9 @@ test("Finish can go back to riding, and a blank name becomes the time of day", a
   expect(navigationRef.getCurrentRoute().params).toEqual({ rideId: ride.id });
 });
 
-test("a ride without a position cannot be saved, only resumed or discarded", async () => {
+test("a ride that went nowhere cannot be saved, only resumed or discarded", async () => {
   await startRide();
+  await act(() => ridePath("0,0 5,0"));
   await holdStop();
   screen.getByText(recording.finish.emptyMessage);
   expect(screen.queryByLabelText(common.save)).toBeNull();

@@ -1,11 +1,14 @@
 import staticFiles from "@fastify/static";
 import { existsSync } from "node:fs";
+import type { Config } from "../config/config";
 import type { App } from "../controller/types";
+import { sendPage } from "./webPage";
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** Serves the app's web build, if there is one. */
-export async function serveWebApp(app: App, webDir: string): Promise<void> {
+export async function serveWebApp(app: App, config: Config): Promise<void> {
+  const { webDir } = config;
   if (!existsSync(webDir)) return;
   await app.register(staticFiles, {
     root: webDir,
@@ -18,5 +21,8 @@ export async function serveWebApp(app: App, webDir: string): Promise<void> {
           : "no-cache",
       ),
   });
-  app.get("/app/*", (_request, reply) => reply.sendFile("index.html"));
+  for (const path of ["/", "/index.html", "/app/*"])
+    app.get(path, (_request, reply) =>
+      sendPage(reply.header("cache-control", "no-cache"), config),
+    );
 }

@@ -44,16 +44,23 @@ function withPreview(html: string, preview: LinkPreview): string {
   );
 }
 
+/** A server without a public address is someone's trial, and no real rider's. */
+function withSimulator(html: string, { publicUrl }: Config): string {
+  return publicUrl
+    ? html
+    : html.replace("</head>", '<meta name="simulator"></head>');
+}
+
 /** Answers with the web app, which reads its own address to know what to show. */
 export async function sendPage(
   reply: FastifyReply,
   config: Config,
   preview?: LinkPreview,
 ): Promise<never> {
-  const html = (await readFile(indexPage(config), "utf8")).replace(
-    '<html lang="en"',
-    `<html lang="${pageLanguage(reply.request)}"`,
-  );
+  const html = withSimulator(
+    await readFile(indexPage(config), "utf8"),
+    config,
+  ).replace('<html lang="en"', `<html lang="${pageLanguage(reply.request)}"`);
   return reply
     .type("text/html; charset=utf-8")
     .send(preview ? withPreview(html, preview) : html) as never;

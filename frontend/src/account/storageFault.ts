@@ -6,9 +6,20 @@ export class OtherTabError extends Error {
   }
 }
 
+export class InsecureAddressError extends Error {
+  constructor() {
+    super("A browser gives storage and positions only to a page on HTTPS.");
+  }
+}
+
 /** Only `damaged` is for good; after any other fault the same file is tried again. */
 export type StorageFault =
-  "damaged" | "otherTab" | "newerApp" | "diskFull" | "unavailable";
+  | "damaged"
+  | "otherTab"
+  | "needsHttps"
+  | "newerApp"
+  | "diskFull"
+  | "unavailable";
 
 // expo-sqlite passes on SQLite's messages, but no codes.
 const CORRUPT = /malformed|not a database|unsupported file format/i;
@@ -18,6 +29,7 @@ const FULL = /disk is full|no space left|quota/i;
 
 export function storageFaultOf(error: unknown): StorageFault {
   if (error instanceof OtherTabError) return "otherTab";
+  if (error instanceof InsecureAddressError) return "needsHttps";
   if (error instanceof NewerStoreError) return "newerApp";
   const message = String(error);
   if (CORRUPT.test(message) || MIGRATION_MISFIT.test(message)) return "damaged";

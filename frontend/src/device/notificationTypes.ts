@@ -5,4 +5,6 @@ export interface LocalNotification {
   channel: { id: string; name: string; urgent?: boolean };
   title: string;
   body: string;
+  /** Shows it this much later. */
+  inSec?: number;
 }

@@ -21,12 +21,13 @@ export async function requestNotificationPermission(): Promise<boolean> {
   }
 }
 
-/** Shows it now, if the rider allows notifications. Never rejects: the app shows the same news itself. */
+/** Shows it, if the rider allows notifications. Never rejects: the app shows the same news itself. */
 export async function notify({
   id,
   channel,
   title,
   body,
+  inSec,
 }: LocalNotification): Promise<void> {
   try {
     if (Platform.OS === "android")
@@ -40,13 +41,25 @@ export async function notify({
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true },
-      trigger: Platform.OS === "android" ? { channelId: channel.id } : null,
+      trigger: inSec
+        ? {
+            type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+            seconds: inSec,
+            channelId: channel.id,
+          }
+        : Platform.OS === "android"
+          ? { channelId: channel.id }
+          : null,
     });
   } catch (error) {
     console.warn("A notification could not be shown.", error);
   }
 }
 
-export function dismissNotification(id: string): Promise<void> {
-  return Notifications.dismissNotificationAsync(id).catch(() => undefined);
+/** Takes it back, whether it is shown or still to come. Never rejects. */
+export async function cancelNotification(id: string): Promise<void> {
+  await Promise.allSettled([
+    Notifications.cancelScheduledNotificationAsync(id),
+    Notifications.dismissNotificationAsync(id),
+  ]);
 }

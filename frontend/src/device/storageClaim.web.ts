@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { OtherTabError } from "../account/storageFault";
+import { InsecureAddressError, OtherTabError } from "../account/storageFault";
 import { onceSuccessful } from "../utils/onceSuccessful";
 
 /** Long enough for the page before a reload to let go. */
@@ -43,4 +43,10 @@ async function growFilePool(): Promise<void> {
 const lock = onceSuccessful(lockOutOtherTabs);
 
 /** Comes before expo-sqlite starts, because it never recovers from finding its files taken. */
-export const claimStorage = onceSuccessful(() => lock().then(growFilePool));
+export const claimStorage = onceSuccessful(async () => {
+  if (!window.isSecureContext) throw new InsecureAddressError();
+  await lock();
+  // Otherwise a browser that runs short of room may evict unsent rides. Firefox asks the rider.
+  navigator.storage.persist().catch(console.warn);
+  await growFilePool();
+});

@@ -1,6 +1,6 @@
 import type { Cue, Guidance } from "@ride-tracker/core/guidance";
 import { AppState, Vibration } from "react-native";
-import { dismissNotification, notify } from "../device/notifications";
+import { cancelNotification, notify } from "../device/notifications";
 import { currentFormat, t } from "../i18n";
 import { instructionText, remainingText } from "./wording";
 
@@ -9,7 +9,7 @@ const NOTIFICATION_ID = "guidance";
 const OFF_COURSE_PATTERN_MS = [0, 500, 200, 500, 200, 500];
 
 export function clearGuidanceAlert(): void {
-  void dismissNotification(NOTIFICATION_ID);
+  void cancelNotification(NOTIFICATION_ID);
 }
 
 function detailOf(guidance: Guidance): string {

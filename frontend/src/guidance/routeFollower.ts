@@ -52,7 +52,7 @@ export const routeFollower: PointObserver<Following> = {
     };
   },
 
-  observe(before, { t, lat, lon }, { distanceM, movingSec }) {
+  observe(before, { t, lat, lon }, { distanceM, movingSec, late }) {
     if (!loaded) return before;
     const { course } = loaded;
     if (!course) return undefined;
@@ -60,7 +60,7 @@ export const routeFollower: PointObserver<Following> = {
     const state = guide(course, before?.state ?? startGuidance(), fix);
     const guidance = readGuidance(course, state);
     const cue = cueBetween(before?.guidance, guidance);
-    if (cue) alertRider(cue, guidance).catch(console.warn);
+    if (cue && !late) alertRider(cue, guidance).catch(console.warn);
     return { state, guidance };
   },
 };

@@ -18,15 +18,15 @@ import { useTheme } from "../constants/theme";
 import { useProfilePreferences } from "../hooks/useProfilePreferences";
 import { useProgressRecords } from "../hooks/useProgress";
 import { linkingOver } from "./linking";
+import { LivePillBelow } from "./LivePillBelow";
 import { screenNamed } from "./registered";
-import type { RideParams, RootParams, ScreenName } from "./routes";
+import type { RootParams, ScreenName } from "./routes";
 import { Tabs } from "./Tabs";
 
 export type Stage = "visitor" | "signedOut" | "needsOnboarding" | "ready";
 type RootScreen = keyof RootParams & ScreenName;
 
 const Root = createNativeStackNavigator<RootParams>();
-const RideStack = createNativeStackNavigator<RideParams>();
 
 /** For code outside screens, such as a tap on a notification. */
 export const navigationRef = createNavigationContainerRef<RootParams>();
@@ -50,6 +50,7 @@ const PUSHED: RootScreen[] = [
   "DeleteAccount",
 ];
 const MODAL: RootScreen[] = [
+  "Recording",
   "PosterEditor",
   "Import",
   "BikeForm",
@@ -64,27 +65,28 @@ function rootScreens(names: RootScreen[]): ReactNode {
   ));
 }
 
-function Ride(): ReactNode {
-  return (
-    <RideStack.Navigator
-      screenOptions={{ headerShown: false, gestureEnabled: false }}
-    >
-      <RideStack.Screen name="Recording" component={screenNamed("Recording")} />
-      <RideStack.Screen name="Finish" component={screenNamed("Finish")} />
-    </RideStack.Navigator>
-  );
-}
+/** These draw the live pill themselves, show the ride, or let the screen below show through. */
+const WITHOUT_LIVE_PILL: string[] = ["Tabs", "Recording", ...SHEETS];
 
 /** A native modal covers anything drawn at the app's root, so each screen hosts its own overlays. */
 function Overlays({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
-  // The tabs put their toast above their pills.
-  const showsToast = useRoute().name !== "Tabs" && isFocused;
-  return (
+  const { name } = useRoute();
+  const page = (
     <>
-      <ConfirmHost>{children}</ConfirmHost>
-      {showsToast && <ToastHost />}
+      {children}
+      {/* The tabs put their toast above their pills. */}
+      {name !== "Tabs" && isFocused && <ToastHost />}
     </>
+  );
+  return (
+    <ConfirmHost>
+      {WITHOUT_LIVE_PILL.includes(name) ? (
+        page
+      ) : (
+        <LivePillBelow>{page}</LivePillBelow>
+      )}
+    </ConfirmHost>
   );
 }
 
@@ -124,7 +126,6 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
                 animation: "slide_from_bottom",
               }}
             >
-              <Root.Screen name="Ride" component={Ride} />
               {rootScreens(MODAL)}
             </Root.Group>
             <Root.Group

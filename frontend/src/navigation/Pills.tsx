@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SyncPill } from "../components/sync/SyncPill";
 import { COLUMN_WIDTH } from "../constants/theme";
 import { LivePill } from "./screens/recording/LivePill";
+import { useRideUpkeep } from "./screens/recording/useRideUpkeep";
 
 /** Floats above the tab bar. Each pill draws nothing while it has nothing to say. */
 export function Pills({
@@ -12,6 +13,7 @@ export function Pills({
   bottom: number;
   onHeight: (height: number) => void;
 }): ReactNode {
+  useRideUpkeep();
   return (
     <View
       style={[styles.pills, { bottom }]}

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { isSetAsideUntold, noteSetAsideTold } from "../account/stores";
 import { FaultPage } from "../components/FaultPage";
 import { useSession } from "../context/AccountContext";
-import { useIsOnboarded } from "../hooks/useOnboarding";
+import { usePhoneSetting } from "../hooks/usePhoneSetting";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { Navigation } from "./Navigation";
 
 function SignedIn({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
-  const onboarded = useIsOnboarded();
+  const onboarded = usePhoneSetting("onboarded");
   const setAside = useQuery({
     queryKey: ["setAside"],
     queryFn: () => isSetAsideUntold(userId),

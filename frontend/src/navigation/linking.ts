@@ -2,7 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from "@react-navigation/native";
-import { createURL } from "expo-linking";
+import { createURL, getLinkingURL } from "expo-linking";
 import type { RootParams, TabParams } from "./routes";
 
 const TAB_UNDER: Partial<Record<keyof RootParams, keyof TabParams>> = {
@@ -35,6 +35,8 @@ export function linkingOver(
 ): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL("/")],
+    // On iOS JavaScript starts before a link is known, so React Native's own copy of it is empty.
+    getInitialURL: getLinkingURL,
     getStateFromPath: stateOverOwnTab,
     config: {
       initialRouteName,
@@ -51,7 +53,7 @@ export function linkingOver(
             Profile: "app/profile",
           },
         },
-        Ride: { screens: { Recording: "app/recording", Finish: "app/finish" } },
+        Recording: "app/recording",
 
         RideDetail: "app/trips/:rideId",
         Share: "app/trips/:rideId/share",

@@ -13,17 +13,12 @@ export type TabParams = {
   Profile: undefined;
 };
 
-export type RideParams = {
-  Recording: { routeId?: string } | undefined;
-  Finish: undefined;
-};
-
 export type RootParams = {
   Welcome: undefined;
   SignIn: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Ride: NavigatorScreenParams<RideParams>;
+  Recording: { routeId?: string } | undefined;
 
   RideDetail: { rideId: string };
   Share: { rideId: string };
@@ -47,14 +42,12 @@ export type RootParams = {
   PublicRide: { rideId: string };
 };
 
-type AllParams = RootParams & TabParams & RideParams;
-export type ScreenName = Exclude<keyof AllParams, "Tabs" | "Ride">;
+type AllParams = RootParams & TabParams;
+export type ScreenName = Exclude<keyof AllParams, "Tabs">;
 
 export interface RouteProps<Name extends ScreenName> {
   route: RouteProp<AllParams, Name>;
-  navigation: NativeStackNavigationProp<
-    Name extends keyof RideParams ? RootParams & RideParams : RootParams
-  >;
+  navigation: NativeStackNavigationProp<RootParams>;
 }
 
 declare global {

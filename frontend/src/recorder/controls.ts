@@ -16,7 +16,8 @@ import {
 import { requestNotificationPermission } from "../device/notifications";
 import { refresh } from "./lifecycle";
 import { mirror } from "./mirror";
-import { feedAccount, recorderOf } from "./recorders";
+import { recordFor, recorderOf } from "./recorders";
+import { cancelReminder, remindToSave } from "./reminders";
 import { rideClock } from "./simulator";
 import { restartSources } from "./sources";
 
@@ -35,15 +36,16 @@ async function signedIn(): Promise<{ account: Account; recorder: Recorder }> {
   return { account, recorder };
 }
 
-/** Runs a command that also answers the offer of a recovered ride. */
+/** Runs a command that starts, resumes or ends the ride, and brings everything else in line. */
 async function decide<T>(
   command: (recorder: Recorder, at: number) => Promise<T>,
 ): Promise<T> {
   const { recorder } = await signedIn();
   const result = await command(recorder, rideClock(recorder));
-  mirror.recovered = false;
-  mirror.publish();
   await restartSources();
+  await cancelReminder();
+  const ride = recorder.ride();
+  if (ride?.status === "finished" && ride.canSave) await remindToSave();
   return result;
 }
 
@@ -52,6 +54,8 @@ async function askIfNotPermitted(): Promise<void> {
     await requestForegroundLocation();
   // Without it, Android 13 hides the notification that says a ride is being recorded.
   if (Platform.OS === "android") await requestNotificationPermission();
+  // Elsewhere only reminders need it, and an unanswered question must not hold up the ride.
+  else void requestNotificationPermission();
   await mirror.readAccess();
 }
 
@@ -64,7 +68,7 @@ export const rideControls = {
     if (recorder.ride()) return;
     const simulated = SIMULATOR_ENABLED && options.simulated === true;
     if (!simulated) await askIfNotPermitted().catch(console.warn);
-    await feedAccount(account);
+    await recordFor(account);
     await decide(() =>
       recorder.start({ ...options, simulated, at: Date.now() }),
     );
@@ -80,6 +84,12 @@ export const rideControls = {
 
   stop: (): Promise<void> => decide((recorder, at) => recorder.stop(at)),
 
+  addWaiting: (from: number): Promise<void> =>
+    decide((recorder, at) => recorder.addWaiting(from, at)),
+
+  dropWaiting: (from: number): Promise<void> =>
+    decide((recorder) => recorder.dropWaiting(from)),
+
   async choose(choice: RideChoice): Promise<void> {
     await (await signedIn()).recorder.choose(choice);
   },
@@ -90,7 +100,8 @@ export const rideControls = {
 
   discard: (): Promise<void> => decide((recorder) => recorder.discard()),
 
-  async fix(warning: RideWarning): Promise<void> {
+  /** What the button beside a warning does. */
+  async resolveWarning(warning: RideWarning): Promise<void> {
     const missing = MISSING_ACCESS[warning];
     if (missing) await askForLocationAccess(missing).catch(console.warn);
     await mirror.recorder?.commit();

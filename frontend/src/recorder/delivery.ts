@@ -1,6 +1,6 @@
 import { isUnderWay, type Fix } from "@ride-tracker/core/recorder";
 import { mirror } from "./mirror";
-import { fedRecorder } from "./recorders";
+import { activeRecorder } from "./recorders";
 import { stopIfUnwanted, tellSensors } from "./sources";
 
 /** Holds more than a moment's fixes only while the store will not open. */
@@ -10,7 +10,7 @@ const backlog: { fixes: Fix[]; at: number }[] = [];
 export async function deliverFixes(fixes: Fix[]): Promise<void> {
   backlog.push({ fixes, at: Date.now() });
   try {
-    const recorder = await fedRecorder();
+    const recorder = await activeRecorder();
     const deliveries = backlog.splice(0);
     if (recorder && !recorder.ride()?.simulated) {
       await Promise.all(

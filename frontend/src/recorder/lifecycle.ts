@@ -4,12 +4,7 @@ import { SECOND_MS } from "@ride-tracker/core/ride";
 import { AppState, type AppStateStatus } from "react-native";
 import { currentAccount, onAccountChange, sessionState } from "../account";
 import { mirror } from "./mirror";
-import {
-  fedRecorder,
-  feedAccount,
-  pauseIfAbandoned,
-  recorderOf,
-} from "./recorders";
+import { activeRecorder, recordFor, recorderOf } from "./recorders";
 import { simulateInto } from "./simulator";
 import { restartSources } from "./sources";
 
@@ -26,14 +21,16 @@ async function followAccount(): Promise<void> {
   const account = await currentAccount();
   const own = account && (await recorderOf(account));
   // Another account's unreadable store must not hide this one's ride.
-  const fed = await fedRecorder().catch(() => null);
+  const active = await activeRecorder().catch(() => null);
   // An expired session is no choice of the rider's, so the ride goes on behind Welcome.
-  if (fed !== own && !sessionExpired()) {
-    await fed?.pause();
-    await feedAccount(account);
+  if (active !== own && !sessionExpired()) {
+    await active?.pause();
+    await recordFor(account);
   }
+  mirror.signedOutRide = sessionExpired()
+    ? (active?.ride()?.status ?? null)
+    : null;
   mirror.show(own);
-  if (own && mirror.recovered) await pauseIfAbandoned(own);
   await restartSources();
   await own?.loadOutline();
   await mirror.readAccess();
@@ -45,7 +42,7 @@ export function refresh(): Promise<void> {
 }
 
 async function commitNow(): Promise<void> {
-  await (await fedRecorder())?.commit();
+  await (await activeRecorder())?.commit();
 }
 
 /** What no fix will prompt: noticing a changed permission, and writing when fixes have ceased. */

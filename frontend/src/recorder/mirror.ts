@@ -2,6 +2,7 @@ import {
   rideWarnings,
   type LocationAccess,
   type Recorder,
+  type RideStatus,
 } from "@ride-tracker/core/recorder";
 import { AppState } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -14,7 +15,9 @@ import { rideClock } from "./simulator";
 class Mirror {
   /** When the system rebuilds the app's window, the new UI can mount before the old one has gone. */
   mounts = 0;
-  recovered = false;
+  /** The system refused the last start of location updates. */
+  startFailed = false;
+  signedOutRide: RideStatus | null = null;
   recorder: Recorder | null = null;
   private access: LocationAccess = {
     permitted: true,
@@ -36,7 +39,7 @@ class Mirror {
         (event) => event === "changed" && this.publish(),
       );
       this.recorder = recorder;
-      this.recovered = Boolean(recorder?.ride());
+      recorder?.offer();
     }
     this.publish();
   }
@@ -60,6 +63,7 @@ class Mirror {
       ride,
       access,
       storageFailing: recorder?.storageFailing ?? false,
+      startFailed: this.startFailed,
       now,
     });
     // Unchanged parts keep their identity, so that the map is not drawn again for nothing.
@@ -72,7 +76,8 @@ class Mirror {
         ready: recorder !== null,
         ride,
         outline: sameTrack ? shown.outline : (recorder?.outline() ?? []),
-        recovered: this.recovered && ride !== null,
+        recovered: recorder?.isOnOffer ?? false,
+        signedOutRide: this.signedOutRide,
         warnings: shallowEqual(warnings, shown.warnings)
           ? shown.warnings
           : warnings,

@@ -9,7 +9,7 @@ import { t } from "../i18n";
 import { adoptProfilePreferences } from "../i18n/profilePreferences";
 import { attachments } from "./attachments";
 import { mirror } from "./mirror";
-import { fedRecorder } from "./recorders";
+import { activeRecorder } from "./recorders";
 import { simulateInto } from "./simulator";
 
 const inTurn = oneAtATime();
@@ -25,13 +25,13 @@ export function tellSensors(riding: boolean): void {
   }
 }
 
-async function steer(restart: boolean): Promise<void> {
-  const recorder = await fedRecorder();
+async function updateSources(restart: boolean): Promise<void> {
+  const recorder = await activeRecorder();
   const ride = recorder?.ride();
   const underWay = isUnderWay(ride);
   tellSensors(underWay);
   simulateInto(
-    underWay && ride?.simulated && mirror.mounted && !mirror.recovered
+    underWay && ride?.simulated && mirror.mounted && !recorder?.isOnOffer
       ? recorder
       : null,
   );
@@ -39,10 +39,17 @@ async function steer(restart: boolean): Promise<void> {
   if (restart && AppState.currentState !== "background") {
     // At launch this runs before any screen has read the profile.
     await adoptProfilePreferences(recorder.store).catch(console.warn);
-    await startLocationUpdates({
+    mirror.startFailed = await startLocationUpdates({
       title: t("recorder.noticeTitle"),
       body: t("recorder.noticeBody"),
-    });
+    }).then(
+      () => false,
+      (error: unknown) => {
+        console.warn(error);
+        return true;
+      },
+    );
+    mirror.publish();
   }
 }
 
@@ -51,9 +58,9 @@ async function steer(restart: boolean): Promise<void> {
  * Never rejects: a source that will not start shows in the warnings.
  */
 export function restartSources(): Promise<void> {
-  return inTurn(() => steer(true)).catch(console.warn);
+  return inTurn(() => updateSources(true)).catch(console.warn);
 }
 
 export function stopIfUnwanted(): Promise<void> {
-  return inTurn(() => steer(false)).catch(console.warn);
+  return inTurn(() => updateSources(false)).catch(console.warn);
 }

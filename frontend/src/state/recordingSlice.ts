@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type {
   LiveRide,
   OutlinePoint,
+  RideStatus,
   RideWarning,
 } from "@ride-tracker/core/recorder";
 
@@ -13,6 +14,8 @@ export interface RecordingState {
   outline: OutlinePoint[];
   /** The ride was found at launch, and the rider has yet to resume or finish it. */
   recovered: boolean;
+  /** The status of the ride whose session has expired, and which goes on behind Welcome. */
+  signedOutRide: RideStatus | null;
   warnings: RideWarning[];
 }
 
@@ -21,6 +24,7 @@ const initialState: RecordingState = {
   ride: null,
   outline: [],
   recovered: false,
+  signedOutRide: null,
   warnings: [],
 };
 

@@ -5,24 +5,28 @@ import { testSession } from "../support/sessions";
 
 export const START = Date.UTC(2026, 5, 6, 8);
 
-/** The sample ride's seconds from `from` up to `to`, as the system reports them. */
+/** A point as the system reports it. */
+export function toLocation({ t, lat, lon, altM, speedMs }, coords = {}) {
+  return {
+    timestamp: t + 0.25,
+    coords: {
+      latitude: lat,
+      longitude: lon,
+      altitude: altM,
+      speed: speedMs,
+      accuracy: 6,
+      altitudeAccuracy: 4,
+      heading: 0,
+      ...coords,
+    },
+  };
+}
+
+/** The sample ride's seconds from `from` up to `to`. */
 export function locations(from, to, coords = {}) {
-  return Array.from({ length: to - from }, (_, index) => {
-    const { t, lat, lon, altM, speedMs } = sampleFix(START, from + index);
-    return {
-      timestamp: t + 0.25,
-      coords: {
-        latitude: lat,
-        longitude: lon,
-        altitude: altM,
-        speed: speedMs,
-        accuracy: 6,
-        altitudeAccuracy: 4,
-        heading: 0,
-        ...coords,
-      },
-    };
-  });
+  return Array.from({ length: to - from }, (_, index) =>
+    toLocation(sampleFix(START, from + index), coords),
+  );
 }
 
 export const setClock = (second) =>
@@ -43,9 +47,13 @@ export function launchHeadless() {
     return { remove: () => listeners.delete(listener) };
   };
   require("../../src/recorder/locationTask");
-  const { deliver } = require("../support/locationService");
+  const { deliver, deliverQueued } = require("../support/locationService");
   return {
     deliver,
+    deliverQueued,
+    vibrate: jest
+      .spyOn(require("react-native").Vibration, "vibrate")
+      .mockImplementation(),
     accounts: require("../../src/account"),
     controls: require("../../src/recorder").rideControls,
     shown: () =>
@@ -55,6 +63,13 @@ export function launchHeadless() {
       for (const [index, location] of locations(from, to, coords).entries()) {
         setClock(from + index);
         await deliver([location]);
+      }
+    },
+    /** The same for any points, by a phone clock `offsetMs` ahead of theirs. */
+    async rideAlong(points, offsetMs = 0) {
+      for (const point of points) {
+        jest.setSystemTime(point.t + offsetMs + 1);
+        await deliver([toLocation(point)]);
       }
     },
     moveTo(status) {

@@ -57,11 +57,14 @@ test("updates are asked for unfiltered, undeferred and never paused by the syste
   });
 });
 
-test("only Android, which shows a notification for the ride, asks to notify at Start", async () => {
-  await startedRide();
-  expect(
-    require("expo-notifications").requestPermissionsAsync,
-  ).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+test("Start asks to notify, and on iOS does not wait for the answer", async () => {
+  const app = await launchSignedIn();
+  const { requestPermissionsAsync } = require("expo-notifications");
+  if (Platform.OS === "ios")
+    requestPermissionsAsync.mockReturnValue(new Promise(() => {}));
+  await app.controls.start();
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(system.registered.size).toBe(1);
 });
 
 test.each([-1, 0])(

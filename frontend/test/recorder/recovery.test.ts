@@ -1,3 +1,4 @@
+import { ridden } from "@ride-tracker/core/testing/recording";
 import { system } from "../support/locationService";
 import { phone } from "../support/phone";
 import { testSession } from "../support/sessions";
@@ -5,6 +6,7 @@ import {
   launch,
   launchHeadless,
   launchSignedIn,
+  locations,
   savedRides,
   setClock,
   settle,
@@ -27,6 +29,7 @@ test("a launch without a ride offers none", async () => {
     ride: null,
     outline: [],
     recovered: false,
+    signedOutRide: null,
     warnings: [],
   });
 });
@@ -95,7 +98,7 @@ describe("after a kill", () => {
     },
   );
 
-  test("a year later the ride is still offered, and takes no fixes until the rider resumes", async () => {
+  test("a year later the ride is still offered, and counts no fixes until the rider resumes", async () => {
     await rideUntil(51);
     const year = 365 * 86_400;
     setClock(year);
@@ -103,9 +106,50 @@ describe("after a kill", () => {
     await app.ride(year, year + 20);
     expect(app.shown()).toMatchObject({
       recovered: true,
-      ride: { status: "paused", pointCount: 51 },
+      ride: { pointCount: 51 },
     });
+    await app.controls.resume();
+    expect(app.shown().ride.pointCount).toBe(71);
   });
+
+  test("8 min later and far away, the pill stands still, and Save saves only what came before", async () => {
+    const points = ridden([
+      [300, 24],
+      [480, 52.5],
+      [120, 24],
+    ]);
+    const before = await launchSignedIn();
+    await before.controls.start();
+    await before.rideAlong(points.slice(0, 301));
+    setClock(780);
+    const app = await launch();
+    await app.rideAlong(points.slice(780));
+    expect(app.shown().ride.live).toMatchObject({
+      distanceM: 2000,
+      movingSec: 300,
+    });
+    await app.controls.save({ name: "Ride" });
+    expect(await savedRides(app)).toMatchObject([{ distanceM: 2000 }]);
+  });
+
+  test.each(["before", "after"])(
+    "an hour of fixes that iOS queued all count, when they come %s the screens",
+    async (when) => {
+      await (await rideUntil(600)).moveTo("background");
+      system.queued = locations(601, 4201).map((location) => [location]);
+      setClock(4201);
+      const app = launchHeadless();
+      await app.moveTo("active");
+      if (when === "before") await app.deliverQueued();
+      require("../../src/recorder/lifecycle").attachUi();
+      await settle();
+      await app.deliverQueued();
+      expect(app.shown()).toMatchObject({
+        warnings: [],
+        ride: { status: "recording", pointCount: 4200, waiting: [] },
+      });
+    },
+  );
 });
 
 describe("the account", () => {
@@ -151,7 +195,10 @@ describe("the account", () => {
     setClock(4000);
     const welcome = await launch();
     await welcome.ride(4000, 4010);
-    expect(welcome.shown().ride).toBeNull();
+    expect(welcome.shown()).toMatchObject({
+      ride: null,
+      signedOutRide: "recording",
+    });
     await welcome.accounts.signIn(session);
     await settle();
     expect(welcome.shown().ride).toMatchObject({

@@ -3,6 +3,7 @@ import { phone } from "../support/phone";
 import {
   launch,
   launchSignedIn,
+  locations,
   savedRides,
   settle,
   useNewPhone,
@@ -75,6 +76,29 @@ test.each([
   },
 );
 
+test("Retry does not end a lost signal, though the last fix comes again", async () => {
+  const app = await riding();
+  await settle(30_000);
+  await app.controls.resolveWarning("signalLost");
+  await app.deliver(locations(10, 11));
+  expect(app.shown().warnings).toEqual(["signalLost"]);
+});
+
+test("a start that the system refuses has its own warning, and Retry starts again", async () => {
+  system.refusesToStart = true;
+  const app = await launchSignedIn();
+  await app.controls.start();
+  expect(app.shown().warnings).toEqual(["startFailed"]);
+  await app.controls.resolveWarning("startFailed");
+  expect(app.shown().warnings).toEqual(["startFailed"]);
+
+  system.refusesToStart = false;
+  await app.controls.resolveWarning("startFailed");
+  expect(app.shown().warnings).toEqual(["waitingForGps"]);
+  await app.ride(1, 6);
+  expect(app.shown()).toMatchObject({ warnings: [], ride: { pointCount: 5 } });
+});
+
 test("with background location denied the ride still records", async () => {
   system.inBackground = false;
   expect((await riding()).shown()).toMatchObject({
@@ -92,11 +116,11 @@ test("a refused permission starts the ride with a warning, whose action asks aga
     warnings: ["permissionRevoked"],
     ride: { status: "recording" },
   });
-  await app.controls.fix("permissionRevoked");
+  await app.controls.resolveWarning("permissionRevoked");
   expect(openSettings).toHaveBeenCalledTimes(1);
 
   system.canAskAgain = true;
-  await app.controls.fix("permissionRevoked");
+  await app.controls.resolveWarning("permissionRevoked");
   await app.ride(1, 6);
   expect(app.shown()).toMatchObject({ warnings: [], ride: { pointCount: 5 } });
 });

@@ -6,6 +6,9 @@ const fresh = () => ({
   /** Tasks that the system delivers to, with their options. They outlive the app's process. */
   registered: new Map(),
   starts: 0,
+  refusesToStart: false,
+  /** Batches that came while iOS ran the app without JavaScript. */
+  queued: [],
   permitted: true,
   precise: true,
   inBackground: true,
@@ -34,6 +37,11 @@ export async function deliver(locations, error = null) {
         error,
       });
   }
+}
+
+/** Once JavaScript runs, the queue comes as a flood of calls, of which none waits for another. */
+export function deliverQueued() {
+  return Promise.all(system.queued.splice(0).map((batch) => deliver(batch)));
 }
 
 export const taskManager = {
@@ -81,6 +89,7 @@ export const location = {
   async startLocationUpdatesAsync(name, options) {
     if (!system.permitted)
       throw new Error("Not authorized to use location services.");
+    if (system.refusesToStart) throw new Error("Task registration failed.");
     if (Platform.OS === "android" && AppState.currentState === "background")
       throw new Error(
         "A foreground service cannot be started from the background.",

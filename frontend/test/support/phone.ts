@@ -8,6 +8,8 @@ export const phone = (globalThis.testPhone ??= {
   connections: new Set(),
   secrets: new Map(),
   keychainLocked: false,
+  /** By id, shown or still to come. */
+  notifications: new Map(),
   /** Called before each SQL statement with its file and text; may throw. */
   beforeSql: null,
   // A native module can be loaded only once.
@@ -20,6 +22,13 @@ export function phoneFile(name) {
 
 export function phoneFiles() {
   return readdirSync(phone.folder).filter((name) => name.endsWith(".db"));
+}
+
+/** The titles of the notifications that the rider can see by now. */
+export function shownNotifications() {
+  return [...phone.notifications.values()]
+    .filter(({ dueAt }) => dueAt <= Date.now())
+    .map(({ title }) => title);
 }
 
 function closeConnections() {
@@ -37,6 +46,7 @@ export function factoryReset() {
   relaunch();
   for (const name of readdirSync(phone.folder)) rmSync(phoneFile(name));
   phone.secrets.clear();
+  phone.notifications.clear();
   phone.keychainLocked = false;
   phone.beforeSql = null;
 }

@@ -7,14 +7,8 @@ jest.mock("@maplibre/maplibre-react-native", () => require("./maplibre"));
 jest.mock("expo-secure-store", () => require("./expoSecureStore"));
 jest.mock("expo-location", () => require("./locationService").location);
 jest.mock("expo-task-manager", () => require("./locationService").taskManager);
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  setNotificationHandler: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  setNotificationChannelAsync: jest.fn(async () => null),
-  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
-  dismissNotificationAsync: jest.fn(async () => undefined),
-}));
+jest.mock("expo-notifications", () => require("./expoNotifications"));
+jest.mock("expo-keep-awake", () => require("./expoKeepAwake"));
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => undefined),

@@ -12,7 +12,6 @@ export { ProfileScreen as Profile } from "./profile/ProfileScreen";
 export { EditSettingScreen as EditSetting } from "./profile/EditSettingScreen";
 
 // Recording
-export { FinishScreen as Finish } from "./recording/FinishScreen";
 export { RecordingScreen as Recording } from "./recording/RecordingScreen";
 
 // Trips

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { Loaded, Screen, useSchemaForm } from "../../../components";
 import { useAccount } from "../../../context/AccountContext";
 import { useDraft, type Draft } from "../../../hooks/useDraft";
-import { useFinishOnboarding } from "../../../hooks/useOnboarding";
+import { useSetPhoneSetting } from "../../../hooks/usePhoneSetting";
 import { useProfile } from "../../../hooks/useProfile";
 import { useCreateProfile } from "../../../hooks/useProfileEdits";
 import { applyPreferences, currentPreferences } from "../../../i18n";
@@ -55,7 +55,7 @@ function Steps({
     ...draft?.values,
   });
   const create = useCreateProfile();
-  const finish = useFinishOnboarding();
+  const finish = useSetPhoneSetting("onboarded");
   // A profile from another phone, even one that arrives midway, answers every question.
   const first = hasProfile && create.isIdle ? QUESTIONS.length : 0;
   const page = Math.max(reached, first);
@@ -79,7 +79,7 @@ function Steps({
     onBack: page > first ? () => setPage(page - 1) : undefined,
   };
   const next = (): void =>
-    page + 1 < PAGES ? setPage(page + 1) : finish.mutate();
+    page + 1 < PAGES ? setPage(page + 1) : finish.mutate(true);
   const saveProfile = form.handleSubmit(
     (profile) =>
       create.mutate(profile, {

@@ -2,7 +2,11 @@ import type { Profile } from "@ride-tracker/core/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Row, RowGroup } from "../../../components";
+import { ErrorNotice, Row, RowGroup, SwitchRow } from "../../../components";
+import {
+  usePhoneSetting,
+  useSetPhoneSetting,
+} from "../../../hooks/usePhoneSetting";
 import { useFormat } from "../../../i18n";
 import { LANGUAGE_NAMES } from "../../../i18n/languages";
 import type { Setting } from "./SettingField";
@@ -17,6 +21,8 @@ export function SettingGroups({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const keepScreenOn = usePhoneSetting("keepScreenOn");
+  const setKeepScreenOn = useSetPhoneSetting("keepScreenOn");
   const { maxHrOverride, goalOverrideKm } = profile;
   const values: Record<Setting, string> = {
     displayName: profile.displayName,
@@ -50,7 +56,13 @@ export function SettingGroups({ profile }: { profile: Profile }): ReactNode {
       <RowGroup title={t("profile.riding")}>
         {GROUPS.riding.map(row)}
         <Row label={t("profile.sensors")} onPress={openSensors} />
+        <SwitchRow
+          label={t("profile.keepScreenOn")}
+          value={keepScreenOn.data ?? true}
+          onChange={setKeepScreenOn.mutate}
+        />
       </RowGroup>
+      <ErrorNotice error={setKeepScreenOn.error} title={t("common.notSaved")} />
       <RowGroup title={t("profile.app")}>{GROUPS.app.map(row)}</RowGroup>
     </>
   );

@@ -7,7 +7,7 @@ import { rideControls } from "../../../recorder";
 export function DiscardRide({
   onDiscarded,
 }: {
-  onDiscarded?: () => void;
+  onDiscarded: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();

@@ -1,30 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Dot, Icon, Pill, RoundButton, Text } from "../../../components";
-import { clearGuidanceAlert } from "../../../guidance/alerts";
 import { guidanceOf } from "../../../guidance/routeFollower";
 import { useFormat } from "../../../i18n";
 import { rideControls } from "../../../recorder";
 import { useAppSelector } from "../../../state/store";
 import { reportFailure } from "./reportFailure";
 import { isMoving, phaseOf } from "./ridePhase";
-
-/** Opens the offer of a recovered ride, and clears alerts that the screen now shows itself. */
-function useRideUpkeep(recovered: boolean): void {
-  const navigation = useNavigation();
-  useEffect(() => {
-    if (recovered)
-      navigation.navigate("Ride", { screen: "Recording" }, { pop: true });
-  }, [recovered, navigation]);
-  useEffect(() => {
-    const appState = AppState.addEventListener("change", (status) => {
-      if (status === "active") clearGuidanceAlert();
-    });
-    return () => appState.remove();
-  }, []);
-}
 
 export function LivePill(): ReactNode {
   const { t } = useTranslation();
@@ -33,22 +17,23 @@ export function LivePill(): ReactNode {
   const { ride, recovered, warnings } = useAppSelector(
     (state) => state.recording,
   );
-  useRideUpkeep(recovered);
   if (!ride) return null;
 
-  const phase = phaseOf(ride, recovered);
+  const phase = phaseOf(ride, { recovered, warnings });
   const underWay = phase !== "finished" && phase !== "recovered";
   const warning = warnings.find((found) => found !== "backgroundDenied");
   const offCourse = underWay && guidanceOf(ride)?.status === "offCourse";
-  const trouble = warning
-    ? t(`recording.warnings.${warning}.title`)
-    : offCourse && t("guidance.offCourse");
+  const trouble =
+    (warning && t(`recording.warnings.${warning}.title`)) ||
+    (ride.waiting.some(({ resumes }) => resumes) &&
+      t("recording.waiting.pause")) ||
+    (offCourse && t("guidance.offCourse"));
   const title = trouble || t(`recording.status.${phase}`);
   const paused = ride.status === "paused";
   return (
     <Pill
       label={t("recording.pillLabel", { status: title })}
-      onPress={() => navigation.navigate("Ride", { screen: "Recording" })}
+      onPress={() => navigation.navigate("Recording", undefined, { pop: true })}
       right={
         underWay && (
           <RoundButton

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { ErrorNotice, Screen, Skeleton } from "../../../components";
@@ -6,17 +6,23 @@ import { useStartRide } from "../../../hooks/useStartRide";
 import { rideControls } from "../../../recorder";
 import { useAppSelector } from "../../../state/store";
 import type { RouteProps } from "../../routes";
+import { Finish } from "./Finish";
 import { RecoveryOffer } from "./RecoveryOffer";
 import { reportFailure } from "./reportFailure";
 import { Riding } from "./Riding";
 
-/** Shows the unfinished ride. Given a route, it starts a ride along it or steers the one under way. */
+/** Shows the unfinished ride, up to Finish. Given a route, it starts a ride along it or has the one under way follow it. */
 export function RecordingScreen({
   route,
   navigation,
 }: RouteProps<"Recording">): ReactNode {
   const { t } = useTranslation();
-  const { ready, ride, recovered } = useAppSelector((state) => state.recording);
+  const recording = useAppSelector((state) => state.recording);
+  // Save and Discard end the ride a moment before they leave this screen.
+  const [shown, show] = useState(recording);
+  const isEnding = shown.recovered || shown.ride?.status === "finished";
+  if (recording !== shown && (recording.ride || !isEnding)) show(recording);
+  const { ready, ride, recovered } = shown;
   const start = useStartRide();
   const routeId = route.params?.routeId;
 
@@ -32,16 +38,15 @@ export function RecordingScreen({
     if (ready && routeId) follow();
   }, [ready, routeId]);
 
-  const finished = ride?.status === "finished";
   const nothingToShow = ready && !ride && !routeId;
   useEffect(() => {
-    if (finished) navigation.replace("Finish");
     // The ride's mirror stands still behind a permission dialog.
-    else if (nothingToShow && AppState.currentState !== "background")
+    if (nothingToShow && AppState.currentState !== "background")
       navigation.goBack();
-  }, [finished, nothingToShow, navigation]);
+  }, [nothingToShow, navigation]);
 
-  if (ride && !finished)
+  if (ride?.status === "finished") return <Finish ride={ride} />;
+  if (ride)
     return recovered ? <RecoveryOffer ride={ride} /> : <Riding ride={ride} />;
   return (
     <Screen back="down" backLabel={t("recording.minimize")}>

@@ -1,55 +1,57 @@
 import type { LiveRide } from "@ride-tracker/core/recorder";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionBar, Button, Screen } from "../../../components";
+import { Button, Screen } from "../../../components";
 import { rideControls } from "../../../recorder";
-import { RideFigures } from "../trips/RideFigures";
-import { DiscardRide } from "./DiscardRide";
 import { reportFailure } from "./reportFailure";
+import { RideReview } from "./RideReview";
 import { RideHeadline, RideOutline } from "./RideSummary";
+import { SaveFooter, SaveRideButton } from "./SaveFooter";
+import { useSaveRide } from "./useSaveRide";
 
 export function RecoveryOffer({ ride }: { ride: LiveRide }): ReactNode {
   const { t } = useTranslation();
-  const kept = ride.hasFix;
+  const saving = useSaveRide(ride);
+  const { canSave } = ride;
   return (
     <Screen
       back="down"
       backLabel={t("recording.minimize")}
       footer={
-        <ActionBar>
-          {kept && (
-            <Button
-              size="medium"
+        <SaveFooter saving={saving}>
+          {canSave && (
+            <SaveRideButton
+              saving={saving}
+              then="list"
               variant="plain"
               label={t("common.save")}
-              onPress={() => reportFailure(rideControls.stop())}
             />
           )}
           <Button
             size="medium"
             icon="play"
             label={t("recording.resume")}
+            disabled={saving.save.isPending}
             onPress={() => reportFailure(rideControls.resume())}
           />
-        </ActionBar>
+        </SaveFooter>
       }
     >
       <RideHeadline
         ride={ride}
         headline={t(
-          kept
+          canSave
             ? "recording.recovery.headline"
             : "recording.recovery.emptyHeadline",
         )}
         message={t(
-          kept
+          canSave
             ? "recording.recovery.message"
             : "recording.recovery.emptyMessage",
         )}
       />
-      {ride.figures && <RideFigures ride={ride.figures} />}
-      <RideOutline />
-      {!kept && <DiscardRide />}
+      <RideReview ride={ride} saving={saving} />
+      <RideOutline until={saving.ending?.t} />
     </Screen>
   );
 }

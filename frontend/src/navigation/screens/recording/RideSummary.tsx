@@ -27,10 +27,10 @@ export function RideHeadline({
   );
 }
 
-/** The whole track so far. It takes whatever height the page has left. */
-export function RideOutline(): ReactNode {
+/** The track so far, or `until` a time. It takes whatever height the page has left. */
+export function RideOutline({ until }: { until?: number }): ReactNode {
   const { t } = useTranslation();
-  const { track, position } = useOutline();
+  const { track, position } = useOutline(until);
   if (!position) return null;
   return (
     <RideMap

@@ -49,7 +49,7 @@ function WarningRow({ warning }: { warning: RideWarning }): ReactNode {
         size="small"
         variant="outline"
         label={t(browserRefuses ? "common.retry" : `${texts}.action`)}
-        onPress={() => reportFailure(rideControls.fix(warning))}
+        onPress={() => reportFailure(rideControls.resolveWarning(warning))}
         style={styles.action}
       />
     </View>

@@ -1,5 +1,5 @@
 import type { LiveRide } from "@ride-tracker/core/recorder";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
@@ -11,34 +11,45 @@ import {
   Text,
 } from "../../../components";
 import { radius, useTheme } from "../../../constants/theme";
-import { requestNotificationPermission } from "../../../device/notifications";
+import { HAS_BATTERY_OPTIMIZATION } from "../../../device/batterySettings";
 import { guidanceOf } from "../../../guidance/routeFollower";
+import { useScreenAwake } from "../../../hooks/useScreenAwake";
 import { useRecord } from "../../../hooks/useStoreQuery";
 import { rideControls } from "../../../recorder";
+import { useAppSelector } from "../../../state/store";
+import { BatteryHint } from "./BatteryHint";
 import { LiveMap } from "./LiveMap";
 import { LiveTiles } from "./LiveTiles";
 import { reportFailure } from "./reportFailure";
 import { RideChoices } from "./RideChoices";
-import { isMoving, phaseOf, type RidePhase } from "./ridePhase";
+import { isMoving, phaseOf } from "./ridePhase";
 import { RideWarnings } from "./RideWarnings";
 import { StopButton } from "./StopButton";
+import { WaitingOffers } from "./WaitingOffers";
 
 const TALL_SCREEN = 760;
 
-function Status({ phase }: { phase: RidePhase }): ReactNode {
+/** Whenever the timer stands, the status is a banner. */
+function Status({ ride }: { ride: LiveRide }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const banner = phase === "autoPaused";
+  const phase = useAppSelector((state) => phaseOf(ride, state.recording));
+  const banner = !isMoving(phase);
+  const [fill, ink] =
+    phase === "notRecording"
+      ? (["dangerFill", "onDanger"] as const)
+      : (["accent", "onAccent"] as const);
   return (
     <View
       role="status"
       aria-live="polite"
-      style={[styles.status, banner && { backgroundColor: colors.accent }]}
+      testID="ride-status"
+      style={[styles.status, banner && { backgroundColor: colors[fill] }]}
     >
-      {!banner && <Dot color={isMoving(phase) ? "live" : "faint"} />}
+      {!banner && <Dot color="live" />}
       <Text
         variant={banner ? "rowTitle" : "overline"}
-        color={banner ? "onAccent" : undefined}
+        color={banner ? ink : undefined}
         style={styles.statusText}
       >
         {t(`recording.status.${phase}`)}
@@ -54,11 +65,7 @@ export function Riding({ ride }: { ride: LiveRide }): ReactNode {
   const { data: route } = useRecord("route", ride.routeId ?? "");
   const navigating = Boolean(route);
   const paused = ride.status === "paused";
-
-  // Guidance reaches a locked screen as notifications.
-  useEffect(() => {
-    if (navigating) void requestNotificationPermission();
-  }, [navigating]);
+  useScreenAwake();
 
   const map = <LiveMap key="map" route={route} guidance={guidanceOf(ride)} />;
   const tiles = (
@@ -72,7 +79,7 @@ export function Riding({ ride }: { ride: LiveRide }): ReactNode {
     <Screen
       back="down"
       backLabel={t("recording.minimize")}
-      topCenter={<Status phase={phaseOf(ride, false)} />}
+      topCenter={<Status ride={ride} />}
       topRight={
         <RoundButton
           icon="bike"
@@ -99,6 +106,8 @@ export function Riding({ ride }: { ride: LiveRide }): ReactNode {
       }
     >
       <RideWarnings />
+      <WaitingOffers stretches={ride.waiting} />
+      {HAS_BATTERY_OPTIMIZATION && !ride.simulated && <BatteryHint />}
       {navigating ? [map, tiles] : [tiles, map]}
       <RideChoices
         bikeId={ride.bikeId}

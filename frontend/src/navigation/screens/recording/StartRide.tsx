@@ -13,7 +13,7 @@ export function StartRide(): ReactNode {
   const navigation = useNavigation();
   const hasRide = useAppSelector((state) => state.recording.ride !== null);
   const start = useStartRide();
-  const open = (): void => navigation.navigate("Ride", { screen: "Recording" });
+  const open = (): void => navigation.navigate("Recording");
   const begin = (simulated: boolean): void => {
     haptics.impact();
     start.mutate({ simulated }, { onSuccess: open });

@@ -70,9 +70,7 @@ export function RouteDetailScreen({
     <Button
       icon="navigation-variant"
       label={t("routes.navigate")}
-      onPress={() =>
-        navigation.navigate("Ride", { screen: "Recording", params })
-      }
+      onPress={() => navigation.navigate("Recording", params)}
     />
   );
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Mark, Notice, Screen, Text } from "../../../components";
 import { useSession } from "../../../context/AccountContext";
+import { useAppSelector } from "../../../state/store";
 import type { RouteProps } from "../../routes";
 
 export function WelcomeScreen({
@@ -10,6 +11,7 @@ export function WelcomeScreen({
 }: RouteProps<"Welcome">): ReactNode {
   const { t } = useTranslation();
   const { expired } = useSession();
+  const ride = useAppSelector((state) => state.recording.signedOutRide);
   return (
     <Screen
       back={false}
@@ -35,6 +37,14 @@ export function WelcomeScreen({
         </Text>
       </View>
       {expired && <Notice message={t("signIn.expired")} />}
+      {ride && (
+        <Notice
+          icon="bike"
+          message={t(
+            ride === "recording" ? "signIn.stillRecording" : "signIn.rideKept",
+          )}
+        />
+      )}
     </Screen>
   );
 }
