@@ -52,6 +52,11 @@ const untranslatedText = [
   message: "A rider would see this literal string. Put it in i18n/texts.",
 }));
 
+const rawConnection = {
+  selector: "MemberExpression[property.name=database]",
+  message: "Use the store's own methods, such as `query` and `setting`.",
+};
+
 const notInHermes = "Node has this and Hermes does not, so no test would fail.";
 
 export default defineConfig(
@@ -127,7 +132,7 @@ export default defineConfig(
     rules: {
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
-      "no-restricted-syntax": ["error", ...untranslatedText],
+      "no-restricted-syntax": ["error", ...untranslatedText, rawConnection],
     },
   },
 );

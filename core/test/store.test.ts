@@ -51,8 +51,9 @@ test("a deleted record cannot be edited or created again", async () => {
 test("a failed migration changes nothing, and an older app leaves a newer store alone", async () => {
   const file = temporaryFile("store.db");
   const first = "CREATE TABLE kept (value); INSERT INTO kept VALUES (1)";
+  await Database.open(openSqlite(file), [first]);
   await expect(
-    Database.open(openSqlite(file), [first, "DELETE FROM kept; NOT SQL"]),
+    Database.open(openSqlite(file), [first, "DELETE FROM kept", "NOT SQL"]),
   ).rejects.toThrow();
   await expect(Database.open(openSqlite(file), [])).rejects.toThrow(
     NewerStoreError,

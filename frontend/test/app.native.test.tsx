@@ -1,3 +1,4 @@
+import { readRideFile } from "@ride-tracker/core/store";
 import { rollingTrack, saveTrips } from "@ride-tracker/core/testing/trips";
 import {
   act,
@@ -8,13 +9,19 @@ import {
   waitFor,
   waitForElementToBeRemoved,
 } from "@testing-library/react-native";
-import { writeFileSync } from "node:fs";
 import { signIn, signOut } from "../src/account";
 import { App } from "../src/App";
-import { common, errors, faults, tabs, trips } from "../src/i18n/texts/en.json";
+import {
+  common,
+  errors,
+  faults,
+  repair,
+  tabs,
+  trips,
+} from "../src/i18n/texts/en.json";
 import { navigationRef } from "../src/navigation/Navigation";
 import { signInOnboarded, testSession } from "./support/accounts";
-import { phone, phoneFile } from "./support/phone";
+import { phone } from "./support/phone";
 
 let mockFiguresCrash = false;
 jest.mock("../src/navigation/screens/trips/RideFigures", () => {
@@ -126,16 +133,16 @@ test("a full disk is named, and Retry opens the store once there is room", async
   await waitFor(isOnboarding);
 });
 
-test("the rider is told once that a damaged store was set aside", async () => {
-  const session = testSession();
-  writeFileSync(phoneFile(`account-${session.user.id}.0.db`), "x".repeat(999));
-  await signIn(session);
+test("the rider is told once what a repair recovered, and is not onboarded again", async () => {
+  const { store } = await signInOnboarded();
+  await saveTrips(store, [{ name: "Unsent" }], rollingTrack(60));
+  await store.database.transaction((sql) =>
+    sql.exec("UPDATE ride_files SET bytes = x'00'; DELETE FROM settings"),
+  );
+  await store.query(readRideFile, (await store.list("ride"))[0].id, "track");
   render(<App />);
-  await screen.findByText(faults.setAside.title);
-  fireEvent.press(screen.getByText(common.continue));
-  await waitFor(isOnboarding);
-
-  screen.unmount();
-  render(<App />);
-  await waitFor(isOnboarding);
+  await screen.findByText(/^1 ride that had not synced was recovered/);
+  fireEvent.press(screen.getByLabelText(common.close));
+  await waitFor(() => expect(screen.queryByText(repair.title)).toBeNull());
+  expect(await store.setting("repairReport")).toBeUndefined();
 });

@@ -14,7 +14,6 @@ import { disk, readBytes } from "./support/expoFileSystem";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-file-system", () => require("./support/expoFileSystem"));
 
 const points = sensorRide(200);
 let account;

@@ -2,8 +2,6 @@ import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { saveImage, withImageForm } from "../src/device/images";
 import { disk } from "./support/expoFileSystem";
 
-jest.mock("expo-file-system", () => require("./support/expoFileSystem"));
-
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff);
 
 test("a poster is added to the library with no right to read it, and leaves no file behind", async () => {

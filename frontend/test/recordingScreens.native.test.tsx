@@ -160,7 +160,7 @@ test("a failed save says so and keeps the ride, its name and its bike", async ()
     if (text.startsWith("INSERT")) throw new Error("disk is full");
   };
   await press(common.save);
-  await screen.findByText(recording.finish.saveFailed);
+  await screen.findByText(recording.finish.saveFailedFull);
 
   phone.beforeSql = null;
   await press(common.save);

@@ -19,9 +19,14 @@ test.each(Object.entries(DEVICE_DATABASES))(
   async (_version, statements) => {
     factoryReset();
     new phone.Sqlite(phoneFile("device.0.db")).exec(statements).close();
+    new phone.Sqlite(phoneFile(`account-${ID}.1.db`)).close();
     const { currentAccount, recordingAccount } = require("../src/account");
     expect((await currentAccount()).user.email).toBe("rider@example.org");
     expect((await recordingAccount()).user.id).toBe(ID);
-    expect(phoneFiles()).toContain(`account-${ID}.1.db`);
+    expect(phoneFiles()).toEqual([
+      `account-${ID}.1.db`,
+      `account-${ID}.spare.db`,
+      "device.0.db",
+    ]);
   },
 );

@@ -1,16 +1,21 @@
-import { Store, type Environment } from "@ride-tracker/core/store";
+import { openStore, type Disk } from "@ride-tracker/core/repair";
+import type { Environment, Store } from "@ride-tracker/core/store";
 import { randomUUID } from "node:crypto";
 import { mkdirSync } from "node:fs";
-import { join } from "node:path";
-import { openSqlite } from "./sqlite";
+import { diskAt } from "./nodeDisk";
+
+export const STORE_FILE = "store.db";
 
 export const nodeEnvironment: Environment = {
   now: Date.now,
   newId: randomUUID,
 };
 
-export function storeFileIn(directory: string): string {
-  return join(directory, "store.db");
+export function openStoreOn(
+  disk: Disk,
+  environment = nodeEnvironment,
+): Promise<Store> {
+  return openStore(disk, STORE_FILE, environment);
 }
 
 /** The store that `--data DIR` names. */
@@ -19,5 +24,5 @@ export function openStoreIn(
   environment = nodeEnvironment,
 ): Promise<Store> {
   mkdirSync(directory, { recursive: true });
-  return Store.open(openSqlite(storeFileIn(directory)), environment);
+  return openStoreOn(diskAt(directory), environment);
 }

@@ -1,8 +1,8 @@
 import { Recorder } from "@ride-tracker/core/recorder";
-import { Store, type SqlDriver } from "@ride-tracker/core/store";
-import { nodeEnvironment } from "./nodeStore";
+import type { Disk } from "@ride-tracker/core/repair";
+import { openStoreOn } from "./nodeStore";
 
 /** What a launch of the app does. */
-export async function openRecorder(driver: SqlDriver): Promise<Recorder> {
-  return Recorder.open(await Store.open(driver, nodeEnvironment));
+export async function openRecorder(disk: Disk): Promise<Recorder> {
+  return Recorder.open(await openStoreOn(disk));
 }

@@ -16,11 +16,12 @@ function withBug(sound, buggy) {
   return path;
 }
 
-test("a short campaign of kills, failing writes and power cuts breaks no promise", async () => {
+test("a short campaign of kills, failing writes, power cuts and damage breaks no promise", async () => {
   const tally = JSON.parse((await campaign(program, "--runs", "12")).stdout);
   expect(tally.kills.riding + tally.kills.ending + tally.kills.ended).toBe(12);
   expect(tally.failedWrites).toBeGreaterThan(150);
   expect(tally).toMatchObject({ powerCuts: 12, failures: 0 });
+  expect(tally.damage.repairs).toBeGreaterThan(100);
 });
 
 test.each([
@@ -37,13 +38,19 @@ test.each([
       /this\.unwritten\.batches\.push\(this\.open\)/,
       "this.unwritten.batches.length = 0; $&",
     ],
-    verdict: /differ from the undisturbed/,
+    verdict: /a batch is missing/,
   },
   {
     bug: "a small clock offset that is taken for a delay",
     only: "power",
     change: [/(clock\d*\.offsetMs) = ageMs;/, "$1 = ageMs > 12e4 ? ageMs : 0;"],
     verdict: /A clock offset or a backlog changed the ride/,
+  },
+  {
+    bug: "a spare that leaves out FIT files",
+    only: "damage",
+    change: [/files\[type\] = await readRideFile/, 'if (type === "track") $&'],
+    verdict: /did not arrive byte for byte/,
   },
   {
     bug: "a Save that commits before the ride is written",

@@ -10,7 +10,7 @@ export function keepPoster(
 ): Promise<void> {
   return store.database.transaction((sql) =>
     sql.run(
-      "INSERT OR REPLACE INTO ride_files SELECT id, 'poster', ? FROM ride_index WHERE id = ?",
+      "INSERT OR REPLACE INTO ride_files SELECT id, 'poster', ?, NULL FROM ride_index WHERE id = ?",
       [jpeg, rideId],
     ),
   );

@@ -1,8 +1,27 @@
-import { replaceRows, type Sql, type SqlValue } from "../store";
-import type { TrackPoint } from "../track";
+import {
+  checksumOf,
+  DamageError,
+  parseStored,
+  readSetting,
+  replaceRows,
+  verify,
+  writeSetting,
+  type Sql,
+  type SqlValue,
+} from "../store";
+import { toTrackPoint, type TrackPoint } from "../track";
 import type { TimedPosition } from "./pace";
 
 // The unfinished ride on disk: its state in one row, and its points in batches.
+
+const REPAIRED = "journalRepaired";
+
+/** What the state of every release has. */
+export interface StoredRideState {
+  id: string;
+  startedAt: number;
+  batchCount: number;
+}
 
 /** Never empty, and never changed once written. The ride's line does not break inside one. */
 export interface Batch {
@@ -32,12 +51,72 @@ export function nothingUnwritten(): Unwritten {
   return { batches: [], replacesAll: false, waiting: [], decided: [] };
 }
 
-/** In the shape of whichever release wrote it. */
-export async function readRideState(sql: Sql): Promise<unknown> {
-  const [row] = await sql.all<{ state: string }>(
-    "SELECT state FROM unfinished_ride",
+interface PointsRow {
+  points: string;
+  checksum?: number | null;
+}
+
+function encode(value: object): [json: string, checksum: number] {
+  const json = JSON.stringify(value);
+  return [json, checksumOf(json)];
+}
+
+export function decodeRideState(row: {
+  state: string;
+  checksum?: number | null;
+}): StoredRideState {
+  verify(row.checksum, row.state);
+  const state = parseStored<StoredRideState | null>(row.state);
+  if (typeof state?.id !== "string")
+    throw new DamageError("the ride's state is not one");
+  return state;
+}
+
+export function decodeBatch(row: PointsRow): TrackPoint[] {
+  verify(row.checksum, row.points);
+  const points = parseStored<TrackPoint[]>(row.points);
+  if (!Array.isArray(points) || points.length === 0)
+    throw new DamageError("a batch is not one");
+  // Without a checksum, only a point that cannot be shows damage.
+  return row.checksum == null
+    ? points.flatMap((point) => toTrackPoint({ ...point }) ?? [])
+    : points;
+}
+
+export async function readRideState(sql: Sql): Promise<StoredRideState | null> {
+  // One statement, so that another process's Save cannot come between the two.
+  const [row] = await sql.all<{
+    state: string | null;
+    checksum: number | null;
+    hasPoints: number;
+  }>(
+    `SELECT state, checksum, EXISTS (SELECT 1 FROM point_batches) AS hasPoints
+     FROM (SELECT 1) LEFT JOIN unfinished_ride`,
   );
-  return row ? JSON.parse(row.state) : null;
+  if (row.state !== null) return decodeRideState({ ...row, state: row.state });
+  if (row.hasPoints) throw new DamageError("the ride's state is missing");
+  return null;
+}
+
+export async function readUnfinishedId(
+  sql: Sql,
+): Promise<Pick<StoredRideState, "id" | "startedAt"> | null> {
+  const state = await readRideState(sql);
+  return state && { id: state.id, startedAt: state.startedAt };
+}
+
+/** From then on, batches may be missing, until the recorder has written them all anew. */
+export function markJournalRepaired(sql: Sql): Promise<void> {
+  return writeSetting(sql, REPAIRED, {});
+}
+
+export async function isJournalRepaired(sql: Sql): Promise<boolean> {
+  return (await readSetting(sql, REPAIRED)) !== undefined;
+}
+
+async function clearBatches(sql: Sql): Promise<void> {
+  await sql.run("DELETE FROM point_batches");
+  await writeSetting(sql, REPAIRED, undefined);
 }
 
 /**
@@ -49,26 +128,27 @@ export async function writeProgress(
   state: object,
   { batches, replacesAll, waiting, decided }: Unwritten,
 ): Promise<void> {
-  if (replacesAll) await sql.run("DELETE FROM point_batches");
+  if (replacesAll) await clearBatches(sql);
   await replaceRows(
     sql,
     "point_batches",
     batches.map(({ seq, line, points }): SqlValue[] => {
       const { lat, lon, t } = points[0];
-      return [seq, line, lat, lon, JSON.stringify(points), t];
+      const [json, checksum] = encode(points);
+      return [seq, line, lat, lon, json, t, checksum];
     }),
   );
   await replaceRows(
     sql,
     "waiting_batches",
-    waiting.map((points) => [points[0].t, JSON.stringify(points)]),
+    waiting.map((points) => [points[0].t, ...encode(points)]),
   );
   for (const { from, to } of decided)
     await sql.run("DELETE FROM waiting_batches WHERE t BETWEEN ? AND ?", [
       from,
       to,
     ]);
-  await replaceRows(sql, "unfinished_ride", [[1, JSON.stringify(state)]]);
+  await replaceRows(sql, "unfinished_ride", [[1, ...encode(state)]]);
 }
 
 /** The batches numbered from `from` up to, but not including, `to`. */
@@ -77,11 +157,17 @@ export async function readBatches(
   from: number,
   to: number,
 ): Promise<Batch[]> {
-  const rows = await sql.all<Omit<Batch, "points"> & { points: string }>(
-    "SELECT seq, line, points FROM point_batches WHERE seq >= ? AND seq < ? ORDER BY seq",
+  const rows = await sql.all<Omit<Batch, "points"> & PointsRow>(
+    "SELECT seq, line, points, checksum FROM point_batches WHERE seq >= ? AND seq < ? ORDER BY seq",
     [from, to],
   );
-  return rows.map((row) => ({ ...row, points: JSON.parse(row.points) }));
+  if (rows.length !== to - from && !(await isJournalRepaired(sql)))
+    throw new DamageError("a batch is missing");
+  return rows.map(({ seq, line, ...row }) => ({
+    seq,
+    line,
+    points: decodeBatch(row),
+  }));
 }
 
 /** Where each of these batches starts. */
@@ -99,15 +185,15 @@ export async function readWaitingPoints(
   sql: Sql,
   { from, to }: TimeSpan,
 ): Promise<TrackPoint[]> {
-  const rows = await sql.all<{ points: string }>(
-    "SELECT points FROM waiting_batches WHERE t BETWEEN ? AND ? ORDER BY t",
+  const rows = await sql.all<PointsRow>(
+    "SELECT points, checksum FROM waiting_batches WHERE t BETWEEN ? AND ? ORDER BY t",
     [from, to],
   );
-  return rows.flatMap(({ points }) => JSON.parse(points));
+  return rows.flatMap(decodeBatch);
 }
 
 export async function clearJournal(sql: Sql): Promise<void> {
-  await sql.run("DELETE FROM point_batches");
+  await clearBatches(sql);
   await sql.run("DELETE FROM waiting_batches");
   await sql.run("DELETE FROM unfinished_ride");
 }

@@ -3,7 +3,7 @@ import { newRide, type Store } from "../store";
 import { encodeTrack, type TrackPoint } from "../track";
 import type { GuardedAttachments } from "./attachments";
 import { Intake, INTERRUPTION_MS, newestTime, type Delivery } from "./intake";
-import { clearJournal, readRideState } from "./journal";
+import { clearJournal, isJournalRepaired, readRideState } from "./journal";
 import { currentLeg, isPause, ridingLegFrom } from "./legs";
 import { timingOf } from "./phoneClock";
 import { PointLog } from "./pointLog";
@@ -38,7 +38,7 @@ export class OpenRide {
     this.intake = new Intake(state, this.log, attachments);
   }
 
-  /** The store's unfinished ride. Reads a single row, unless an earlier release left the ride. */
+  /** The store's unfinished ride. Reads a single row, unless a repair or an earlier release left the ride. */
   static read(
     store: Store,
     attachments: GuardedAttachments,
@@ -47,11 +47,23 @@ export class OpenRide {
       const state = (await readRideState(sql)) as
         RideState | RideStateV1 | null;
       if (!state) return null;
-      if ("version" in state) return new OpenRide(store, attachments, state);
-      const ride = new OpenRide(store, attachments, upgradeRideState(state));
-      ride.replacePoints(await ride.log.read(sql));
+      const isCurrent = "version" in state;
+      const ride = new OpenRide(
+        store,
+        attachments,
+        isCurrent ? state : upgradeRideState(state),
+      );
+      if (!isCurrent || (await isJournalRepaired(sql)))
+        ride.replacePoints(await ride.log.read(sql));
       return ride;
     });
+  }
+
+  /** After a repair, makes the figures those of the points that are left. */
+  async recount(): Promise<void> {
+    this.replacePoints(
+      await this.store.database.read((sql) => this.log.read(sql)),
+    );
   }
 
   /** Returns whether a commit is due, by the fixes' own times: timers stop in the background. */

@@ -61,9 +61,16 @@ export class PointLog {
   async read(sql: Sql): Promise<TrackPoint[]> {
     this.seal();
     const written = await readBatches(sql, 0, this.writtenBatches);
-    return [...written, ...this.unwritten.batches].flatMap(
-      ({ points }) => points,
-    );
+    let lastT = -Infinity;
+    // A repair may have found a batch twice, or a garbled time in one without a checksum.
+    return [...written, ...this.unwritten.batches]
+      .flatMap(({ points }) => points)
+      .filter(({ t }, index, all) => {
+        const fits =
+          t > lastT && !(t > all[index + 1]?.t && all[index + 1].t > lastT);
+        if (fits) lastT = t;
+        return fits;
+      });
   }
 
   async readWaiting(sql: Sql, { from, to }: TimeSpan): Promise<TrackPoint[]> {

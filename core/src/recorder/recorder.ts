@@ -1,6 +1,6 @@
 import { oneAtATime } from "../async";
 import { PROFILE_ID } from "../contract";
-import type { Store } from "../store";
+import { isDiskFull, type Store } from "../store";
 import { GuardedAttachments, type Attachments } from "./attachments";
 import type { Fix } from "./fix";
 import type { Delivery } from "./intake";
@@ -15,6 +15,7 @@ import {
   type LiveRide,
   type RideChoice,
 } from "./rideState";
+import type { StorageFault } from "./warnings";
 
 export interface StartOptions extends RideChoice {
   id?: string;
@@ -39,12 +40,12 @@ interface Queued {
 /**
  * Records one ride at a time into a store; keep one recorder for each store. Calls may overlap,
  * and take effect in order. Only `save` and `discard` reject when a write fails: after any
- * other, the ride is kept in memory and `storageFailing` is true until a write succeeds.
+ * other, the ride is kept in memory and `storageFault` says why.
  * `at` is always the moment on the phone's clock, by default the present.
  */
 export class Recorder {
   private current: OpenRide | null = null;
-  private failing = false;
+  private fault: StorageFault | null = null;
   private lastSavedId: string | null = null;
   /** Deliveries that wait their turn together are sorted together. */
   private queued: Queued | null = null;
@@ -63,11 +64,18 @@ export class Recorder {
   ): Promise<Recorder> {
     const recorder = new Recorder(store, new GuardedAttachments(attachments));
     recorder.current = await OpenRide.read(store, recorder.attachments);
+    store.subscribe(({ origin }) => {
+      if (origin === "repair")
+        recorder
+          .change((ride) => ride.recount())
+          .catch((error) => recorder.attachments.report(error));
+    });
     return recorder;
   }
 
-  get storageFailing(): boolean {
-    return this.failing;
+  /** Why the last write failed, until one succeeds. */
+  get storageFault(): StorageFault | null {
+    return this.fault;
   }
 
   /** The rider has been offered the ride, and has yet to answer. */
@@ -107,6 +115,7 @@ export class Recorder {
       this.current = new OpenRide(this.store, this.attachments, state);
       this.lastSavedId = null;
       await this.write(this.current);
+      await this.store.updateSpare();
     });
   }
 
@@ -181,6 +190,7 @@ export class Recorder {
     return this.inTurn(async () => {
       if (!this.current) return;
       await this.store.database.transaction(clearJournal);
+      await this.store.updateSpare();
       this.close();
     });
   }
@@ -224,17 +234,17 @@ export class Recorder {
     try {
       await ride.log.commit();
       ride.dirty = false;
-      this.failing = false;
+      this.fault = null;
       this.announce("committed");
     } catch (error) {
-      this.failing = true;
+      this.fault = isDiskFull(error) ? "storageFull" : "storageFailed";
       this.attachments.report(error);
     }
   }
 
   private close(): void {
     this.current = null;
-    this.failing = false;
+    this.fault = null;
   }
 
   private announce(event: RecorderEvent): void {

@@ -84,3 +84,20 @@ export function upgradeRideState(old: RideStateV1): RideState {
   };
   return ride;
 }
+
+/** A state to go on from, for points whose own state is lost. Its summary has to be made too. */
+export function stateForPoints(
+  id: string,
+  points: readonly TrackPoint[],
+  batchCount: number,
+): RideState {
+  const { t, lat, lon } = points[points.length - 1];
+  const ride = {
+    ...startRide({ id, startedAt: points[0].t }),
+    batchCount,
+    lastFixAt: t,
+  };
+  ride.filters.legs = { reached: ride.leg, starts: [], held: [] };
+  ride.filters.steps.recent = [{ t, lat, lon }];
+  return ride;
+}

@@ -10,8 +10,10 @@ export interface LocationAccess {
   switchedOn: boolean;
 }
 
+export type StorageFault = "storageFull" | "storageFailed";
+
 export type RideWarning =
-  | "storage"
+  | StorageFault
   | "permissionRevoked"
   | "locationOff"
   | "approximateOnly"
@@ -23,7 +25,7 @@ export type RideWarning =
 export interface RideConditions {
   ride: LiveRide | null;
   access: LocationAccess;
-  storageFailing: boolean;
+  storageFault: StorageFault | null;
   /** The system refused to start location updates. */
   startFailed: boolean;
   now: number;
@@ -53,8 +55,8 @@ function obstacle(
 
 /** What stands between the rider and a complete ride, most urgent first. */
 export function rideWarnings(conditions: RideConditions): RideWarning[] {
-  const { ride, access, storageFailing } = conditions;
-  const warnings: RideWarning[] = storageFailing ? ["storage"] : [];
+  const { ride, access, storageFault } = conditions;
+  const warnings: RideWarning[] = storageFault ? [storageFault] : [];
   if (!ride || !isUnderWay(ride) || ride.simulated) return warnings;
   const cause = obstacle(ride, conditions);
   if (cause) warnings.push(cause);

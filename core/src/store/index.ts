@@ -1,4 +1,7 @@
+export { checksumOf, parseStored, verify } from "./checksum";
 export * from "./database";
+export * from "./faults";
+export { MIGRATIONS } from "./migrations";
 export * from "./rideFiles";
 export * from "./rows";
 export * from "./settings";

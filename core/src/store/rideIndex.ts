@@ -29,3 +29,11 @@ export function unindexRides(sql: Sql, ids: string[]): Promise<void> {
     ids,
   );
 }
+
+export async function isAnyIndexed(sql: Sql, ids: string[]): Promise<boolean> {
+  const rows = await sql.all(
+    `SELECT 1 FROM ride_index WHERE id IN ${placeholdersFor(ids)} LIMIT 1`,
+    ids,
+  );
+  return rows.length > 0;
+}

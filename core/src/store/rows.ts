@@ -6,9 +6,11 @@ import type {
   Ride,
   SyncRecord,
 } from "../contract";
+import { checksumOf, parseStored, verify } from "./checksum";
 import type { Sql, SqlValue } from "./database";
+import { DamageError } from "./faults";
 import { deleteRideFiles } from "./rideFiles";
-import { indexRides, unindexRides } from "./rideIndex";
+import { indexRides, isAnyIndexed, unindexRides } from "./rideIndex";
 import { placeholdersFor, replaceRows } from "./statements";
 
 /** A ride that is still being recorded is `local`, and not yet a record. */
@@ -27,24 +29,46 @@ export type Stored<K extends KindName> = FieldsOf<K> &
 /** A record as the sync engine sees it, deleted or not. */
 export type RecordRow = Change & SyncMarks;
 
-/** `clauses` follows `FROM records`: joins, conditions, order and limit. */
+/** A row of `records`. */
+export interface StoredRow {
+  kind: KindName;
+  sync_state: string;
+  refusal: string | null;
+  edits: string;
+  body: string;
+  checksum?: number | null;
+}
+
+function parseRow({ sync_state, refusal, edits, body }: StoredRow): RecordRow {
+  return {
+    record: parseStored(body),
+    edits: parseStored(edits),
+    // Sending a record again does no harm, so one whose state is garbled is sent.
+    syncState:
+      sync_state === "synced" || sync_state === "failed"
+        ? sync_state
+        : "pending",
+    refusal: refusal === null ? null : parseStored(refusal),
+  };
+}
+
+export function decodeRow(row: StoredRow): RecordRow {
+  verify(row.checksum, row.kind, row.edits, row.body);
+  return parseRow(row);
+}
+
+/**
+ * For lists, which are long and change nothing, so it skips the checksums.
+ * `clauses` follows `FROM records`: conditions, order and limit.
+ */
 export async function selectRows(
   sql: Sql,
   clauses: string,
   params: SqlValue[],
 ): Promise<RecordRow[]> {
-  const rows = await sql.all<{
-    body: string;
-    edits: string;
-    sync_state: SyncState;
-    refusal: string | null;
-  }>(`SELECT body, edits, sync_state, refusal FROM records ${clauses}`, params);
-  return rows.map((row) => ({
-    record: JSON.parse(row.body),
-    edits: JSON.parse(row.edits),
-    syncState: row.sync_state,
-    refusal: row.refusal === null ? null : JSON.parse(row.refusal),
-  }));
+  return (
+    await sql.all<StoredRow>(`SELECT * FROM records ${clauses}`, params)
+  ).map(parseRow);
 }
 
 /** By id. Takes at most a page of ids. */
@@ -53,12 +77,20 @@ export async function readRows(
   kind: KindName,
   ids: string[],
 ): Promise<Map<string, RecordRow>> {
-  const rows = await selectRows(
-    sql,
-    `WHERE kind = ? AND id IN ${placeholdersFor(ids)}`,
+  const rows = await sql.all<StoredRow>(
+    `SELECT * FROM records WHERE kind = ? AND id IN ${placeholdersFor(ids)}`,
     [kind, ...ids],
   );
-  return new Map(rows.map((row) => [row.record.id, row]));
+  const found = new Map(rows.map(decodeRow).map((row) => [row.record.id, row]));
+  const missing = ids.filter((id) => !found.has(id));
+  // A bad index hides a row without any error.
+  if (
+    kind === "ride" &&
+    missing.length > 0 &&
+    (await isAnyIndexed(sql, missing))
+  )
+    throw new DamageError("a ride is missing");
+  return found;
 }
 
 export async function readRow(
@@ -78,15 +110,15 @@ export async function writeRows(
   await replaceRows(
     sql,
     "records",
-    rows.map(({ record, syncState, refusal, edits }) => [
-      kind,
-      record.id,
-      Number(record.deleted),
-      syncState,
-      refusal && JSON.stringify(refusal),
-      JSON.stringify(edits),
-      JSON.stringify(record),
-    ]),
+    rows.map(({ record, syncState, refusal, edits }) => {
+      const texts = [JSON.stringify(edits), JSON.stringify(record)];
+      const marks = [
+        Number(record.deleted),
+        syncState,
+        refusal && JSON.stringify(refusal),
+      ];
+      return [kind, record.id, ...marks, ...texts, checksumOf(kind, ...texts)];
+    }),
   );
   if (kind !== "ride") return;
   const rides = rows.map(({ record }) => record as SyncRecord & Ride);

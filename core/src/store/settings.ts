@@ -1,15 +1,27 @@
+import { checksumOf, parseStored, verify } from "./checksum";
 import type { Sql } from "./database";
+
+export interface SettingRow {
+  key: string;
+  value: string;
+  checksum?: number | null;
+}
+
+export function decodeSetting<T>({ key, value, checksum }: SettingRow): T {
+  verify(checksum, key, value);
+  return parseStored<T>(value);
+}
 
 /** Small durable values that stay on this phone. */
 export async function readSetting<T>(
   sql: Sql,
   key: string,
 ): Promise<T | undefined> {
-  const [row] = await sql.all<{ value: string }>(
-    "SELECT value FROM settings WHERE key = ?",
+  const [row] = await sql.all<SettingRow>(
+    "SELECT * FROM settings WHERE key = ?",
     [key],
   );
-  return row && (JSON.parse(row.value) as T);
+  return row && decodeSetting<T>(row);
 }
 
 /** `undefined` removes the setting. */
@@ -18,10 +30,18 @@ export function writeSetting(
   key: string,
   value: unknown,
 ): Promise<void> {
-  return value === undefined
-    ? sql.run("DELETE FROM settings WHERE key = ?", [key])
-    : sql.run("INSERT OR REPLACE INTO settings VALUES (?, ?)", [
-        key,
-        JSON.stringify(value),
-      ]);
+  if (value === undefined)
+    return sql.run("DELETE FROM settings WHERE key = ?", [key]);
+  const text = JSON.stringify(value);
+  return sql.run("INSERT OR REPLACE INTO settings VALUES (?, ?, ?)", [
+    key,
+    text,
+    checksumOf(key, text),
+  ]);
 }
+
+/** For a database that holds nothing else. */
+export const SETTINGS_MIGRATIONS = [
+  "CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID",
+  "ALTER TABLE settings ADD COLUMN checksum INTEGER",
+];

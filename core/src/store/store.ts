@@ -14,8 +14,17 @@ export interface Environment {
 
 export interface StoreChange {
   kinds: readonly KindName[];
-  /** `rider` changes are owed to the server; `sync` ones came from it. */
-  origin: "rider" | "sync";
+  /** `rider` changes are owed to the server; `sync` ones came from it; after a `repair` anything may differ. */
+  origin: "rider" | "sync" | "repair";
+}
+
+/** Keeps a second copy of what only this phone has. Each call rejects if it finds the store damaged. */
+export interface Safeguard {
+  /** Brings the copy up to date, as far as it can. */
+  update(sql: Sql): Promise<unknown>;
+  /** Also makes sure that the store still lists all of it. */
+  check(sql: Sql): Promise<void>;
+  close(closeDatabase: () => Promise<void>): Promise<void>;
 }
 
 export async function getRecord<K extends KindName>(
@@ -37,13 +46,17 @@ export async function listRecords<K extends KindName>(
 
 /** One account's data on this phone, and the truth about what the server is owed. */
 export class Store {
+  /** How often it has been repaired since it was opened. */
+  repairs = 0;
   private readonly listeners = new Set<(change: StoreChange) => void>();
 
-  private constructor(
+  constructor(
     readonly database: Database,
     readonly environment: Environment,
+    private readonly safeguard?: Safeguard,
   ) {}
 
+  /** A store on one connection, with no spare and no repair. */
   static async open(
     driver: SqlDriver,
     environment: Environment,
@@ -59,14 +72,23 @@ export class Store {
     return this.database.read((sql) => listRecords(sql, kind));
   }
 
+  /** Runs one of `core`'s queries, such as `listTrips`. */
+  query<Args extends unknown[], T>(
+    query: (sql: Sql, ...args: Args) => Promise<T>,
+    ...args: Args
+  ): Promise<T> {
+    return this.database.read((sql) => query(sql, ...args));
+  }
+
   /** A small durable value that stays on this phone. */
   setting<T>(key: string): Promise<T | undefined> {
     return this.database.read((sql) => readSetting<T>(sql, key));
   }
 
   /** `undefined` removes the setting. */
-  setSetting(key: string, value: unknown): Promise<void> {
-    return this.database.transaction((sql) => writeSetting(sql, key, value));
+  async setSetting(key: string, value: unknown): Promise<void> {
+    await this.database.transaction((sql) => writeSetting(sql, key, value));
+    if (typeof value === "boolean") await this.updateSpare();
   }
 
   /** One durable transaction. Inside it, read through `writer.sql`, not through the store. */
@@ -77,8 +99,35 @@ export class Store {
       changedKinds = writer.changedKinds;
       return work(writer);
     });
+    await this.updateSpare();
     this.announce({ kinds: [...changedKinds], origin: "rider" });
     return result;
+  }
+
+  /** One durable transaction with what the server has said about these kinds. */
+  async writeFromServer<T>(
+    kinds: readonly KindName[],
+    work: (sql: Sql) => Promise<T>,
+  ): Promise<T> {
+    const result = await this.database.transaction(work);
+    await this.updateSpare();
+    this.announce({ kinds, origin: "sync" });
+    return result;
+  }
+
+  /** Never rejects, since the write that it follows has been committed. */
+  async updateSpare(): Promise<void> {
+    const { safeguard } = this;
+    if (safeguard)
+      await this.database
+        .read((sql) => safeguard.update(sql))
+        .catch(() => undefined);
+  }
+
+  /** Repairs the store if it has lost track of something that the server is owed. */
+  async checkOwed(): Promise<void> {
+    const { safeguard } = this;
+    if (safeguard) await this.database.read((sql) => safeguard.check(sql));
   }
 
   /** Calls `listener` after each commit that changed records. Returns the way to stop. */
@@ -95,6 +144,7 @@ export class Store {
   }
 
   close(): Promise<void> {
-    return this.database.close();
+    const close = (): Promise<void> => this.database.close();
+    return this.safeguard ? this.safeguard.close(close) : close();
   }
 }

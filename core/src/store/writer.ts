@@ -12,7 +12,7 @@ import {
 import { summarizeTrack } from "../track";
 import type { Sql } from "./database";
 import { nextEditTime } from "./editClock";
-import { writeRideFile } from "./rideFiles";
+import { setOwedFiles, writeRideFile } from "./rideFiles";
 import { readRow, writeRow } from "./rows";
 
 export type NewRide = Omit<Ride, keyof TrackSummary>;
@@ -72,6 +72,11 @@ export class Writer {
       return false;
     await writeRideFile(this.sql, id, "track", track);
     if (original) await writeRideFile(this.sql, id, "original", original);
+    await setOwedFiles(
+      this.sql,
+      id,
+      original ? ["track", "original"] : ["track"],
+    );
     return true;
   }
 

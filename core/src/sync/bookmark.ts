@@ -28,3 +28,11 @@ export async function advanceBookmark(
       : { ...(await readBookmark(sql)).cursors, ...cursors },
   } satisfies Bookmark);
 }
+
+/** The next pull reads everything again. */
+export async function forgetCursors(sql: Sql): Promise<void> {
+  await writeSetting(sql, "syncBookmark", {
+    ...(await readBookmark(sql)),
+    cursors: {},
+  });
+}

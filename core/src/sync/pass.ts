@@ -3,7 +3,7 @@ import type { Store } from "../store";
 import { pull } from "./pull";
 import { Push } from "./push";
 
-/** One to notice a restored server, one to refill it, and one to spare. */
+/** One to notice a restored server or a repaired store, one to refill it, and one to spare. */
 const MAX_ROUNDS = 3;
 
 /** Pushes, then pulls. Throws if something is left for a later try. */
@@ -12,7 +12,9 @@ export async function syncOnce(
   api: ApiClient,
   { includeFailed = false } = {},
 ): Promise<void> {
+  await store.checkOwed();
   for (let round = 0; round < MAX_ROUNDS; round++) {
+    const { repairs } = store;
     const push = new Push(store, api);
     let stuck: ApiFailure | undefined;
     try {
@@ -29,7 +31,7 @@ export async function syncOnce(
     }
     const pulled = await pull(store, api);
     if (stuck) throw stuck;
-    if (!push.rewound && !pulled.rewound) return;
+    if (!push.rewound && !pulled.rewound && store.repairs === repairs) return;
   }
   throw badReply();
 }

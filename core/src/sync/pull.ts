@@ -40,7 +40,9 @@ async function pullKind(
       await noteHistory(store, page);
       return page;
     }
-    await store.database.transaction(async (sql) => {
+    const stored = await store.writeFromServer([kind], async (sql) => {
+      // A repair meanwhile has lost earlier pages, so they must be read again first.
+      if (((await readBookmark(sql)).cursors[kind] ?? 0) < cursor) return false;
       const local = await readRows(
         sql,
         kind,
@@ -54,9 +56,9 @@ async function pullKind(
         ),
       );
       await advanceBookmark(sql, page, { [kind]: page.cursor });
+      return true;
     });
-    store.announce({ kinds: [kind], origin: "sync" });
-    if (!page.more || page.cursor <= cursor) return page;
+    if (stored && (!page.more || page.cursor <= cursor)) return page;
   }
 }
 

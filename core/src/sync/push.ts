@@ -12,13 +12,16 @@ import {
   type TrackSummary,
 } from "../contract";
 import {
+  listOwedFiles,
   listRideFiles,
   readRideFile,
   readRow,
   readRows,
   readSetting,
+  setOwedFiles,
   writeRow,
   writeSetting,
+  type RideFileType,
   type Sql,
   type Store,
 } from "../store";
@@ -50,16 +53,20 @@ function confirms(receipt: Receipt, { record: sent }: Change): boolean {
   );
 }
 
-async function serverLacksFile(
+async function filesThatServerLacks(
   sql: Sql,
   kind: KindName,
   receipt: Receipt,
-): Promise<boolean> {
-  if (kind !== "ride" || receipt.record.deleted) return false;
-  const held = await listRideFiles(sql, receipt.id);
-  return (
-    held.includes("track") &&
-    (!receipt.track || (held.includes("original") && !receipt.hasOriginal))
+): Promise<RideFileType[]> {
+  if (kind !== "ride" || receipt.record.deleted) return [];
+  // Both lists, so that damage to one of them cannot settle a debt.
+  const owed = (await listOwedFiles(sql, [receipt.id])).map(({ type }) => type);
+  const held = [
+    ...new Set([...owed, ...(await listRideFiles(sql, receipt.id))]),
+  ];
+  if (!held.includes("track")) return [];
+  return held.filter(
+    (type) => !(type === "track" ? receipt.track : receipt.hasOriginal),
   );
 }
 
@@ -140,7 +147,7 @@ export class Push {
       if (error.kind !== "refused") this.noteFault(error);
       else if (ids.length > 1) return this.sendHalves(kind, ids);
       else
-        await this.change([kind], (sql) =>
+        await this.store.writeFromServer([kind], (sql) =>
           markFailed(sql, kind, changes[0], {
             code: error.code,
             message: error.message,
@@ -214,33 +221,38 @@ export class Push {
       reply.stored.map((receipt) => [receipt.id, receipt]),
     );
     const refusals = new Map(reply.refused.map(({ id, error }) => [id, error]));
-    const lacking: string[] = [];
-    await this.change(reply.rewound ? KIND_NAMES : [kind], async (sql) => {
-      await advanceBookmark(sql, reply);
-      for (const sent of changes) {
-        const { id } = sent.record;
-        const [receipt, refusal, local] = [
-          receipts.get(id),
-          refusals.get(id),
-          await readRow(sql, kind, id),
-        ];
-        if (refusal) await markFailed(sql, kind, sent, refusal);
-        else if (!receipt || !local || !confirms(receipt, sent))
-          throw badReply();
-        else if (await serverLacksFile(sql, kind, receipt)) lacking.push(id);
-        else
-          await writeRow(sql, kind, afterReceipt(local, sent, receipt.record));
-      }
-    });
+    const lacking = await this.store.writeFromServer(
+      reply.rewound ? KIND_NAMES : [kind],
+      async (sql) => {
+        const lacking: string[] = [];
+        await advanceBookmark(sql, reply);
+        for (const sent of changes) {
+          const { id } = sent.record;
+          const [receipt, refusal, local] = [
+            receipts.get(id),
+            refusals.get(id),
+            await readRow(sql, kind, id),
+          ];
+          if (refusal) await markFailed(sql, kind, sent, refusal);
+          else if (!receipt || !local || !confirms(receipt, sent))
+            throw badReply();
+          else {
+            const owed = await filesThatServerLacks(sql, kind, receipt);
+            if (kind === "ride") await setOwedFiles(sql, id, owed);
+            if (owed.length > 0) lacking.push(id);
+            await writeRow(
+              sql,
+              kind,
+              owed.length > 0
+                ? local
+                : afterReceipt(local, sent, receipt.record),
+            );
+          }
+        }
+        return lacking;
+      },
+    );
     this.rewound ||= reply.rewound;
     return lacking;
-  }
-
-  private async change(
-    kinds: readonly KindName[],
-    work: (sql: Sql) => Promise<void>,
-  ): Promise<void> {
-    await this.store.database.transaction(work);
-    this.store.announce({ kinds, origin: "sync" });
   }
 }

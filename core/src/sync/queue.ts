@@ -55,7 +55,7 @@ export class RetryQueue {
   constructor(private readonly options: QueueOptions) {
     this.schedule = toRetrySchedule(options.savedSchedule);
     this.unsubscribe = options.store.subscribe(({ origin }) => {
-      if (origin === "rider") void this.sync("change");
+      if (origin !== "sync") void this.sync("change");
     });
   }
 

@@ -30,7 +30,7 @@ function overlay<T>(
 }
 
 /** The server's record, with this phone's state of each of `kept`. */
-function keeping(
+export function withFieldsOf(
   kept: string[],
   local: SyncRecord,
   remote: SyncRecord,
@@ -64,7 +64,7 @@ export function afterReceipt(
   const owed = Object.keys(edits);
   return owed.length === 0
     ? synced(remote)
-    : { ...local, edits, record: keeping(owed, local.record, remote) };
+    : { ...local, edits, record: withFieldsOf(owed, local.record, remote) };
 }
 
 /** The row after a pull. What this phone still owes is kept, and stays owed. */
@@ -79,5 +79,5 @@ export function afterPull(
     (field) =>
       field in local.edits || local.record.stamps[field] > remote.stamps[field],
   );
-  return { ...local, record: keeping(kept, local.record, remote) };
+  return { ...local, record: withFieldsOf(kept, local.record, remote) };
 }

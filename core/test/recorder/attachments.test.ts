@@ -78,7 +78,7 @@ describe("attachments", () => {
       const recorder = await startedRecorder({ attachments });
       recorder.subscribe(fail);
       await feed(recorder, fixes);
-      expect(recorder.storageFailing).toBe(false);
+      expect(recorder.storageFault).toBeNull();
       expect(await saved(recorder)).toEqual(undisturbed);
     },
   );

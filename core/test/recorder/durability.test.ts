@@ -87,13 +87,13 @@ describe("a full disk", () => {
     await feed(recorder, fixes.slice(0, 100));
     await limitPages(driver, 1);
     await feed(recorder, fixes.slice(100, 400));
-    expect(recorder.storageFailing).toBe(true);
+    expect(recorder.storageFault).toBe("storageFull");
     expect(String(onFault.mock.calls[0][0])).toMatch(/disk is full/);
     expect(recorder.ride().pointCount).toBe(400);
 
     await limitPages(driver, 100_000);
     await feed(recorder, fixes.slice(400));
-    expect(recorder.storageFailing).toBe(false);
+    expect(recorder.storageFault).toBeNull();
     await recorder.commit();
     expect(await saved(await afterKill(recorder))).toEqual(undisturbed);
   });
@@ -104,7 +104,7 @@ describe("a full disk", () => {
     await feed(recorder, fixes.slice(0, 300));
     await limitPages(driver, 1);
     await feed(recorder, fixes.slice(300));
-    expect(recorder.storageFailing).toBe(true);
+    expect(recorder.storageFault).toBe("storageFull");
     expect(await saved(recorder)).toEqual(undisturbed);
   });
 });
@@ -121,7 +121,7 @@ test("a commit that reports failure but reached the disk doubles nothing", async
   await feed(recorder, fixes.slice(100, 125));
   driver.exec = exec;
   await feed(recorder, fixes.slice(125));
-  expect(recorder.storageFailing).toBe(false);
+  expect(recorder.storageFault).toBeNull();
   expect(await saved(recorder)).toEqual(undisturbed);
 });
 

@@ -1,14 +1,11 @@
 import type { User } from "@ride-tracker/core/contract";
-import { Database, readSetting, writeSetting } from "@ride-tracker/core/store";
+import { openSettingsFile } from "@ride-tracker/core/repair";
+import { readSetting, writeSetting } from "@ride-tracker/core/store";
+import { disk } from "../device/disk";
 import { onceSuccessful } from "../utils/onceSuccessful";
-import { openSound } from "./openSound";
 
 export interface KnownAccount {
   user: User;
-  /** How many of this account's stores have been set aside. */
-  generation: number;
-  /** The rider has yet to be told that one was. */
-  setAsideUntold: boolean;
 }
 
 /** What the phone knows before any account's store is open. */
@@ -28,17 +25,10 @@ const NEW_DEVICE: DeviceState = {
   recordingId: null,
 };
 
-const MIGRATIONS = [
-  "CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID",
-];
-
 // Stores are named after their accounts, so after losing this file a sign-in finds them again.
-const deviceDatabase = onceSuccessful(async () => {
-  const { opened } = await openSound("device", 0, (driver) =>
-    Database.open(driver, MIGRATIONS),
-  );
-  return opened;
-});
+const deviceDatabase = onceSuccessful(() =>
+  openSettingsFile(disk, "device.0.db"),
+);
 
 export async function readDeviceSetting<T>(
   key: string,

@@ -109,12 +109,7 @@ export function signIn({ user, ...tokens }: Session): Promise<void> {
   return inTurn(async () => {
     await writeTokens(user.id, tokens);
     await changeDeviceState((device) => {
-      device.accounts[user.id] ??= {
-        user,
-        generation: 0,
-        setAsideUntold: false,
-      };
-      device.accounts[user.id].user = user;
+      device.accounts[user.id] = { user };
       device.signedInId = user.id;
       device.expired = false;
     });

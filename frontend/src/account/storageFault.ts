@@ -1,4 +1,8 @@
-import { NewerStoreError } from "@ride-tracker/core/store";
+import {
+  isDiskFull,
+  MigrationError,
+  NewerStoreError,
+} from "@ride-tracker/core/store";
 
 export class OtherTabError extends Error {
   constructor() {
@@ -12,26 +16,19 @@ export class InsecureAddressError extends Error {
   }
 }
 
-/** Only `damaged` is for good; after any other fault the same file is tried again. */
+/** Why a store will not open. Damage is not among them, as the store repairs that itself. */
 export type StorageFault =
-  | "damaged"
   | "otherTab"
   | "needsHttps"
   | "newerApp"
+  | "migrationFailed"
   | "diskFull"
   | "unavailable";
-
-// expo-sqlite passes on SQLite's messages, but no codes.
-const CORRUPT = /malformed|not a database|unsupported file format/i;
-const MIGRATION_MISFIT =
-  /no such (table|column|index)|already exists|duplicate column|has no column|values were supplied|constraint failed|datatype mismatch|syntax error/i;
-const FULL = /disk is full|no space left|quota/i;
 
 export function storageFaultOf(error: unknown): StorageFault {
   if (error instanceof OtherTabError) return "otherTab";
   if (error instanceof InsecureAddressError) return "needsHttps";
   if (error instanceof NewerStoreError) return "newerApp";
-  const message = String(error);
-  if (CORRUPT.test(message) || MIGRATION_MISFIT.test(message)) return "damaged";
-  return FULL.test(message) ? "diskFull" : "unavailable";
+  if (error instanceof MigrationError) return "migrationFailed";
+  return isDiskFull(error) ? "diskFull" : "unavailable";
 }

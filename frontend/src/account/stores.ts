@@ -1,14 +1,10 @@
 import type { User } from "@ride-tracker/core/contract";
-import { Store } from "@ride-tracker/core/store";
+import { deleteStore, openStore } from "@ride-tracker/core/repair";
+import type { Store } from "@ride-tracker/core/store";
+import { disk } from "../device/disk";
 import { deviceEnvironment } from "../device/environment";
-import { deleteSqlite } from "../device/sqlite";
 import { onceSuccessful } from "../utils/onceSuccessful";
-import {
-  changeDeviceState,
-  readDeviceState,
-  type KnownAccount,
-} from "./deviceDatabase";
-import { fileOf, openSound } from "./openSound";
+import { readDeviceState, type KnownAccount } from "./deviceDatabase";
 
 export interface LocalAccount {
   user: User;
@@ -18,41 +14,26 @@ export interface LocalAccount {
 // Stores stay open after sign-out, because a ride may still be recording into one.
 const openers = new Map<string, () => Promise<Store>>();
 
-const storeName = (userId: string): string => `account-${userId}`;
+const firstFileOf = ({ id }: User): string => `account-${id}.0.db`;
 
-async function openStore({ user, generation }: KnownAccount): Promise<Store> {
-  const sound = await openSound(storeName(user.id), generation, (driver) =>
-    Store.open(driver, deviceEnvironment),
-  );
-  if (sound.generation === generation) return sound.opened;
-  try {
-    await changeDeviceState(({ accounts }) => {
-      accounts[user.id].generation = sound.generation;
-      accounts[user.id].setAsideUntold = true;
-    });
-  } catch (error) {
-    await sound.opened.close();
-    throw error;
-  }
-  return sound.opened;
-}
-
-export async function openLocalAccount(
-  known: KnownAccount,
-): Promise<LocalAccount> {
-  const { user } = known;
-  const open = openers.get(user.id) ?? onceSuccessful(() => openStore(known));
+export async function openLocalAccount({
+  user,
+}: KnownAccount): Promise<LocalAccount> {
+  const open =
+    openers.get(user.id) ??
+    onceSuccessful(() => openStore(disk, firstFileOf(user), deviceEnvironment));
   openers.set(user.id, open);
   return { user, store: await open() };
 }
 
-/** Deletes an account's store, and those set aside before it. */
-export async function deleteStores(known: KnownAccount): Promise<void> {
-  const { user, store } = await openLocalAccount(known);
+/** Deletes an account's store, its spare, and any damaged file that is left. */
+export async function deleteStores({ user }: KnownAccount): Promise<void> {
+  const store = await openers
+    .get(user.id)?.()
+    .catch(() => null);
   openers.delete(user.id);
-  await store.close();
-  for (let generation = 0; generation <= known.generation; generation++)
-    await deleteSqlite(fileOf(storeName(user.id), generation));
+  await store?.close();
+  await deleteStore(disk, firstFileOf(user));
 }
 
 /** Accounts that had this email before the server was replaced. */
@@ -62,14 +43,4 @@ export async function earlierAccounts(user: User): Promise<LocalAccount[]> {
     (known) => known.user.email === user.email && known.user.id !== user.id,
   );
   return Promise.all(earlier.map(openLocalAccount));
-}
-
-export async function isSetAsideUntold(userId: string): Promise<boolean> {
-  return (await readDeviceState()).accounts[userId].setAsideUntold;
-}
-
-export function noteSetAsideTold(userId: string): Promise<void> {
-  return changeDeviceState(({ accounts }) => {
-    accounts[userId].setAsideUntold = false;
-  });
 }

@@ -7,17 +7,11 @@ import { PageNotice } from "./EmptyStates";
 
 interface FaultPageProps {
   fault: keyof typeof faults;
-  /** Retry, unless given. */
-  actionLabel?: string;
   onAction(): void;
 }
 
 /** Stands in for the whole app, so it needs neither a navigator nor an account. */
-export function FaultPage({
-  fault,
-  actionLabel,
-  onAction,
-}: FaultPageProps): ReactNode {
+export function FaultPage({ fault, onAction }: FaultPageProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView role="alert" contentContainerStyle={styles.page}>
@@ -25,7 +19,7 @@ export function FaultPage({
         icon="alert-circle-outline"
         title={t(`faults.${fault}.title`)}
         message={t(`faults.${fault}.message`)}
-        action={{ label: actionLabel ?? t("common.retry"), onPress: onAction }}
+        action={{ label: t("common.retry"), onPress: onAction }}
       />
     </ScrollView>
   );

@@ -58,10 +58,8 @@ export function AccountProvider({
     };
   }, [state]);
 
-  if (state.status === "fault") {
-    const fault = state.fault === "damaged" ? "unavailable" : state.fault;
-    return <FaultPage fault={fault} onAction={openSession} />;
-  }
+  if (state.status === "fault")
+    return <FaultPage fault={state.fault} onAction={openSession} />;
   if (!session) return null;
   return (
     <SessionContext key={session.account?.user.id} value={session}>

@@ -1,5 +1,4 @@
 import type { AccountDetails } from "@ride-tracker/core/contract";
-import { readSetting, writeSetting } from "@ride-tracker/core/store";
 import {
   skipToken,
   useQuery,
@@ -21,18 +20,14 @@ export function useAccountDetails(): Pick<
     key: ["keptAccountDetails"],
     kinds: [],
     read: async (store) =>
-      (await store.database.read((sql) =>
-        readSetting<AccountDetails>(sql, SETTING),
-      )) ?? null,
+      (await store.setting<AccountDetails>(SETTING)) ?? null,
   });
   const { data, error, refetch } = useQuery({
     queryKey: ["accountDetails"],
     queryFn: account
       ? async () => {
           const details = await getAccountDetails(account.api);
-          await account.store.database
-            .transaction((sql) => writeSetting(sql, SETTING, details))
-            .catch(console.warn);
+          await account.store.setSetting(SETTING, details).catch(console.warn);
           return details;
         }
       : skipToken,

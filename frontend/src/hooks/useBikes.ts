@@ -12,7 +12,7 @@ export function useBikes(): UseQueryResult<Stored<"bike">[]> {
   return useStoreQuery({
     key: ["bikes"],
     kinds: ["bike"],
-    read: (store) => store.database.read(listBikes),
+    read: (store) => store.query(listBikes),
   });
 }
 
@@ -21,7 +21,7 @@ export function useDefaultBikeId(): string | null | undefined {
   const { data, isError } = useStoreQuery({
     key: ["defaultBike"],
     kinds: ["bike", "ride"],
-    read: (store) => store.database.read(defaultBikeId),
+    read: (store) => store.query(defaultBikeId),
   });
   return isError ? null : data;
 }
@@ -30,6 +30,6 @@ export function useGarage(): UseQueryResult<GarageBike[]> {
   return useStoreQuery({
     key: ["garage"],
     kinds: ["bike", "component", "maintenance", "ride"],
-    read: (store) => store.database.read(loadGarage),
+    read: (store) => store.query(loadGarage),
   });
 }

@@ -1,8 +1,4 @@
-import {
-  readSetting,
-  writeSetting,
-  type Store,
-} from "@ride-tracker/core/store";
+import type { Store } from "@ride-tracker/core/store";
 import { carryOver, ridesToCarryOver } from "@ride-tracker/core/sync";
 import { earlierAccounts } from "../account";
 import { useAccount } from "../context/AccountContext";
@@ -35,9 +31,7 @@ export function useCarryOver(): CarryOver {
           ridesToCarryOver(earlier, store),
         ),
       );
-      const declined = await store.database.read((sql) =>
-        readSetting(sql, DECLINED),
-      );
+      const declined = await store.setting(DECLINED);
       return { count: new Set(ids.flat()).size, declined: declined === true };
     },
   });
@@ -45,10 +39,7 @@ export function useCarryOver(): CarryOver {
     if (accepted)
       for (const earlier of await earlierStores())
         await carryOver(earlier, store);
-    else
-      await store.database.transaction((sql) =>
-        writeSetting(sql, DECLINED, true),
-      );
+    else await store.setSetting(DECLINED, true);
     await offer.refetch();
   });
   return {

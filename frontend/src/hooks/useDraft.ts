@@ -1,4 +1,3 @@
-import { readSetting, writeSetting } from "@ride-tracker/core/store";
 import { useCallback, useEffect, useState } from "react";
 import { useAccount } from "../context/AccountContext";
 import { draftSeen, type DraftCopy } from "../state/drafts";
@@ -25,9 +24,7 @@ export function useDraft<T>(key: string): Draft<T> {
 
   useEffect(() => {
     void whenRehydrated()
-      .then(() =>
-        store.database.read((sql) => readSetting<DraftCopy>(sql, setting)),
-      )
+      .then(() => store.setting<DraftCopy>(setting))
       .then((copy) => {
         if (copy) reduxStore.dispatch(draftSeen({ userId, key, copy }));
       }, console.warn)
@@ -39,9 +36,7 @@ export function useDraft<T>(key: string): Draft<T> {
       const last = reduxStore.getState().drafts[userId]?.[key]?.revision ?? 0;
       const copy = { revision: Math.max(Date.now(), last + 1), value };
       reduxStore.dispatch(draftSeen({ userId, key, copy }));
-      store.database
-        .transaction((sql) => writeSetting(sql, setting, copy))
-        .catch(console.warn);
+      store.setSetting(setting, copy).catch(console.warn);
     },
     [store, userId, key, setting],
   );

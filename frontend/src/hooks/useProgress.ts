@@ -15,8 +15,7 @@ export function useProgress(): UseQueryResult<Progress> {
   return useStoreQuery({
     key: ["progress"],
     kinds: ["ride", "profile"],
-    read: (store) =>
-      store.database.read((sql) => loadProgress(sql, store.environment.now())),
+    read: (store) => store.query(loadProgress, store.environment.now()),
     // Midnight can start a new week while the screen is open.
     refetchInterval: MINUTE_MS,
   });
@@ -26,7 +25,7 @@ export function useBadges(totalKm: number): UseQueryResult<Badge[]> {
   return useStoreQuery({
     key: ["badges", totalKm],
     kinds: ["ride", "achievement"],
-    read: (store) => store.database.read((sql) => loadBadges(sql, totalKm)),
+    read: (store) => store.query(loadBadges, totalKm),
   });
 }
 

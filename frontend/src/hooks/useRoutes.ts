@@ -6,6 +6,6 @@ export function useRoutes(): UseQueryResult<RouteSummary[]> {
   return useStoreQuery({
     key: ["routes"],
     kinds: ["route"],
-    read: (store) => store.database.read(listRoutes),
+    read: (store) => store.query(listRoutes),
   });
 }

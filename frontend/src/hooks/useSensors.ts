@@ -20,7 +20,7 @@ export function useSensors(): UseQueryResult<KnownSensor[]> {
   return useStoreQuery({
     key: ["sensors"],
     kinds: ["sensor"],
-    read: (store) => store.database.read(listSensors),
+    read: (store) => store.query(listSensors),
   });
 }
 

@@ -9,7 +9,7 @@ type StartOptions = Pick<RideChoice, "routeId"> & { simulated?: boolean };
 /** Starts a ride on the bike that was ridden last. */
 export function useStartRide(): UseMutationResult<void, Error, StartOptions> {
   return useStoreMutation(async (store, options: StartOptions) => {
-    const bikeId = await store.database.read(defaultBikeId);
+    const bikeId = await store.query(defaultBikeId);
     await rideControls.start({ ...options, bikeId });
   });
 }

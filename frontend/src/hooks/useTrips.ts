@@ -22,8 +22,7 @@ export function useTrips(
   const { store } = useAccount();
   return useInfiniteQuery({
     queryKey: ["trips", filter],
-    queryFn: ({ pageParam }) =>
-      store.database.read((sql) => listTrips(sql, filter, pageParam)),
+    queryFn: ({ pageParam }) => store.query(listTrips, filter, pageParam),
     initialPageParam: undefined as TripCursor | undefined,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.rides),
@@ -37,7 +36,7 @@ export function useTripCount(filter: TripFilter): number | undefined {
   return useStoreQuery({
     key: ["tripCount", filter],
     kinds: ["ride"],
-    read: (store) => store.database.read((sql) => countTrips(sql, filter)),
+    read: (store) => store.query(countTrips, filter),
     placeholderData: keepPreviousData,
     gcTime: 0,
   }).data;

@@ -53,7 +53,7 @@ async function checkUp(): Promise<void> {
   const ride = mirror.recorder.ride();
   if (!ride) return;
   if (
-    mirror.recorder.storageFailing ||
+    mirror.recorder.storageFault ||
     ride.status !== "recording" ||
     isSilent(ride, Date.now())
   )

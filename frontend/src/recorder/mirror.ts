@@ -62,7 +62,7 @@ class Mirror {
     const warnings = rideWarnings({
       ride,
       access,
-      storageFailing: recorder?.storageFailing ?? false,
+      storageFault: recorder?.storageFault ?? null,
       startFailed: this.startFailed,
       now,
     });

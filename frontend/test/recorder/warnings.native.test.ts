@@ -125,6 +125,15 @@ test("a refused permission starts the ride with a warning, whose action asks aga
   expect(app.shown()).toMatchObject({ warnings: [], ride: { pointCount: 5 } });
 });
 
+test("a write that fails for another reason does not blame a full disk", async () => {
+  const app = await riding();
+  phone.beforeSql = () => {
+    throw new Error("disk I/O error");
+  };
+  await app.ride(11, 31);
+  expect(app.shown().warnings).toEqual(["storageFailed"]);
+});
+
 describe("a full disk", () => {
   const fillDisk = () => {
     phone.beforeSql = (_, text) => {
@@ -138,7 +147,7 @@ describe("a full disk", () => {
     fillDisk();
     await app.ride(11, 61);
     expect(app.shown()).toMatchObject({
-      warnings: ["storage"],
+      warnings: ["storageFull"],
       ride: { pointCount: 60 },
     });
     phone.beforeSql = null;

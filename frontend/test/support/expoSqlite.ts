@@ -1,4 +1,3 @@
-import { rmSync } from "node:fs";
 import { phone, phoneFile } from "./phone";
 
 // better-sqlite3 in place of expo-sqlite, which cannot open a database under Jest.
@@ -6,11 +5,14 @@ import { phone, phoneFile } from "./phone";
 const toNative = (value) =>
   ArrayBuffer.isView(value) ? Buffer.from(value) : value;
 
-const fromNative = (row) =>
+/** A blob after the first row is garbled, as in a browser. */
+const fromNative = (row, index) =>
   Object.fromEntries(
     Object.entries(row).map(([column, value]) => [
       column,
-      Buffer.isBuffer(value) ? new Uint8Array(value) : value,
+      Buffer.isBuffer(value)
+        ? new Uint8Array(index ? value.length : value)
+        : value,
     ]),
   );
 
@@ -39,6 +41,4 @@ export async function openDatabaseAsync(name) {
   };
 }
 
-export async function deleteDatabaseAsync(name) {
-  rmSync(phoneFile(name));
-}
+export const defaultDatabaseDirectory = phone.folder;

@@ -3,6 +3,7 @@ import { disposeOfPhone } from "./phone";
 import { stopTimers } from "./timers";
 
 jest.mock("expo-sqlite", () => require("./expoSqlite"));
+jest.mock("expo-file-system", () => require("./expoFileSystem"));
 jest.mock("@maplibre/maplibre-react-native", () => require("./maplibre"));
 jest.mock("expo-secure-store", () => require("./expoSecureStore"));
 jest.mock("expo-location", () => require("./locationService").location);

@@ -3,6 +3,7 @@ import Sqlite from "better-sqlite3";
 import { InvalidArgumentError, Option } from "commander";
 import { statSync } from "node:fs";
 import { openStoreIn } from "../nodeStore";
+import { tellOfRepair } from "./repairNotice";
 
 function folder(path: string): string {
   if (!path || statSync(path, { throwIfNoEntry: false })?.isFile())
@@ -17,8 +18,6 @@ export const dataOption = (): Option =>
 
 /** By SQLite's primary result code. */
 const STORE_FAULTS: Partial<Record<string, string>> = {
-  NOTADB: "is damaged",
-  CORRUPT: "is damaged",
   CANTOPEN: "cannot be opened for writing",
   READONLY: "cannot be opened for writing",
   FULL: "is on a full disk",
@@ -32,7 +31,13 @@ export async function withStoreIn<T>(
 ): Promise<T> {
   try {
     const store = await openStoreIn(directory);
-    return await work(store).finally(() => store.close());
+    try {
+      const result = await work(store);
+      await tellOfRepair(store);
+      return result;
+    } finally {
+      await store.close();
+    }
   } catch (cause) {
     if (!(cause instanceof Sqlite.SqliteError)) throw cause;
     const fault =

@@ -2,8 +2,7 @@ import { toInstant } from "@ride-tracker/core/contract";
 import { Recorder, type LiveRide } from "@ride-tracker/core/recorder";
 import type { Store } from "@ride-tracker/core/store";
 import { Command } from "commander";
-import { statSync } from "node:fs";
-import { storeFileIn } from "../nodeStore";
+import { existsSync, readdirSync } from "node:fs";
 import { printJson } from "../program";
 import { storedRideReport } from "../rideReport";
 import { dataOption, withStoreIn } from "./dataOption";
@@ -46,6 +45,8 @@ export const listCommand = new Command("list")
   .description("print a store's rides, oldest first, then the unfinished one")
   .addOption(dataOption())
   .action(async ({ data }: { data: string }) => {
-    const exists = statSync(storeFileIn(data), { throwIfNoEntry: false });
+    const exists =
+      existsSync(data) &&
+      readdirSync(data).some((name) => name.endsWith(".db"));
     printJson(exists ? await withStoreIn(data, listRides) : []);
   });

@@ -1,14 +1,16 @@
 import fc from "fast-check";
+import { sweepDamage, type DamageTally } from "./damagedStores";
 import { failWriteAndJudge, FAILURES } from "./failingWrites";
 import { killAndJudge, type Kill } from "./kills";
 import { captureLog, cutLogAndJudge, type PowerCut } from "./powerCuts";
 import { anyScenario, type Scenario } from "./scenario";
 import { TestBench, type Witnessed } from "./testBench";
+import { draw, trial } from "./trials";
 
 const RUNS_PER_SCENARIO = 10;
 const RUNS_PER_SWEEP_OF_WRITES = 250;
 
-export const DISTURBANCES = ["kills", "writes", "power"] as const;
+export const DISTURBANCES = ["kills", "writes", "power", "damage"] as const;
 export type Disturbance = (typeof DISTURBANCES)[number];
 
 export interface Tally {
@@ -16,6 +18,7 @@ export interface Tally {
   kills: Record<Witnessed["stage"], number>;
   failedWrites: number;
   powerCuts: number;
+  damage: DamageTally;
 }
 
 const anyShare = fc.nat(999_999).map((millionths) => millionths / 1e6);
@@ -30,17 +33,6 @@ const anyRun = fc.record<{ kill: Kill; cut: PowerCut }>({
     filler: fc.constantFrom(null, null, 0, 0xa5),
   }),
 });
-
-function draw<T>(arbitrary: fc.Arbitrary<T>, count: number, seed: number): T[] {
-  return fc.sample(fc.noBias(arbitrary), { numRuns: count, seed });
-}
-
-/** Names the trial in any failure, since a kill's exact moment cannot be replayed. */
-function trial<T>(details: object, judged: Promise<T>): Promise<T> {
-  return judged.catch((error: Error) => {
-    throw new Error(`${error.message} Trial: ${JSON.stringify(details)}`);
-  });
-}
 
 async function sweepWrites(
   bench: TestBench,
@@ -59,7 +51,7 @@ async function sweepWrites(
   }
 }
 
-/** Each run is one kill and one power cut. Throws at the first broken promise. */
+/** Each run is one kill, one power cut and one seeded damage. Throws at the first broken promise. */
 export async function runCrashCampaign(
   runs: number,
   seed: number,
@@ -69,7 +61,12 @@ export async function runCrashCampaign(
     kills: { riding: 0, ending: 0, ended: 0 },
     failedWrites: 0,
     powerCuts: 0,
+    damage: { trials: 0, repairs: 0 },
   };
+  if (disturbances.includes("damage"))
+    tally.damage = await sweepDamage(runs, seed);
+  if (disturbances.every((disturbance) => disturbance === "damage"))
+    return tally;
   const scenarios = draw(
     anyScenario,
     Math.ceil(runs / RUNS_PER_SCENARIO),

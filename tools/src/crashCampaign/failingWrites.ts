@@ -1,12 +1,10 @@
 import assert from "node:assert/strict";
-import { openSqlite } from "../sqlite";
-import { beforeEachWrite, endRide, rideToFinish } from "./scenario";
-import {
-  openUnsynced,
-  type Rehearsal,
-  type TestBench,
-  type Witnessed,
-} from "./testBench";
+import { diskAt } from "../nodeDisk";
+import { STORE_FILE } from "../nodeStore";
+import { openRecorder } from "../openRecorder";
+import { endRide, rideToFinish } from "./scenario";
+import type { Rehearsal, TestBench, Witnessed } from "./testBench";
+import { beforeEachWrite, withoutWaiting } from "./wrappedDrivers";
 
 /**
  * `once`: that write alone fails. `untilRetry`: so does every later one, until the rider
@@ -22,20 +20,24 @@ export async function failWriteAndJudge(
   failure: Failure,
 ): Promise<void> {
   const { scenario } = rehearsal;
-  const file = bench.freshStore();
+  const folder = bench.freshStore();
   let repaired = false;
-  const recorder = await openUnsynced(
-    beforeEachWrite(openSqlite(file), (write) => {
-      const fails =
-        failure === "once" ? write === failingWrite : write >= failingWrite;
-      if (fails && !repaired) throw new Error("database or disk is full");
-    }),
+  let storeFailed = false;
+  const failing = beforeEachWrite((write, file) => {
+    const fails =
+      failure === "once" ? write === failingWrite : write >= failingWrite;
+    if (!fails || repaired) return;
+    storeFailed ||= file === STORE_FILE;
+    throw new Error("database or disk is full");
+  });
+  const recorder = await openRecorder(
+    diskAt(folder, (driver, file) => failing(withoutWaiting(driver), file)),
   );
   // No bound on what is lost holds while nothing can be written, so `fed` stays 0.
   const witnessed: Witnessed = { fed: 0, committed: null, stage: "riding" };
   let told = false;
   recorder.subscribe((event) => {
-    told ||= recorder.storageFailing;
+    told ||= recorder.storageFault !== null;
     if (event === "committed")
       witnessed.committed = recorder.ride()?.pointCount ?? 0;
   });
@@ -45,13 +47,10 @@ export async function failWriteAndJudge(
   };
 
   await rideToFinish(recorder, scenario);
-  assert(
-    told === failingWrite < rehearsal.writesToFinish,
-    "The rider was not told of a failed write.",
-  );
+  assert(told === storeFailed, "The rider was not told of a failed write.");
   await end().catch(() => undefined);
   repaired = true;
   if (failure !== "untilKilled") await end();
   await recorder.store.close();
-  await bench.judge(file, rehearsal, witnessed);
+  await bench.judge(folder, rehearsal, witnessed);
 }

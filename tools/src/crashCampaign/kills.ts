@@ -3,20 +3,16 @@ import { once } from "node:events";
 import { readSync, writeSync } from "node:fs";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
+import { diskAt } from "../nodeDisk";
 import { openRecorder } from "../openRecorder";
-import { openSqlite } from "../sqlite";
-import {
-  beforeEachWrite,
-  endRide,
-  rideToFinish,
-  type Scenario,
-} from "./scenario";
+import { endRide, rideToFinish, type Scenario } from "./scenario";
 import type { Rehearsal, TestBench, Witnessed } from "./testBench";
+import { beforeEachWrite } from "./wrappedDrivers";
 
 const READY = "ready";
 
 export interface VictimOrders {
-  file: string;
+  folder: string;
   scenario: Scenario;
   /** The process reports when it gets to this write, so that the kill cannot miss the ride. */
   readyAtWrite: number;
@@ -24,7 +20,7 @@ export interface VictimOrders {
 
 /** Runs in the process that gets killed. Its reports are unbuffered, so none dies with it. */
 export async function recordUntilKilled({
-  file,
+  folder,
   scenario,
   readyAtWrite,
 }: VictimOrders): Promise<void> {
@@ -35,9 +31,9 @@ export async function recordUntilKilled({
     readSync(0, Buffer.alloc(1));
   };
   const recorder = await openRecorder(
-    beforeEachWrite(
-      openSqlite(file),
-      (write) => write === readyAtWrite && meetKiller(),
+    diskAt(
+      folder,
+      beforeEachWrite((write) => write === readyAtWrite && meetKiller()),
     ),
   );
   recorder.subscribe((event) => {
@@ -75,7 +71,7 @@ export async function killAndJudge(
   kill: Kill,
 ): Promise<Witnessed["stage"]> {
   const orders: VictimOrders = {
-    file: bench.freshStore(),
+    folder: bench.freshStore(),
     scenario: rehearsal.scenario,
     readyAtWrite: writeToKillAt(rehearsal, kill),
   };
@@ -106,6 +102,6 @@ export async function killAndJudge(
   const [, signal] = await closed;
   if (signal !== "SIGKILL")
     throw new Error("The recording process ended by itself.");
-  await bench.judge(orders.file, rehearsal, witnessed);
+  await bench.judge(orders.folder, rehearsal, witnessed);
   return witnessed.stage;
 }

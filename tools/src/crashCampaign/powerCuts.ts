@@ -1,8 +1,12 @@
 import { readFileSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { diskAt } from "../nodeDisk";
+import { STORE_FILE } from "../nodeStore";
 import { openRecorder } from "../openRecorder";
-import { openSqlite } from "../sqlite";
 import { endRide, rideToFinish } from "./scenario";
 import type { Rehearsal, TestBench, Witnessed } from "./testBench";
+
+const logIn = (folder: string): string => join(folder, `${STORE_FILE}-wal`);
 
 /** The write-ahead log of a whole ride, and what had been reported at each of its lengths. */
 export interface Log {
@@ -14,16 +18,17 @@ export async function captureLog(
   bench: TestBench,
   { scenario }: Rehearsal,
 ): Promise<Log> {
-  const file = bench.freshStore();
-  const driver = openSqlite(file);
-  const recorder = await openRecorder(driver);
-  await driver.exec("PRAGMA wal_autocheckpoint = 0");
+  const folder = bench.freshStore();
+  const recorder = await openRecorder(diskAt(folder));
+  await recorder.store.database.read((sql) =>
+    sql.exec("PRAGMA wal_autocheckpoint = 0"),
+  );
   const reports: Log["reports"] = [
     { length: 0, witnessed: { fed: 0, committed: null, stage: "riding" } },
   ];
   const report = (news: Partial<Witnessed>): void => {
     const witnessed = { ...reports[reports.length - 1].witnessed, ...news };
-    reports.push({ length: statSync(`${file}-wal`).size, witnessed });
+    reports.push({ length: statSync(logIn(folder)).size, witnessed });
   };
   recorder.subscribe((event) => {
     if (event === "committed")
@@ -32,7 +37,7 @@ export async function captureLog(
   await rideToFinish(recorder, scenario, (index) => report({ fed: index + 1 }));
   await endRide(recorder, scenario.ending);
   report({ stage: "ended" });
-  const bytes = readFileSync(`${file}-wal`);
+  const bytes = readFileSync(logIn(folder));
   await recorder.store.close();
   return { bytes, reports };
 }
@@ -62,8 +67,8 @@ export async function cutLogAndJudge(
   // Filler that happens to equal the log's own bytes completes more of it.
   let intact = length;
   while (intact < left.length && left[intact] === bytes[intact]) intact++;
-  const file = bench.freshStore();
-  writeFileSync(`${file}-wal`, left);
+  const folder = bench.freshStore();
+  writeFileSync(logIn(folder), left);
   const reached = reports.filter((report) => report.length <= intact);
-  await bench.judge(file, rehearsal, reached[reached.length - 1].witnessed);
+  await bench.judge(folder, rehearsal, reached[reached.length - 1].witnessed);
 }

@@ -4,7 +4,6 @@ import {
   type Recorder,
 } from "@ride-tracker/core/recorder";
 import { HOUR_MS, SECOND_MS } from "@ride-tracker/core/ride";
-import type { SqlDriver } from "@ride-tracker/core/store";
 import fc from "fast-check";
 
 const START = Date.UTC(2026, 5, 6, 8);
@@ -116,23 +115,4 @@ export async function endRide(
 ): Promise<void> {
   if (ending === "save") await recorder.save({ name: "Interrupted" });
   else await recorder.discard();
-}
-
-/** Calls `before` ahead of each statement that writes, with its number from 0. */
-export function beforeEachWrite(
-  driver: SqlDriver,
-  before: (write: number) => void,
-): SqlDriver {
-  let writes = 0;
-  return {
-    ...driver,
-    async exec(statements) {
-      if (!/PRAGMA|ROLLBACK/.test(statements)) before(writes++);
-      return driver.exec(statements);
-    },
-    async run(statement, params) {
-      before(writes++);
-      return driver.run(statement, params);
-    },
-  };
 }

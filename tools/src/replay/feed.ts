@@ -23,6 +23,16 @@ function pacer(rate: number): (rideMs: number) => Promise<void> {
   };
 }
 
+/** A repair that has lost the ride's state knows only its points, and not how many fixes came. */
+function nextIndex(recorder: Recorder, points: readonly TrackPoint[]): number {
+  const { fixCount = 0, lastPoint } = recorder.ride() ?? {};
+  const last = points.findIndex(
+    ({ t, lat, lon }) =>
+      t === lastPoint?.t && lat === lastPoint.lat && lon === lastPoint.lon,
+  );
+  return Math.max(fixCount, last + 1);
+}
+
 export interface FeedOptions {
   /** Times real time; by default as fast as possible. */
   rate?: number;
@@ -37,7 +47,7 @@ export async function feedPoints(
   const clock = deliveryTimes(points);
   const wait = pacer(rate);
   for (
-    let index = recorder.ride()?.fixCount ?? 0;
+    let index = nextIndex(recorder, points);
     index < points.length;
     index++
   ) {

@@ -2,6 +2,7 @@ import { records } from "./001-records";
 import { recording } from "./002-recording";
 import { routeList } from "./003-routeList";
 import { waitingPoints } from "./004-waitingPoints";
+import { checksums } from "./005-checksums";
 
 /** In order. A released migration never changes; its position is the store's version. */
 export const MIGRATIONS: readonly string[] = [
@@ -9,4 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   recording,
   routeList,
   waitingPoints,
+  checksums,
 ];

@@ -13,6 +13,7 @@ import {
   Skeleton,
   Text,
 } from "../../../components";
+import { RepairNotice } from "../../../components/RepairNotice";
 import { ServiceReminders } from "../../../components/ServiceReminders";
 import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
 import { useProgress } from "../../../hooks/useProgress";
@@ -92,6 +93,7 @@ export function HomeScreen({ navigation }: RouteProps<"Home">): ReactNode {
           onPress={openAchievements}
         />
       </View>
+      <RepairNotice />
       <Loaded query={progress} skeleton={<Skeleton height={300} />}>
         {(data) => <WeeklyGoal progress={data} />}
       </Loaded>

@@ -2,6 +2,7 @@ import type { LiveRide } from "@ride-tracker/core/recorder";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components";
+import { RepairNotice } from "../../../components/RepairNotice";
 import { useFormat } from "../../../i18n";
 import { RideFigures } from "../trips/RideFigures";
 import { EndingChoice } from "./EndingChoice";
@@ -21,6 +22,7 @@ export function RideReview({
   const { figures, skipped } = saving.ending ?? ride;
   return (
     <>
+      <RepairNotice />
       <WaitingOffers stretches={ride.waiting} />
       {ride.stops.length > 0 && <EndingChoice ride={ride} saving={saving} />}
       {ride.canSave && figures && <RideFigures ride={figures} />}

@@ -1,3 +1,4 @@
+import { isDiskFull } from "@ride-tracker/core/store";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -39,7 +40,11 @@ export function SaveFooter({
         <Notice
           tone="error"
           title={t("recording.finish.saveFailed")}
-          message={t("recording.finish.saveFailedMessage")}
+          message={t(
+            isDiskFull(saving.save.error)
+              ? "recording.finish.saveFailedFull"
+              : "recording.finish.saveFailedMessage",
+          )}
         />
       )}
       <View>

@@ -18,7 +18,8 @@ const PHASE_UNDER: Record<RideWarning, RidePhase | null> = {
   startFailed: "notRecording",
   signalLost: "noSignal",
   waitingForGps: "noSignal",
-  storage: null,
+  storageFull: null,
+  storageFailed: null,
   backgroundDenied: null,
 };
 

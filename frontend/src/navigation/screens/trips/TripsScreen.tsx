@@ -16,6 +16,7 @@ import {
   Text,
   useContentStyle,
 } from "../../../components";
+import { RepairNotice } from "../../../components/RepairNotice";
 import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
 import { StaleNotice } from "../../../components/sync/StaleNotice";
 import { SyncBadge } from "../../../components/sync/SyncBadge";
@@ -71,6 +72,7 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
         onChangeText={(search) => change({ search })}
       />
       <TripFilters filter={filter} onChange={change} />
+      <RepairNotice />
       <StaleNotice />
       <CarryOverOffer />
       <ErrorNotice error={trips.error} onRetry={trips.refetch} />

@@ -6,7 +6,9 @@ import { onceSuccessful } from "../utils/onceSuccessful";
 const LOCK_WAIT_MS = 2000;
 const POOL_FOLDER = "expo-sqlite";
 const POOL_HEADER_BYTES = 4096;
-const SPARE_FILES = 12;
+const POOL_PATH_BYTES = 512;
+/** An account takes two, and each open transaction one more. */
+const FREE_FILES = 24;
 
 function lockOutOtherTabs(): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -24,19 +26,33 @@ function lockOutOtherTabs(): Promise<void> {
   });
 }
 
-/**
- * expo-sqlite keeps every database and journal in a pool of six files, which a
- * fifth account would exhaust. It adopts any empty file found there at start.
- */
-async function growFilePool(): Promise<void> {
+async function poolFolder(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
-  const pool = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
-  let spare = 0;
-  for await (const entry of pool.values()) {
+  return root.getDirectoryHandle(POOL_FOLDER, { create: true });
+}
+
+/** Each file of the pool begins with a header that holds its path, or none while it is free. */
+async function poolEntries(): Promise<[name: string, contents: Blob][]> {
+  const entries: [string, Blob][] = [];
+  for await (const entry of (await poolFolder()).values()) {
     if (entry.kind !== "file") continue;
-    if ((await entry.getFile()).size <= POOL_HEADER_BYTES) spare++;
+    const file = await entry.getFile();
+    const [path] = (await file.slice(0, POOL_PATH_BYTES).text()).split("\0");
+    entries.push([path.slice(1), file.slice(POOL_HEADER_BYTES)]);
   }
-  for (; spare < SPARE_FILES; spare++)
+  return entries;
+}
+
+/** The contents of each of expo-sqlite's files, by name. */
+export async function readFilePool(): Promise<Map<string, Blob>> {
+  return new Map((await poolEntries()).filter(([name]) => name));
+}
+
+/** expo-sqlite's pool has six files and never grows, but adopts any empty one found there at start. */
+async function growFilePool(): Promise<void> {
+  const pool = await poolFolder();
+  let free = (await poolEntries()).filter(([name]) => !name).length;
+  for (; free < FREE_FILES; free++)
     await pool.getFileHandle(randomUUID(), { create: true });
 }
 

@@ -1,2 +1,0 @@
-/** On a phone the app's files are its own. */
-export async function claimStorage(): Promise<void> {}
