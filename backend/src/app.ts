@@ -76,6 +76,7 @@ export async function buildApp({
   app.decorate("context", context);
   app.decorate("apiRoutes", []);
   app.decorateRequest("userId", "");
+  app.decorateRequest("protocolVersion", 0);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);

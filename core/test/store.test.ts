@@ -2,7 +2,7 @@ import { openSqlite } from "@ride-tracker/tools/sqlite";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { Database, NewerStoreError } from "../src/store";
-import { countOwed } from "../src/sync";
+import { countUnsent } from "../src/sync";
 import { temporaryFile } from "./support/folders";
 import { openTestStore } from "./support/stores";
 
@@ -32,7 +32,7 @@ test("a write that fails leaves nothing, and does not take an overlapping one wi
   expect(await store.list("bike")).toMatchObject([
     { name: "Red", syncState: "pending" },
   ]);
-  expect((await countOwed(store)).pendingChanges).toBe(1);
+  expect((await store.query(countUnsent)).pendingChanges).toBe(1);
 });
 
 test("a deleted record cannot be edited or created again", async () => {

@@ -3,7 +3,10 @@ import Sqlite from "better-sqlite3";
 
 /** better-sqlite3 behind the interface that expo-sqlite fills on the phone. */
 export function openSqlite(file: string): SqlDriver {
-  const connection = new Sqlite(file);
+  return driverOn(new Sqlite(file));
+}
+
+export function driverOn(connection: Sqlite.Database): SqlDriver {
   const prepared = new Map<string, Sqlite.Statement>();
   const prepare = (text: string): Sqlite.Statement => {
     const statement = prepared.get(text) ?? connection.prepare(text);

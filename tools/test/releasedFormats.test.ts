@@ -3,7 +3,7 @@ import { startBackend } from "@ride-tracker/backend/testing/backend";
 import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { ApiClient, fixedToken } from "@ride-tracker/core/api";
 import { Recorder } from "@ride-tracker/core/recorder";
-import { countOwed, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
+import { countUnsent, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -109,7 +109,7 @@ eachRelease(
     expect(await contentsOnServer()).toMatchObject(expected.synced);
 
     await syncOnce(store, api);
-    expect(Object.values(await countOwed(store))).toEqual([0, 0, 0, 0]);
+    expect(Object.values(await store.query(countUnsent))).toEqual([0, 0, 0, 0]);
     expect(await contentsOnServer()).toEqual(await contentsOf(store));
     expect((await contentsOf(newPhone)).files).toEqual(expected.phone.files);
   },

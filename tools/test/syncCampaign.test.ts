@@ -37,7 +37,7 @@ test.each([
   ],
   [
     "forgets which edits it has judged",
-    findingOnly((held) => held.map((each) => ({ ...each, ledger: {} }))),
+    findingOnly((held) => held.map((each) => ({ ...each, mergedEdits: {} }))),
   ],
   [
     "hides a restore",

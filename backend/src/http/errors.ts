@@ -53,7 +53,7 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const { status, code, message, retryAfterSec } = asRefusal(error);
-  if (status >= 500 || (error instanceof Refusal && error.cause))
+  if (status === 500 || (error instanceof Refusal && error.cause))
     request.log.error({ err: error, route: request.routeOptions.url });
   if (retryAfterSec) reply.header("retry-after", retryAfterSec);
   const body: ErrorReply = { error: { code, message } };

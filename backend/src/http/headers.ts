@@ -42,7 +42,7 @@ export async function setUpHeaders(
   // Sessions travel in a header and never in a cookie, so any origin may call.
   await app.register(cors, {
     methods: ["GET", "POST", "PUT", "DELETE"],
-    exposedHeaders: ["retry-after"],
+    exposedHeaders: ["retry-after", "content-range"],
     maxAge: 3600,
   });
   // Replies only: a compressed request could unpack to any size.

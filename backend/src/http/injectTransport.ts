@@ -22,6 +22,7 @@ export function injectTransport(app: App): Transport {
     return {
       status: response.statusCode,
       retryAfter: response.headers["retry-after"]?.toString(),
+      contentRange: response.headers["content-range"]?.toString(),
       body: new Uint8Array(response.rawPayload),
     };
   };

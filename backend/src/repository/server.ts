@@ -28,7 +28,12 @@ export async function ping(db: Db): Promise<void> {
   await sql`SELECT 1`.execute(db);
 }
 
-const EXPIRING_TABLES = ["sessions", "sign_in_codes", "rate_limits"] as const;
+const EXPIRING_TABLES = [
+  "sessions",
+  "sign_in_codes",
+  "rate_limits",
+  "uploads",
+] as const;
 
 export async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   for (const table of EXPIRING_TABLES)

@@ -1,20 +1,26 @@
 import {
   KIND_NAMES,
+  MAX_PAGE_BYTES,
+  MAX_UPLOAD_BYTES,
   type KindName,
   type SyncRecord,
 } from "@ride-tracker/core/contract";
 import type { RideFileType } from "@ride-tracker/core/store";
 import type {
   AccountTransaction,
+  ByteRange,
   Commit,
   CommitLog,
   HeldRecord,
-  Ledger,
+  MergedEdits,
+  PageRow,
+  Slice,
   SyncRepository,
   Write,
 } from "@ride-tracker/core/sync-server";
 import { sql, type Generated, type JSONColumnType } from "kysely";
 import type { Db } from "../database/tables";
+import { deleteUploads, uploadsOf } from "./uploads";
 import { withAccountLocked } from "./users";
 
 declare module "../database/tables" {
@@ -26,7 +32,8 @@ declare module "../database/tables" {
       seq: number;
       deleted: boolean;
       body: JSONColumnType<SyncRecord>;
-      ledger: JSONColumnType<Ledger>;
+      merged_edits: JSONColumnType<MergedEdits>;
+      bytes: Generated<number>;
       created_at: Generated<Date>;
     };
     ride_files: {
@@ -60,6 +67,11 @@ async function readLog(
   return { latest: latest ?? null, known: latest?.known ?? false };
 }
 
+const FILE_TYPES = sql<RideFileType[]>`ARRAY(
+  SELECT type FROM ride_files
+  WHERE user_id = records.user_id AND ride_id = records.id AND records.kind = 'ride'
+)`.as("files");
+
 function findRecords(
   db: Db,
   userId: string,
@@ -68,13 +80,7 @@ function findRecords(
 ): Promise<HeldRecord[]> {
   return db
     .selectFrom("records")
-    .select(["body as record", "ledger"])
-    .select(
-      sql<RideFileType[]>`ARRAY(
-        SELECT type FROM ride_files
-        WHERE user_id = records.user_id AND ride_id = records.id AND records.kind = 'ride'
-      )`.as("files"),
-    )
+    .select(["body as record", "merged_edits as mergedEdits", FILE_TYPES])
     .where("user_id", "=", userId)
     .where("kind", "=", kind)
     .where("id", "=", sql<string>`ANY(${ids})`)
@@ -90,6 +96,7 @@ export class PostgresSyncRepository implements SyncRepository {
   ): Promise<T> {
     return withAccountLocked(this.db, userId, (tx) =>
       work({
+        ...uploadsOf(tx, userId),
         log: (asked) => readLog(tx, userId, asked),
         find: (kind, ids) => findRecords(tx, userId, kind, ids),
         write: (write) => this.write(tx, userId, write),
@@ -111,36 +118,71 @@ export class PostgresSyncRepository implements SyncRepository {
     return Object.fromEntries(rows.map(({ kind, seq }) => [kind, seq]));
   }
 
-  page(
+  async page(
     userId: string,
     kind: KindName,
     after: number,
     limit: number,
-  ): Promise<{ seq: number; record: SyncRecord }[]> {
+    maxBytes = MAX_PAGE_BYTES,
+  ): Promise<PageRow[]> {
+    const { rows } = await sql<PageRow>`
+      SELECT seq, bytes, body AS record FROM (
+        SELECT seq, bytes, body, sum(bytes) OVER (ORDER BY seq) - bytes AS bytes_before FROM records
+        WHERE user_id = ${userId} AND kind = ${kind} AND seq > ${after} ORDER BY seq LIMIT ${limit}
+      ) AS candidates WHERE bytes_before <= ${maxBytes} ORDER BY seq`.execute(
+      this.db,
+    );
+    return rows;
+  }
+
+  pageById(
+    userId: string,
+    kind: KindName,
+    after: string,
+    limit: number,
+  ): ReturnType<SyncRepository["pageById"]> {
+    const id = sql<string>`id COLLATE "C"`;
+    // A fingerprint leaves out the lists, which are most of a record.
+    const withoutLists = sql<SyncRecord>`(
+      SELECT jsonb_object_agg(key, value) FROM jsonb_each(body) WHERE jsonb_typeof(value) <> 'array'
+    )`;
     return this.db
       .selectFrom("records")
-      .select(["seq", "body as record"])
+      .select(["seq", withoutLists.as("record"), FILE_TYPES])
       .where("user_id", "=", userId)
       .where("kind", "=", kind)
-      .where("seq", ">", after)
-      .orderBy("seq")
+      .where(id, ">", after)
+      .orderBy(id)
       .limit(limit)
       .execute();
+  }
+
+  async record(
+    userId: string,
+    kind: KindName,
+    id: string,
+  ): Promise<SyncRecord | null> {
+    return (await findRecords(this.db, userId, kind, [id]))[0]?.record ?? null;
   }
 
   async file(
     userId: string,
     rideId: string,
     type: RideFileType,
-  ): Promise<Uint8Array | null> {
+    range?: ByteRange,
+  ): Promise<Slice | null> {
+    const { offset, length } = range ?? { offset: 0, length: MAX_UPLOAD_BYTES };
     const row = await this.db
       .selectFrom("ride_files")
-      .select("bytes")
+      .select([
+        sql<Uint8Array>`substr(bytes, ${offset + 1}, ${length})`.as("bytes"),
+        sql<number>`length(bytes)`.as("total"),
+      ])
       .where("user_id", "=", userId)
       .where("ride_id", "=", rideId)
       .where("type", "=", type)
       .executeTakeFirst();
-    return row?.bytes ?? null;
+    return row ?? null;
   }
 
   protected async insertFiles(
@@ -168,14 +210,14 @@ export class PostgresSyncRepository implements SyncRepository {
       )
       .insertInto("records")
       .values(
-        rows.map(({ record, ledger, seq }) => ({
+        rows.map(({ record, mergedEdits, seq }) => ({
           user_id: userId,
           kind,
           id: record.id,
           seq,
           deleted: record.deleted,
           body: JSON.stringify(record),
-          ledger: JSON.stringify(ledger),
+          merged_edits: JSON.stringify(mergedEdits),
         })),
       )
       .onConflict((conflict) =>
@@ -183,7 +225,7 @@ export class PostgresSyncRepository implements SyncRepository {
           seq: ref("excluded.seq"),
           deleted: ref("excluded.deleted"),
           body: sql`excluded.body`,
-          ledger: sql`excluded.ledger`,
+          merged_edits: sql`excluded.merged_edits`,
         })),
       )
       .execute();
@@ -191,7 +233,9 @@ export class PostgresSyncRepository implements SyncRepository {
     const deletedIds = rows
       .filter(({ record }) => record.deleted)
       .map(({ record }) => record.id);
-    if (kind === "ride" && deletedIds.length > 0) {
+    if (deletedIds.length === 0) return;
+    await deleteUploads(tx, userId, "record_id", deletedIds);
+    if (kind === "ride") {
       await tx
         .deleteFrom("ride_files")
         .where("user_id", "=", userId)

@@ -1,4 +1,8 @@
-import { Refusal } from "@ride-tracker/core/contract";
+import {
+  PROTOCOL_HEADER,
+  protocolOf,
+  Refusal,
+} from "@ride-tracker/core/contract";
 import type { FastifyRequest } from "fastify";
 import type { Context } from "../context";
 import { userOfAccessToken } from "../service/sessions";
@@ -8,6 +12,7 @@ declare module "fastify" {
   interface FastifyRequest {
     /** The signed-in account. Not set on public routes. */
     userId: string;
+    protocolVersion: number;
   }
   interface FastifyContextConfig {
     /** Every route needs an access token unless it says this. */
@@ -39,6 +44,7 @@ export async function guard(
   request: FastifyRequest,
 ): Promise<void> {
   const { public: isPublic, rateLimit } = request.routeOptions.config;
+  request.protocolVersion = protocolOf(request.headers[PROTOCOL_HEADER]);
   if (!isPublic) request.userId = await signedInUser(context, request);
   if (rateLimit)
     await spendAllowance(

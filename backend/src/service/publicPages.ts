@@ -29,13 +29,13 @@ async function makeOutline(
   { db, syncRepository }: Context,
   published: PublishedRide,
 ): Promise<Outline | undefined> {
-  const bytes = await syncRepository.file(
+  const file = await syncRepository.file(
     published.userId,
     published.id,
     "track",
   );
-  if (!bytes) return undefined;
-  const track = decodeTrack(bytes);
+  if (!file) return undefined;
+  const track = decodeTrack(file.bytes);
   const outline = {
     date: publicDay(published.ride.startedAt, track[0]?.lon ?? 0),
     lines: visibleLines(track, published.privacySecret),

@@ -1,5 +1,11 @@
 import type { z } from "zod";
-import { errorReplySchema, tokensSchema, type Tokens } from "../contract";
+import {
+  errorReplySchema,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  tokensSchema,
+  type Tokens,
+} from "../contract";
 import { ApiFailure, badReply, failureOf, jsonOf } from "./failure";
 import type { ApiRequest, ApiResponse, Transport } from "./transport";
 
@@ -18,39 +24,36 @@ export function fixedToken(accessToken: string): TokenVault {
   return { read: async () => ({ accessToken }), write: ignore, expire: ignore };
 }
 
-export interface Call extends Pick<ApiRequest, "method" | "path" | "query"> {
+export interface Call extends Pick<
+  ApiRequest,
+  "method" | "path" | "query" | "signal" | "onSent"
+> {
   json?: unknown;
   bytes?: Uint8Array;
   /** A FormData. */
   form?: object;
-  /** Bytes expected on the wire beyond `json` and `bytes`; they lengthen the timeout. */
-  expectedBytes?: number;
+  /** Asks for this much of the reply's bytes. */
+  range?: { offset: number; length: number };
   timeoutMs?: number;
 }
 
-const BASE_TIMEOUT_MS = 15_000;
-/** 32 kbit/s, a poor 2G link. */
-const SLOWEST_BYTES_PER_MS = 4;
+const TIMEOUT_MS = 15_000;
 
-function toRequest(call: Call, accessToken?: string): ApiRequest {
-  const { method, path, query, json, bytes, form, expectedBytes = 0 } = call;
+function toRequest(
+  { json, bytes, form, range, timeoutMs = TIMEOUT_MS, ...call }: Call,
+  accessToken?: string,
+): ApiRequest {
   const text = json === undefined ? undefined : JSON.stringify(json);
-  const headers: Record<string, string> = {};
+  const headers: Record<string, string> = {
+    [PROTOCOL_HEADER]: String(PROTOCOL),
+  };
   if (accessToken) headers.authorization = `Bearer ${accessToken}`;
   if (text) headers["content-type"] = "application/json";
   if (bytes) headers["content-type"] = "application/octet-stream";
   if (form) headers["content-type"] = "multipart/form-data";
-  const size = ((text ?? bytes)?.length ?? 0) + expectedBytes;
-  const timeoutMs =
-    call.timeoutMs ?? BASE_TIMEOUT_MS + Math.ceil(size / SLOWEST_BYTES_PER_MS);
-  return {
-    method,
-    path,
-    query,
-    headers,
-    timeoutMs,
-    body: text ?? bytes ?? form,
-  };
+  if (range)
+    headers.range = `bytes=${range.offset}-${range.offset + range.length - 1}`;
+  return { ...call, headers, timeoutMs, body: text ?? bytes ?? form };
 }
 
 const signedOut = (): ApiFailure =>

@@ -4,10 +4,11 @@ import type { ApiResponse } from "./transport";
 
 /**
  * `outage`: no usable answer, so the same call may work later.
- * `refused`: the server said no to this request.
+ * `refused`: the API said no to this request.
+ * `blocked`: something in front of the API said no, such as a proxy or a Wi-Fi login page.
  * `signedOut`: the server no longer accepts this session.
  */
-type FailureKind = "outage" | "refused" | "signedOut";
+type FailureKind = "outage" | "refused" | "blocked" | "signedOut";
 
 export class ApiFailure extends Error {
   constructor(
@@ -53,15 +54,19 @@ const TRY_LATER_STATUSES = [401, 408, 429];
 
 export function failureOf(response: ApiResponse, now: number): ApiFailure {
   const { status } = response;
-  const { code, message } = errorReplySchema.safeParse(jsonOf(response)).data
-    ?.error ?? {
+  const own = errorReplySchema.safeParse(jsonOf(response)).data?.error;
+  const { code, message } = own ?? {
     code: `http_${status}`,
     message: `The server answered with status ${status}.`,
   };
-  const refused =
-    status >= 400 && status < 500 && !TRY_LATER_STATUSES.includes(status);
+  const tryLater =
+    status < 400 ||
+    status >= 500 ||
+    TRY_LATER_STATUSES.includes(status) ||
+    code === "upload_missing";
+  const refusal = own ? "refused" : "blocked";
   return new ApiFailure(
-    refused ? "refused" : "outage",
+    tryLater ? "outage" : refusal,
     code,
     message,
     status,

@@ -9,3 +9,11 @@ export function oneAtATime(): InTurn {
     return result;
   };
 }
+
+/** Returns the way to cancel. */
+export type SetTimer = (delayMs: number, action: () => void) => () => void;
+
+export const systemTimer: SetTimer = (delayMs, action) => {
+  const timer = setTimeout(action, delayMs);
+  return () => clearTimeout(timer);
+};

@@ -7,17 +7,13 @@ import { instant, uuid } from "./values";
 /** Milliseconds since 1970, by editable field. */
 export type Stamps = Record<string, number>;
 
-/** The extra stamp that tells when a field was written on its author's own clock. */
-export const authorStampOf = (field: string): string => `${field}@author`;
-
 /** A record with its fields beside the sync marks. A deleted one has no fields. */
 export interface SyncRecord {
   id: string;
   updatedAt: string;
   deleted: boolean;
-  /** When each editable field last changed, as the server settled it. */
+  /** With `authors`, each field's merge data: read it with `versionOfField`. */
   stamps: Stamps;
-  /** The phone that wrote each field, and so has seen it even if the reply was lost. */
   authors?: Record<string, string | undefined>;
   [field: string]: unknown;
 }
@@ -31,6 +27,8 @@ export interface Change {
 const LAST_STAMP = Date.UTC(9999, 0);
 const stamp = z.int().min(0).max(LAST_STAMP);
 const fieldName = z.string().max(40);
+export const recordId = z.string().regex(/^[\w-]{0,64}$/);
+export const digest = z.string().regex(/^[1-9]\d{0,9}-[0-9a-f]{1,8}$/);
 const stamps = z.record(fieldName, stamp);
 const authors = z.record(fieldName, uuid).optional();
 
@@ -57,7 +55,7 @@ export const checkpointQuerySchema = z.object({
   checkpoint: checkpoint.optional(),
 });
 
-const history = {
+export const history = {
   checkpoint: checkpoint.nullable(),
   /** The server does not know the checkpoint that was sent: it has lost writes. */
   rewound: z.boolean(),
@@ -80,12 +78,19 @@ export const pushRequestSchema = z.object({
         edits: stamps,
       }),
     )
-    .min(1)
     .max(200),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
-export const PUSH_REPLY_SCHEMAS = byKind((kind) =>
+/** A record in a reply, which a later release may have written. Its fields are checked one record at a time. */
+const anyRecord: z.ZodType<SyncRecord> = z.looseObject({
+  id: z.string(),
+  updatedAt: instant,
+  deleted: z.boolean(),
+  stamps: z.record(z.string(), z.number()),
+});
+
+const pushReplyOf = (record: z.ZodType<SyncRecord>) =>
   z.object({
     ...history,
     stored: z.array(
@@ -93,31 +98,45 @@ export const PUSH_REPLY_SCHEMAS = byKind((kind) =>
         id: z.string(),
         /** The `updatedAt` that was sent. */
         version: instant,
-        record: RECORD_SCHEMAS[kind],
+        record,
+        /** From protocol 2: the long fields that `record` leaves out, since they are as they were sent. */
+        asSent: z.array(z.string()).optional(),
         /** The track that the server holds for this record. */
         track: trackSummarySchema.nullable(),
         hasOriginal: z.boolean(),
       }),
     ),
     refused: z.array(errorReplySchema.extend({ id: z.string() })),
-  }),
+  });
+export const pushReplySchema = pushReplyOf(anyRecord);
+export const PUSH_REPLY_SCHEMAS = byKind((kind) =>
+  pushReplyOf(RECORD_SCHEMAS[kind]),
 );
-export type PushReply = z.infer<(typeof PUSH_REPLY_SCHEMAS)[KindName]>;
+export type PushReply = z.infer<typeof pushReplySchema>;
 export type Receipt = PushReply["stored"][number];
+
+/** Of a page's records as JSON. A page has at least one, unless the pull names `maxBytes`. */
+export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
 export const pullQuerySchema = checkpointQuerySchema.extend({
   cursor: z.coerce.number().int().min(0).default(0),
+  maxBytes: z.coerce.number().int().min(1).max(MAX_PAGE_BYTES).optional(),
 });
 
-export const PULL_REPLY_SCHEMAS = byKind((kind) =>
+const pullReplyOf = (record: z.ZodType<SyncRecord>) =>
   z.object({
     ...history,
-    records: z.array(RECORD_SCHEMAS[kind]),
+    records: z.array(record),
+    /** In place of `records`: one that is larger than `maxBytes`, to be read from `GET /sync/record`. */
+    large: z.object({ id: z.string(), digest }).optional(),
     cursor: z.int(),
     more: z.boolean(),
-  }),
+  });
+export const pullReplySchema = pullReplyOf(anyRecord);
+export const PULL_REPLY_SCHEMAS = byKind((kind) =>
+  pullReplyOf(RECORD_SCHEMAS[kind]),
 );
-export type PullReply = z.infer<(typeof PULL_REPLY_SCHEMAS)[KindName]>;
+export type PullReply = z.infer<typeof pullReplySchema>;
 
 /** The newest cursor of each kind that has records. */
 export const headsReplySchema = z.object({

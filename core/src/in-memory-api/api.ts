@@ -1,9 +1,11 @@
 import { strToU8 } from "fflate";
 import type { ApiRequest, ApiResponse, Transport } from "../api";
-import { Refusal } from "../contract";
+import { PROTOCOL_HEADER, protocolOf, Refusal } from "../contract";
 import {
   SYNC_ENDPOINTS,
-  type EndpointInput,
+  rangeOf,
+  replyWith,
+  type Slice,
   type SyncService,
 } from "../sync-server";
 
@@ -33,10 +35,7 @@ export class InMemoryApi {
     if (this.mode === "refuse")
       return errorResponse(422, "refused", "The API is set to refuse.");
     try {
-      const reply = await this.answer(request);
-      return reply instanceof Uint8Array
-        ? { status: 200, body: reply }
-        : jsonResponse(200, reply);
+      return await this.answer(request);
     } catch (error) {
       if (error instanceof Refusal)
         return errorResponse(error.status, error.code, error.message);
@@ -44,24 +43,32 @@ export class InMemoryApi {
     }
   };
 
-  private answer({
+  private async answer({
     method,
     path,
-    query,
+    query = {},
     headers,
     body,
-  }: ApiRequest): Promise<object> {
+  }: ApiRequest): Promise<ApiResponse> {
     const pattern = path.replace(ID_IN_PATH, ":id");
     const endpoint = SYNC_ENDPOINTS.find(
       (each) => each.method === method && each.path === pattern,
     );
     if (!endpoint)
       throw new Refusal(404, "not_found", "There is nothing at this path.");
-    return endpoint.handle(this.service, {
-      userId: headers.authorization.replace("Bearer ", ""),
+    const account = this.service.accountOf(
+      headers.authorization.replace("Bearer ", ""),
+      protocolOf(headers[PROTOCOL_HEADER]),
+    );
+    const range = rangeOf(headers.range);
+    const reply = await endpoint.handle(account, {
       id: ID_IN_PATH.exec(path)?.[0] ?? "",
-      query: (endpoint.query?.parse(query) ?? {}) as EndpointInput["query"],
+      query: endpoint.query?.parse(query),
       body: endpoint.body?.parse(JSON.parse(body as string)) ?? body,
+      range,
     });
+    return endpoint.reply
+      ? jsonResponse(200, reply)
+      : replyWith(reply as Slice, range);
   }
 }

@@ -1,16 +1,21 @@
 import { oneAtATime } from "../async";
 import type { KindName, SyncRecord } from "../contract";
 import type { RideFileType } from "../store";
-import type {
-  AccountTransaction,
-  Commit,
-  CommitLog,
-  Settled,
-  SyncRepository,
-  Write,
+import {
+  sliceOf,
+  type AccountTransaction,
+  type ByteRange,
+  type Commit,
+  type CommitLog,
+  type Merged,
+  type PageRow,
+  type Slice,
+  type SyncRepository,
+  type Upload,
+  type Write,
 } from "../sync-server";
 
-interface Row extends Settled {
+interface Row extends Merged {
   kind: KindName;
   seq: number;
   files: Partial<Record<RideFileType, Uint8Array>>;
@@ -20,7 +25,15 @@ interface Row extends Settled {
 interface Account {
   rows: Row[];
   commits: Commit[];
+  uploads: (Upload & { parts: Uint8Array[] })[];
 }
+
+const withFileTypes = (
+  row: Row,
+): Omit<Row, "files"> & { files: RideFileType[] } => ({
+  ...row,
+  files: Object.keys(row.files) as RideFileType[],
+});
 
 export class InMemoryRepository implements SyncRepository {
   private accounts = new Map<string, Account>();
@@ -44,10 +57,19 @@ export class InMemoryRepository implements SyncRepository {
         find: async (kind, ids) =>
           this.rowsOf(userId, kind)
             .filter(({ record }) => ids.includes(record.id))
-            .map((row) => ({
-              ...row,
-              files: Object.keys(row.files) as RideFileType[],
-            })),
+            .map(withFileTypes),
+        uploads: async () => [...this.account(userId).uploads],
+        uploadParts: async (digest) => this.partsOf(userId, digest),
+        saveUpload: async (upload, part) => {
+          const parts = [
+            ...this.partsOf(userId, upload.digest),
+            ...(part ? [part] : []),
+          ];
+          this.keepUploads(userId, ({ digest }) => digest !== upload.digest);
+          this.account(userId).uploads.push({ ...upload, parts });
+        },
+        deleteUploads: async (digests) =>
+          this.keepUploads(userId, ({ digest }) => !digests.includes(digest)),
         write: async (write) => this.write(userId, write),
       }),
     );
@@ -74,25 +96,73 @@ export class InMemoryRepository implements SyncRepository {
     kind: KindName,
     after: number,
     limit: number,
-  ): Promise<{ seq: number; record: SyncRecord }[]> {
+    maxBytes = Infinity,
+  ): Promise<PageRow[]> {
+    const page: PageRow[] = [];
+    let total = 0;
+    for (const { seq, record } of this.rowsOf(userId, kind).filter(
+      (row) => row.seq > after,
+    )) {
+      if (page.length === limit || total > maxBytes) break;
+      const bytes = JSON.stringify(record).length;
+      page.push({ seq, bytes, record });
+      total += bytes;
+    }
+    return page;
+  }
+
+  async pageById(
+    userId: string,
+    kind: KindName,
+    after: string,
+    limit: number,
+  ): ReturnType<SyncRepository["pageById"]> {
     return this.rowsOf(userId, kind)
-      .filter(({ seq }) => seq > after)
-      .slice(0, limit);
+      .filter(({ record }) => record.id > after)
+      .sort((a, b) => (a.record.id < b.record.id ? -1 : 1))
+      .slice(0, limit)
+      .map(withFileTypes);
+  }
+
+  async record(
+    userId: string,
+    kind: KindName,
+    id: string,
+  ): Promise<SyncRecord | null> {
+    return this.rowOf(userId, kind, id)?.record ?? null;
   }
 
   async file(
     userId: string,
     rideId: string,
     type: RideFileType,
-  ): Promise<Uint8Array | null> {
+    range?: ByteRange,
+  ): Promise<Slice | null> {
+    const bytes = this.rowOf(userId, "ride", rideId)?.files[type];
+    return bytes ? sliceOf(bytes, range) : null;
+  }
+
+  private rowOf(userId: string, kind: KindName, id: string): Row | undefined {
+    return this.rowsOf(userId, kind).find(({ record }) => record.id === id);
+  }
+
+  private partsOf(userId: string, digest: string): Uint8Array[] {
     return (
-      this.rowsOf(userId, "ride").find(({ record }) => record.id === rideId)
-        ?.files[type] ?? null
+      this.account(userId).uploads.find((upload) => upload.digest === digest)
+        ?.parts ?? []
     );
   }
 
+  private keepUploads(userId: string, keep: (upload: Upload) => boolean): void {
+    const account = this.account(userId);
+    this.accounts.set(userId, {
+      ...account,
+      uploads: account.uploads.filter(keep),
+    });
+  }
+
   private account(userId: string): Account {
-    return this.accounts.get(userId) ?? { rows: [], commits: [] };
+    return this.accounts.get(userId) ?? { rows: [], commits: [], uploads: [] };
   }
 
   private rowsOf(userId: string, kind: KindName): Row[] {
@@ -105,7 +175,7 @@ export class InMemoryRepository implements SyncRepository {
   ): void {
     const account = this.account(userId);
     let { rows } = account;
-    for (const { record, ledger, seq } of written) {
+    for (const { record, mergedEdits, seq } of written) {
       const old = rows.find(
         (row) => row.kind === kind && row.record.id === record.id,
       );
@@ -117,9 +187,18 @@ export class InMemoryRepository implements SyncRepository {
         : { ...old?.files, ...Object.fromEntries(added) };
       rows = [
         ...rows.filter((row) => row !== old),
-        { kind, record, ledger, seq, files: kept },
+        { kind, record, mergedEdits, seq, files: kept },
       ];
     }
-    this.accounts.set(userId, { rows, commits: [...account.commits, commit] });
+    this.accounts.set(userId, {
+      ...account,
+      rows,
+      commits: [...account.commits, commit],
+    });
+    this.keepUploads(
+      userId,
+      ({ recordId }) =>
+        !written.some(({ record }) => record.deleted && record.id === recordId),
+    );
   }
 }

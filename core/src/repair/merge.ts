@@ -2,7 +2,7 @@ import {
   listRideFiles,
   readRow,
   readSetting,
-  setOwedFiles,
+  setUnsentFiles,
   writeRideFile,
   writeSetting,
   type Environment,
@@ -127,9 +127,17 @@ export class Merge {
     };
     for (const id of this.unsentRides) {
       const row = await readRow(sql, "ride", id);
-      if (!row || row.record.deleted || row.syncState === "synced") continue;
+      if (!row || row.record.deleted) continue;
       const held: RideFileType[] = await listRideFiles(sql, id);
-      await setOwedFiles(sql, id, held);
+      if (row.syncState === "synced") {
+        await setUnsentFiles(
+          sql,
+          id,
+          held.filter((type) => type === "original"),
+        );
+        continue;
+      }
+      await setUnsentFiles(sql, id, held);
       report[held.includes("track") ? "recoveredRides" : "lostTracks"]++;
     }
     await forgetCursors(sql);

@@ -3,7 +3,7 @@ import {
   checksumOf,
   DamageError,
   decodeSetting,
-  listOwedFiles,
+  listUnsentFiles,
   readRideFile,
   readRow,
   versionOf,
@@ -103,7 +103,7 @@ async function copyOf(store: Sql, { kind, id }: RecordKey): Promise<Copy> {
   if (!row) throw new DamageError("a record is missing from its index");
   const files: Copy["files"] = {};
   for (const { type } of kind === "ride"
-    ? await listOwedFiles(store, [id])
+    ? await listUnsentFiles(store, [id])
     : [])
     files[type] = (await readRideFile(store, id, type)) ?? undefined;
   return { kind, row, files };
@@ -121,7 +121,7 @@ async function readChanges(
 }> {
   const changes = await store.all<RecordKey & { rowid: number; kept: number }>(
     // A deletion is kept for good, so that no repair can bring back an older version.
-    `SELECT rowid, kind, id, deleted OR sync_state <> 'synced' OR id IN (SELECT ride_id FROM owed_files) AS kept
+    `SELECT rowid, kind, id, deleted OR sync_state <> 'synced' OR id IN (SELECT ride_id FROM unsent_files) AS kept
      FROM records WHERE rowid > ? ORDER BY rowid LIMIT ${CHANGES_AT_ONCE}`,
     [after],
   );

@@ -1,10 +1,12 @@
 export { checksumOf, parseStored, verify } from "./checksum";
+export * from "./absentTracks";
 export * from "./database";
 export * from "./faults";
 export { MIGRATIONS } from "./migrations";
+export * from "./replacedNotes";
 export * from "./rideFiles";
 export * from "./rows";
 export * from "./settings";
-export { replaceRows } from "./statements";
+export { placeholdersFor, replaceRows } from "./statements";
 export * from "./store";
 export * from "./writer";

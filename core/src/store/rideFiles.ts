@@ -40,27 +40,29 @@ export async function readRideFile(
     [rideId, type],
   );
   if (row) return decodeFile({ ...row, ride_id: rideId, type });
-  if ((await listOwedFiles(sql, [rideId])).some((file) => file.type === type))
+  if ((await listUnsentFiles(sql, [rideId])).some((file) => file.type === type))
     throw new DamageError("an unsent file is missing");
   return null;
 }
 
-export function writeRideFile(
+export async function writeRideFile(
   sql: Sql,
   rideId: string,
   type: string,
   bytes: Uint8Array,
 ): Promise<void> {
-  return replaceRows(sql, "ride_files", [
+  await replaceRows(sql, "ride_files", [
     [rideId, type, bytes, checksumOf(rideId, type, bytes)],
   ]);
+  if (type === "track")
+    await sql.run("DELETE FROM absent_tracks WHERE ride_id = ?", [rideId]);
 }
 
 export async function deleteRideFiles(
   sql: Sql,
   rideIds: string[],
 ): Promise<void> {
-  for (const table of ["ride_files", "owed_files"])
+  for (const table of ["ride_files", "unsent_files", "absent_tracks"])
     await sql.run(
       `DELETE FROM ${table} WHERE ride_id IN ${placeholdersFor(rideIds)}`,
       rideIds,
@@ -79,26 +81,26 @@ export async function listRideFiles(
 }
 
 /** Of these rides' files, the ones that the server lacks. */
-export function listOwedFiles(
+export function listUnsentFiles(
   sql: Sql,
   rideIds: string[],
 ): Promise<{ rideId: string; type: RideFileType }[]> {
   return sql.all(
-    `SELECT ride_id AS rideId, type FROM owed_files WHERE ride_id IN ${placeholdersFor(rideIds)}`,
+    `SELECT ride_id AS rideId, type FROM unsent_files WHERE ride_id IN ${placeholdersFor(rideIds)}`,
     rideIds,
   );
 }
 
 /** Write the ride's row too, since that is what brings the spare copy up to date. */
-export async function setOwedFiles(
+export async function setUnsentFiles(
   sql: Sql,
   rideId: string,
   types: readonly RideFileType[],
 ): Promise<void> {
-  await sql.run("DELETE FROM owed_files WHERE ride_id = ?", [rideId]);
+  await sql.run("DELETE FROM unsent_files WHERE ride_id = ?", [rideId]);
   await replaceRows(
     sql,
-    "owed_files",
+    "unsent_files",
     types.map((type) => [rideId, type]),
   );
 }

@@ -6,9 +6,11 @@ import type {
   Ride,
   SyncRecord,
 } from "../contract";
+import { noteAbsentTracks } from "./absentTracks";
 import { checksumOf, parseStored, verify } from "./checksum";
 import type { Sql, SqlValue } from "./database";
 import { DamageError } from "./faults";
+import { forgetReplacedNotes } from "./replacedNotes";
 import { deleteRideFiles } from "./rideFiles";
 import { indexRides, isAnyIndexed, unindexRides } from "./rideIndex";
 import { placeholdersFor, replaceRows } from "./statements";
@@ -22,9 +24,14 @@ interface SyncMarks {
   refusal: ErrorReply["error"] | null;
 }
 
+/** Who can see a ride or the profile. Two of them hold until the server has heard of the rider's choice. */
+export type Visibility = "private" | "soonPublic" | "public" | "stillPublic";
+
 /** A record as screens see it. */
 export type Stored<K extends KindName> = FieldsOf<K> &
-  SyncMarks & { id: string; updatedAt: string };
+  SyncMarks & { id: string; updatedAt: string } & (K extends "ride" | "profile"
+    ? { visibility: Visibility }
+    : unknown);
 
 /** A record as the sync engine sees it, deleted or not. */
 export type RecordRow = Change & SyncMarks;
@@ -120,16 +127,27 @@ export async function writeRows(
       return [kind, record.id, ...marks, ...texts, checksumOf(kind, ...texts)];
     }),
   );
-  if (kind !== "ride") return;
-  const rides = rows.map(({ record }) => record as SyncRecord & Ride);
-  await indexRides(
-    sql,
-    rides.filter(({ deleted }) => !deleted),
-  );
-  const deletedIds = rides.filter(({ deleted }) => deleted).map(({ id }) => id);
+  const records = rows.map(({ record }) => record);
+  const live = records.filter(({ deleted }) => !deleted);
+  if (kind === "ride" && live.length > 0) {
+    await indexRides(sql, live as (SyncRecord & Ride)[]);
+    await noteAbsentTracks(
+      sql,
+      live.map(({ id }) => id),
+    );
+  }
+  const deletedIds = records
+    .filter(({ deleted }) => deleted)
+    .map(({ id }) => id);
   if (deletedIds.length === 0) return;
+  await sql.run(
+    `DELETE FROM partial_downloads WHERE record_id IN ${placeholdersFor(deletedIds)}`,
+    deletedIds,
+  );
+  if (kind !== "ride") return;
   await unindexRides(sql, deletedIds);
   await deleteRideFiles(sql, deletedIds);
+  await forgetReplacedNotes(sql, deletedIds);
 }
 
 export function writeRow(
@@ -140,11 +158,21 @@ export function writeRow(
   return writeRows(sql, kind, [row]);
 }
 
-export function toStored<K extends KindName>({
-  record,
-  syncState,
-  refusal,
-}: RecordRow): Stored<K> {
-  const { stamps, authors, deleted, ...fields } = record;
-  return { ...fields, syncState, refusal } as unknown as Stored<K>;
+export function visibilityOf({ record, edits }: Change): Visibility {
+  if (edits.isPublic === undefined)
+    return record.isPublic ? "public" : "private";
+  if (record.isPublic) return "soonPublic";
+  const isOnServer = record.deleted || record.stamps.isPublic !== undefined;
+  return isOnServer ? "stillPublic" : "private";
+}
+
+export function toStored<K extends KindName>(row: RecordRow): Stored<K> {
+  const { stamps, authors, deleted, ...fields } = row.record;
+  const { syncState, refusal } = row;
+  return {
+    ...fields,
+    syncState,
+    refusal,
+    ...("isPublic" in fields && { visibility: visibilityOf(row) }),
+  } as unknown as Stored<K>;
 }

@@ -12,8 +12,11 @@ export interface Environment {
   newId(): string;
 }
 
+/** What a change is about: records of a kind, or which tracks the phone holds. */
+export type Topic = KindName | "track";
+
 export interface StoreChange {
-  kinds: readonly KindName[];
+  kinds: readonly Topic[];
   /** `rider` changes are owed to the server; `sync` ones came from it; after a `repair` anything may differ. */
   origin: "rider" | "sync" | "repair";
 }
@@ -106,7 +109,7 @@ export class Store {
 
   /** One durable transaction with what the server has said about these kinds. */
   async writeFromServer<T>(
-    kinds: readonly KindName[],
+    kinds: readonly Topic[],
     work: (sql: Sql) => Promise<T>,
   ): Promise<T> {
     const result = await this.database.transaction(work);
@@ -125,7 +128,7 @@ export class Store {
   }
 
   /** Repairs the store if it has lost track of something that the server is owed. */
-  async checkOwed(): Promise<void> {
+  async checkUnsent(): Promise<void> {
     const { safeguard } = this;
     if (safeguard) await this.database.read((sql) => safeguard.check(sql));
   }

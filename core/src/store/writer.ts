@@ -12,8 +12,8 @@ import {
 import { summarizeTrack } from "../track";
 import type { Sql } from "./database";
 import { nextEditTime } from "./editClock";
-import { setOwedFiles, writeRideFile } from "./rideFiles";
-import { readRow, writeRow } from "./rows";
+import { setUnsentFiles, writeRideFile } from "./rideFiles";
+import { readRow, visibilityOf, writeRow } from "./rows";
 
 export type NewRide = Omit<Ride, keyof TrackSummary>;
 
@@ -57,7 +57,7 @@ export class Writer {
       deleted: false,
       stamps: {},
     };
-    await this.owe(kind, record, {}, editable);
+    await this.writePending(kind, record, {}, editable);
     return true;
   }
 
@@ -70,14 +70,20 @@ export class Writer {
   ): Promise<boolean> {
     if (!(await this.create("ride", id, { ...ride, ...summarizeTrack(track) })))
       return false;
-    await writeRideFile(this.sql, id, "track", track);
-    if (original) await writeRideFile(this.sql, id, "original", original);
-    await setOwedFiles(
-      this.sql,
-      id,
-      original ? ["track", "original"] : ["track"],
-    );
+    await this.writeFiles(id, track, original);
     return true;
+  }
+
+  /** For a ride that came without its files. */
+  async addRideFiles(
+    id: string,
+    track: Uint8Array,
+    original?: Uint8Array,
+  ): Promise<void> {
+    const row = await readRow(this.sql, "ride", id);
+    if (!row || row.record.deleted) return;
+    await this.writeFiles(id, track, original);
+    await this.writePending("ride", row.record, row.edits, []);
   }
 
   /** Changes editable fields. Returns false if there is no such record, or no longer. */
@@ -100,22 +106,42 @@ export class Writer {
     const values = Object.fromEntries(
       changed.map((field) => [field, next[field]]),
     );
-    await this.owe(kind, { ...row.record, ...values }, row.edits, changed);
+    await this.writePending(
+      kind,
+      { ...row.record, ...values },
+      row.edits,
+      changed,
+    );
     return true;
   }
 
   async remove(kind: KindName, id: string): Promise<void> {
     const row = await readRow(this.sql, kind, id);
     if (!row || row.record.deleted) return;
-    await this.owe(
+    await this.writePending(
       kind,
       { id, deleted: true, stamps: {}, updatedAt: row.record.updatedAt },
       {},
-      [],
+      // To others, a deletion is the ride going private.
+      ["public", "stillPublic"].includes(visibilityOf(row)) ? ["isPublic"] : [],
     );
   }
 
-  private async owe(
+  private async writeFiles(
+    id: string,
+    track: Uint8Array,
+    original?: Uint8Array,
+  ): Promise<void> {
+    await writeRideFile(this.sql, id, "track", track);
+    if (original) await writeRideFile(this.sql, id, "original", original);
+    await setUnsentFiles(
+      this.sql,
+      id,
+      original ? ["track", "original"] : ["track"],
+    );
+  }
+
+  private async writePending(
     kind: KindName,
     record: Pick<SyncRecord, "id" | "deleted" | "stamps"> & {
       updatedAt?: string;

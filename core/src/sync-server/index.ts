@@ -1,4 +1,6 @@
 export * from "./endpoints";
 export * from "./repository";
 export * from "./service";
-export * from "./settle";
+export * from "./merge";
+export * from "./range";
+export * from "./uploads";

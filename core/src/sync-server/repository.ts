@@ -1,6 +1,7 @@
 import type { KindName, SyncRecord } from "../contract";
 import type { RideFileType } from "../store";
-import type { Settled } from "./settle";
+import type { Merged } from "./merge";
+import type { ByteRange, Slice } from "./range";
 
 /**
  * One committed write. `seq` counts an account's changes; `token` is random,
@@ -17,19 +18,40 @@ export interface CommitLog {
   known: boolean;
 }
 
-export interface HeldRecord extends Settled {
+export interface HeldRecord extends Merged {
   files: RideFileType[];
 }
 
 export interface Write {
   kind: KindName;
-  /** A deleted ride loses its files. */
-  rows: (Settled & { seq: number })[];
+  /** A deleted record loses its files and uploads. */
+  rows: (Merged & { seq: number })[];
   files: { rideId: string; type: RideFileType; bytes: Uint8Array }[];
   commit: Commit;
 }
 
+/** Bytes that arrive in parts. */
+export interface Upload {
+  digest: string;
+  recordId: string;
+  received: number;
+  partCount: number;
+  expiresAt: number;
+}
+
+export interface PageRow {
+  seq: number;
+  /** Of the record as JSON. */
+  bytes: number;
+  record: SyncRecord;
+}
+
 export interface AccountTransaction {
+  uploads(): Promise<Upload[]>;
+  /** `part` ends at `upload.received`. */
+  saveUpload(upload: Upload, part?: Uint8Array): Promise<void>;
+  uploadParts(digest: string): Promise<Uint8Array[]>;
+  deleteUploads(digests: string[]): Promise<void>;
   log(asked: Commit | null): Promise<CommitLog>;
   find(kind: KindName, ids: string[]): Promise<HeldRecord[]>;
   write(write: Write): Promise<void>;
@@ -47,15 +69,30 @@ export interface SyncRepository {
   log(userId: string, asked: Commit | null): Promise<CommitLog>;
   /** The highest `seq` of each kind that has records. */
   heads(userId: string): Promise<Record<string, number>>;
+  /** In `seq` order, and ending with the first that takes it past `maxBytes`. */
   page(
     userId: string,
     kind: KindName,
     after: number,
     limit: number,
-  ): Promise<{ seq: number; record: SyncRecord }[]>;
+    maxBytes?: number,
+  ): Promise<PageRow[]>;
+  /** In the byte order of their ids. */
+  pageById(
+    userId: string,
+    kind: KindName,
+    after: string,
+    limit: number,
+  ): Promise<{ seq: number; record: SyncRecord; files: RideFileType[] }[]>;
+  record(
+    userId: string,
+    kind: KindName,
+    id: string,
+  ): Promise<SyncRecord | null>;
   file(
     userId: string,
     rideId: string,
     type: RideFileType,
-  ): Promise<Uint8Array | null>;
+    range?: ByteRange,
+  ): Promise<Slice | null>;
 }

@@ -1,38 +1,43 @@
-import type { History, KindName } from "../contract";
+import { KIND_NAMES, type History, type KindName } from "../contract";
 import { readSetting, writeSetting, type Sql } from "../store";
 
 /** How far this phone has read the server's history. */
 export interface Bookmark {
   checkpoint?: string;
   cursors: Partial<Record<KindName, number>>;
+  /** A pull has once run to its end, so an empty store means an empty account. */
+  hasPulled?: boolean;
+  /** After the server has lost writes: the kinds still to compare, and the last id compared of the first. */
+  toCompare?: { kinds: KindName[]; after: string };
 }
 
 export async function readBookmark(sql: Sql): Promise<Bookmark> {
   return (await readSetting<Bookmark>(sql, "syncBookmark")) ?? { cursors: {} };
 }
 
-/** Notes a reply. If the server has lost writes, everything is owed and unread again. */
-export async function advanceBookmark(
+export async function changeBookmark(
   sql: Sql,
-  history: History,
-  cursors: Bookmark["cursors"] = {},
+  change: (bookmark: Bookmark) => void,
 ): Promise<void> {
-  if (history.rewound)
-    await sql.run(
-      "UPDATE records SET sync_state = 'pending' WHERE sync_state = 'synced'",
-    );
-  await writeSetting(sql, "syncBookmark", {
-    checkpoint: history.checkpoint ?? undefined,
-    cursors: history.rewound
-      ? {}
-      : { ...(await readBookmark(sql)).cursors, ...cursors },
-  } satisfies Bookmark);
+  const bookmark = await readBookmark(sql);
+  change(bookmark);
+  await writeSetting(sql, "syncBookmark", bookmark);
+}
+
+/** Notes a reply. If the server has lost writes, every record must be compared. */
+export function noteHistory(
+  sql: Sql,
+  { checkpoint, rewound }: History,
+): Promise<void> {
+  return changeBookmark(sql, (bookmark) => {
+    bookmark.checkpoint = checkpoint ?? undefined;
+    if (!rewound) return;
+    bookmark.cursors = {};
+    bookmark.toCompare = { kinds: KIND_NAMES, after: "" };
+  });
 }
 
 /** The next pull reads everything again. */
-export async function forgetCursors(sql: Sql): Promise<void> {
-  await writeSetting(sql, "syncBookmark", {
-    ...(await readBookmark(sql)),
-    cursors: {},
-  });
+export function forgetCursors(sql: Sql): Promise<void> {
+  return changeBookmark(sql, (bookmark) => (bookmark.cursors = {}));
 }

@@ -8,21 +8,28 @@ const CARRIED_KINDS = [
   "sensor",
 ] as const;
 
-/** The rides of an earlier account whose tracks are on this phone, and that `to` has never had. */
+async function idsIn(store: Store, source: string): Promise<Set<string>> {
+  const rows = await store.query((sql) => sql.all<{ id: string }>(source));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** The rides of an earlier account that `to` has never had, or has without the track that `from` holds. */
 export async function ridesToCarryOver(
   from: Store,
   to: Store,
 ): Promise<string[]> {
-  const held = await from.database.read((sql) =>
-    sql.all<{ id: string }>(
-      "SELECT ride_id AS id FROM ride_files WHERE type = 'track'",
-    ),
+  const known = await idsIn(to, "SELECT id FROM records WHERE kind = 'ride'");
+  const lacksTrack = await idsIn(
+    to,
+    "SELECT ride_id AS id FROM absent_tracks WHERE gone",
   );
-  const known = await to.database.read((sql) =>
-    sql.all<{ id: string }>("SELECT id FROM records WHERE kind = 'ride'"),
+  const withoutTrack = await idsIn(
+    from,
+    "SELECT ride_id AS id FROM absent_tracks",
   );
-  const knownIds = new Set(known.map(({ id }) => id));
-  return held.map(({ id }) => id).filter((id) => !knownIds.has(id));
+  return [...(await idsIn(from, "SELECT id FROM ride_index"))].filter(
+    (id) => !known.has(id) || (lacksTrack.has(id) && !withoutTrack.has(id)),
+  );
 }
 
 /** Copies those rides, privately, with the garage and routes that they refer to. Safe to repeat. */
@@ -35,21 +42,14 @@ export async function carryOver(from: Store, to: Store): Promise<void> {
     });
   }
   for (const id of await ridesToCarryOver(from, to)) {
-    const ride = await from.get("ride", id);
-    const track = await from.database.read((sql) =>
-      readRideFile(sql, id, "track"),
-    );
-    const original = await from.database.read((sql) =>
-      readRideFile(sql, id, "original"),
-    );
-    if (!ride || !track) continue;
-    await to.write((writer) =>
-      writer.createRide(
-        id,
-        { ...ride, isPublic: false },
-        track,
-        original ?? undefined,
-      ),
-    );
+    const found = await from.get("ride", id);
+    if (!found) continue;
+    const ride = { ...found, isPublic: false };
+    const track = await from.query(readRideFile, id, "track");
+    const original = await from.query(readRideFile, id, "original");
+    await to.write(async (writer) => {
+      await writer.create("ride", id, ride);
+      if (track) await writer.addRideFiles(id, track, original ?? undefined);
+    });
   }
 }

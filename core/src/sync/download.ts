@@ -1,8 +1,10 @@
 import { ApiFailure, badReply, type ApiClient } from "../api";
-import { MAX_UPLOAD_BYTES, type Ride } from "../contract";
+import type { Ride } from "../contract";
 import {
   getRecord,
+  listTracksToCome,
   readRideFile,
+  setTracksGone,
   writeRideFile,
   type RideFileType,
   type Store,
@@ -13,6 +15,10 @@ import {
   summarizeTrack,
   type TrackPoint,
 } from "../track";
+import type { JobList } from "./jobs";
+import { Link } from "./link";
+import { downloadInParts } from "./parts";
+import type { PassContext } from "./passContext";
 
 function isTrackOf(ride: Ride, bytes: Uint8Array): boolean {
   try {
@@ -24,51 +30,52 @@ function isTrackOf(ride: Ride, bytes: Uint8Array): boolean {
 
 const FIT_SIGNATURE_AT = 8;
 
-const FILE_RULES: Record<
+const BELONGS_TO: Record<
   RideFileType,
-  { bytesPerPoint: number; belongsTo(ride: Ride, bytes: Uint8Array): boolean }
+  (ride: Ride, bytes: Uint8Array) => boolean
 > = {
-  track: { bytesPerPoint: 10, belongsTo: isTrackOf },
-  original: {
-    bytesPerPoint: 100,
-    belongsTo: (_ride, bytes) =>
-      String.fromCharCode(
-        ...bytes.subarray(FIT_SIGNATURE_AT, FIT_SIGNATURE_AT + 4),
-      ) === ".FIT",
-  },
+  track: isTrackOf,
+  original: (_ride, bytes) =>
+    String.fromCharCode(
+      ...bytes.subarray(FIT_SIGNATURE_AT, FIT_SIGNATURE_AT + 4),
+    ) === ".FIT",
 };
+
+/** The ride is deleted, or its file is on neither this phone nor the server. */
+export const isGone = (error: unknown): boolean =>
+  error instanceof ApiFailure && error.code === "not_found";
 
 async function loadRideFile(
   store: Store,
-  api: ApiClient,
+  link: Link,
   rideId: string,
   type: RideFileType,
 ): Promise<Uint8Array> {
-  const { bytesPerPoint, belongsTo } = FILE_RULES[type];
   const ride = await store.get("ride", rideId);
   if (!ride)
     throw new ApiFailure("refused", "not_found", "There is no such ride.");
-  const held = await store.database.read((sql) =>
-    readRideFile(sql, rideId, type),
-  );
-  if (held && belongsTo(ride, held)) return held;
+  const held = await store.query(readRideFile, rideId, type);
+  if (held && BELONGS_TO[type](ride, held)) return held;
 
-  const expectedBytes = Math.min(
-    ride.pointCount * bytesPerPoint,
-    MAX_UPLOAD_BYTES,
-  );
-  const { body } = await api.send({
-    method: "GET",
+  const bytes = await downloadInParts(store, link, rideId, {
     path: `/rides/${rideId}/${type}`,
-    expectedBytes,
+  }).catch(async (error) => {
+    if (type === "track" && isGone(error))
+      await store.writeFromServer(["track"], (sql) =>
+        setTracksGone(sql, [rideId], true),
+      );
+    throw error;
   });
-  if (!belongsTo(ride, body)) throw badReply();
-  await store.database.transaction(async (sql) => {
+  if (!BELONGS_TO[type](ride, bytes)) throw badReply();
+  await store.writeFromServer(["track"], async (sql) => {
     if (await getRecord(sql, "ride", rideId))
-      await writeRideFile(sql, rideId, type, body);
+      await writeRideFile(sql, rideId, type, bytes);
   });
-  return body;
+  return bytes;
 }
+
+const linkOf = (store: Store, api: ApiClient): Link =>
+  new Link(api, () => store.environment.now());
 
 /** From the store, or else from the server, after which the store has it too. */
 export async function loadRideTrack(
@@ -76,7 +83,9 @@ export async function loadRideTrack(
   api: ApiClient,
   rideId: string,
 ): Promise<TrackPoint[]> {
-  return decodeTrack(await loadRideFile(store, api, rideId, "track"));
+  return decodeTrack(
+    await loadRideFile(store, linkOf(store, api), rideId, "track"),
+  );
 }
 
 /** The bytes of the FIT file that the ride was imported from. */
@@ -85,5 +94,21 @@ export function loadRideOriginal(
   api: ApiClient,
   rideId: string,
 ): Promise<Uint8Array> {
-  return loadRideFile(store, api, rideId, "original");
+  return loadRideFile(store, linkOf(store, api), rideId, "original");
+}
+
+export async function tracksToFetch({
+  store,
+  link,
+}: PassContext): Promise<JobList> {
+  const fetch = (id: string): Promise<unknown> =>
+    loadRideFile(store, link, id, "track").catch((error) => {
+      if (!isGone(error)) throw error;
+    });
+  return new Map(
+    (await store.query(listTracksToCome)).map((id) => [
+      `fetch ${id}`,
+      () => fetch(id),
+    ]),
+  );
 }

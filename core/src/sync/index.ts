@@ -1,7 +1,13 @@
 export * from "./backoff";
 export * from "./carryOver";
-export * from "./download";
-export { countOwed, type OwedCounts } from "./outbox";
+export { isGone, loadRideOriginal, loadRideTrack } from "./download";
+export {
+  countUnsent,
+  countStillPublic,
+  firstFailed,
+  type UnsentCounts,
+} from "./outbox";
 export * from "./pass";
+export { hasPulled } from "./pull";
 export * from "./queue";
 export * from "./upload";

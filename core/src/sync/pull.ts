@@ -1,84 +1,125 @@
-import type { ApiClient } from "../api";
+import { inflateSync } from "fflate";
+import { badReply } from "../api";
 import {
+  digestOf,
+  headsReplySchema,
   KINDS,
   KIND_NAMES,
-  PULL_REPLY_SCHEMAS,
-  headsReplySchema,
-  type History,
+  pullReplySchema,
   type KindName,
+  type PullReply,
+  type SyncRecord,
 } from "../contract";
-import { readRows, writeRows, type Store } from "../store";
-import { advanceBookmark, readBookmark } from "./bookmark";
+import { readRows, setTracksGone, type Sql } from "../store";
+import { adopt, isReadable, keepUnreadable } from "./adopt";
+import { changeBookmark, noteHistory, readBookmark } from "./bookmark";
+import { downloadInParts } from "./parts";
+import type { PassContext } from "./passContext";
 import { afterPull } from "./reconcile";
+import { unpackJson } from "./upload";
 
-/** A full page of long rides or routes, compressed. */
-const PAGE_BYTES = 500_000;
+/** A page shrinks at least so much when it is compressed. */
+const COMPRESSION = 3;
 
-async function noteHistory(store: Store, history: History): Promise<void> {
-  await store.database.transaction((sql) => advanceBookmark(sql, history));
-  if (history.rewound) store.announce({ kinds: KIND_NAMES, origin: "sync" });
+async function recordsOf(
+  { store, link }: PassContext,
+  kind: KindName,
+  { records, large }: PullReply,
+): Promise<SyncRecord[]> {
+  if (!large) return records;
+  const packed = await downloadInParts(store, link, large.id, {
+    path: "/sync/record",
+    query: { kind, id: large.id },
+  });
+  if (digestOf(packed) !== large.digest) throw badReply();
+  return [unpackJson(packed, (bytes) => inflateSync(bytes)) as SyncRecord];
 }
 
-async function pullKind(
-  store: Store,
-  api: ApiClient,
+async function storePage(
+  sql: Sql,
   kind: KindName,
-): Promise<{ rewound: boolean }> {
+  records: SyncRecord[],
+  phoneId: string,
+): Promise<void> {
+  const readable = new Set(
+    records.filter((record) => isReadable(kind, record)),
+  );
+  const ids = [...readable].map(({ id }) => id);
+  const before = await readRows(sql, kind, ids);
+  const rows = [...readable].map((remote) =>
+    afterPull(kind, before.get(remote.id), remote),
+  );
+  await adopt(sql, kind, rows, before, phoneId);
+  await keepUnreadable(
+    sql,
+    kind,
+    records.filter((record) => !readable.has(record)),
+  );
+  // A ride is listed again when its track reaches the server.
+  if (kind === "ride") await setTracksGone(sql, ids, false);
+}
+
+async function pullKind(context: PassContext, kind: KindName): Promise<void> {
+  const { store, link, phoneId } = context;
   for (;;) {
-    const { checkpoint, cursors } = await store.database.read(readBookmark);
+    const { checkpoint, cursors, toCompare } = await store.query(readBookmark);
+    if (toCompare) return;
     const cursor = cursors[kind] ?? 0;
-    const page = await api.json(
-      {
-        method: "GET",
-        path: KINDS[kind].path,
-        query: { checkpoint, cursor },
-        expectedBytes: PAGE_BYTES,
-      },
-      PULL_REPLY_SCHEMAS[kind],
+    const page = await link.carry(() =>
+      link.json(
+        {
+          method: "GET",
+          path: KINDS[kind].path,
+          query: { checkpoint, cursor, maxBytes: link.maxBytes * COMPRESSION },
+        },
+        pullReplySchema,
+      ),
     );
-    if (page.rewound) {
-      await noteHistory(store, page);
-      return page;
-    }
-    const stored = await store.writeFromServer([kind], async (sql) => {
+    const records = page.rewound ? [] : await recordsOf(context, kind, page);
+    const stored = await store.writeFromServer([kind, "track"], async (sql) => {
+      await noteHistory(sql, page);
       // A repair meanwhile has lost earlier pages, so they must be read again first.
-      if (((await readBookmark(sql)).cursors[kind] ?? 0) < cursor) return false;
-      const local = await readRows(
+      if (
+        page.rewound ||
+        ((await readBookmark(sql)).cursors[kind] ?? 0) < cursor
+      )
+        return false;
+      await storePage(sql, kind, records, phoneId);
+      await changeBookmark(
         sql,
-        kind,
-        page.records.map(({ id }) => id),
+        (bookmark) => (bookmark.cursors[kind] = page.cursor),
       );
-      await writeRows(
-        sql,
-        kind,
-        page.records.map((remote) =>
-          afterPull(kind, local.get(remote.id), remote),
-        ),
-      );
-      await advanceBookmark(sql, page, { [kind]: page.cursor });
       return true;
     });
-    if (stored && (!page.more || page.cursor <= cursor)) return page;
+    if (stored && (!page.more || page.cursor <= cursor)) return;
   }
 }
 
 /** Fills the store with what changed on the server. With nothing new, that is one request. */
-export async function pull(
-  store: Store,
-  api: ApiClient,
-): Promise<{ rewound: boolean }> {
-  const { checkpoint, cursors } = await store.database.read(readBookmark);
-  const heads = await api.json(
-    { method: "GET", path: "/sync", query: { checkpoint } },
-    headsReplySchema,
+export async function pull(context: PassContext): Promise<void> {
+  const { store, link, jobs } = context;
+  const { checkpoint, cursors } = await store.query(readBookmark);
+  const heads = await link.carry(() =>
+    link.json(
+      { method: "GET", path: "/sync", query: { checkpoint } },
+      headsReplySchema,
+    ),
   );
-  if (heads.rewound) {
-    await noteHistory(store, heads);
-    return heads;
-  }
-  for (const kind of KIND_NAMES) {
-    if ((heads.cursors[kind] ?? 0) <= (cursors[kind] ?? 0)) continue;
-    if ((await pullKind(store, api, kind)).rewound) return { rewound: true };
-  }
-  return { rewound: false };
+  if (heads.rewound)
+    return store.database.transaction((sql) => noteHistory(sql, heads));
+  let complete = true;
+  for (const kind of KIND_NAMES.filter(
+    (kind) => (heads.cursors[kind] ?? 0) > (cursors[kind] ?? 0),
+  ))
+    complete =
+      (await jobs.run(`pull ${kind}`, () => pullKind(context, kind))) &&
+      complete;
+  if (complete && !(await store.query(hasPulled)))
+    await store.writeFromServer(["ride"], (sql) =>
+      changeBookmark(sql, (bookmark) => (bookmark.hasPulled = true)),
+    );
+}
+
+export async function hasPulled(sql: Sql): Promise<boolean> {
+  return (await readBookmark(sql)).hasPulled ?? false;
 }

@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { ApiFailure, type ApiClient } from "../api";
-import { DAY_MS } from "../ride";
+import { systemTimer, type SetTimer } from "../async";
+import { DAY_MS, SECOND_MS } from "../ride";
 import type { Store } from "../store";
 import { backoffMs } from "./backoff";
-import { syncOnce } from "./pass";
+import { Interrupted } from "./link";
+import { syncOnce, type Device } from "./pass";
 
 const scheduleSchema = z.object({
   tries: z.int().min(1),
@@ -25,10 +27,13 @@ export function toRetrySchedule(saved: unknown): RetrySchedule | null {
 export interface QueueStatus {
   syncing: boolean;
   schedule: RetrySchedule | null;
+  /** How much of the upload under way has left, from 0 to 99. */
+  uploadPercent: number | null;
 }
 
+/** A `poll` looks for other phones' changes while the app is on screen. */
 export type Trigger =
-  "change" | "open" | "reconnect" | "retry" | "timer" | "background";
+  "change" | "open" | "reconnect" | "retry" | "timer" | "background" | "poll";
 
 export interface QueueOptions {
   store: Store;
@@ -36,12 +41,14 @@ export interface QueueOptions {
   /** What `onStatus` last reported, as it came back from storage. */
   savedSchedule?: unknown;
   onStatus(status: QueueStatus): void;
-  /** Returns the way to cancel. */
-  setTimer(delayMs: number, action: () => void): () => void;
-  random(): number;
+  device?: Device;
+  setTimer?: SetTimer;
+  random?(): number;
 }
 
 const LONGEST_RETRY_AFTER_MS = DAY_MS;
+/** A pass has so long before it gives way to a new change, or a run of changes would keep restarting it. */
+const PASS_TURN_MS = 2 * SECOND_MS;
 
 /** Decides when to sync. What to send is always read from the store. */
 export class RetryQueue {
@@ -49,6 +56,7 @@ export class RetryQueue {
   private readonly waitingTriggers = new Set<Trigger>();
   private passes: Promise<void> | null = null;
   private cancelTimer?: () => void;
+  private abortPass?: AbortController;
   private stopped = false;
   private readonly unsubscribe: () => void;
 
@@ -59,13 +67,16 @@ export class RetryQueue {
     });
   }
 
-  /** Resolves, and never rejects, once a pass that began after this call has ended. */
+  /** Resolves, and never rejects, once the queue is idle again. */
   sync(trigger: Trigger): Promise<void> {
-    const unasked = trigger === "change" || trigger === "background";
+    const unasked = ["change", "background", "poll"].includes(trigger);
     const mustWait =
       unasked && this.schedule?.serverAskedToWait && this.remainingMs() > 0;
     // The pass under way may end the wait, and then no timer would send this change.
     if (this.stopped || (mustWait && !this.passes)) return Promise.resolve();
+    if (trigger === "poll" && this.passes) return this.passes;
+    // The request under way may hang on a connection that is gone.
+    if (trigger === "reconnect" || trigger === "retry") this.abortPass?.abort();
     this.waitingTriggers.add(trigger);
     return (this.passes ??= this.runPasses());
   }
@@ -74,6 +85,7 @@ export class RetryQueue {
     this.stopped = true;
     this.unsubscribe();
     this.cancelTimer?.();
+    this.abortPass?.abort();
   }
 
   private remainingMs(): number {
@@ -83,32 +95,67 @@ export class RetryQueue {
     return remaining > LONGEST_RETRY_AFTER_MS ? 0 : remaining;
   }
 
+  private report(syncing: boolean, uploadPercent: number | null = null): void {
+    if (!this.stopped)
+      this.options.onStatus({
+        syncing,
+        schedule: this.schedule,
+        uploadPercent,
+      });
+  }
+
   private async runPasses(): Promise<void> {
-    const { store, api, onStatus } = this.options;
     do {
       const triggers = new Set(this.waitingTriggers);
       this.waitingTriggers.clear();
-      onStatus({ syncing: true, schedule: this.schedule });
+      this.report(true);
       try {
-        await syncOnce(store, api, { includeFailed: triggers.has("retry") });
+        await this.runPass(triggers);
         this.cancelTimer?.();
         this.schedule = null;
       } catch (error) {
-        this.scheduleRetry(
-          error instanceof ApiFailure ? error : undefined,
-          triggers,
-        );
+        if (error instanceof Interrupted)
+          triggers.forEach((trigger) => this.waitingTriggers.add(trigger));
+        else
+          this.scheduleRetry(
+            error instanceof ApiFailure ? error : undefined,
+            triggers,
+          );
       }
     } while (this.waitingTriggers.size > 0 && !this.stopped);
     this.passes = null;
-    if (!this.stopped) onStatus({ syncing: false, schedule: this.schedule });
+    this.report(false);
+  }
+
+  private runPass(triggers: Set<Trigger>): Promise<void> {
+    const { store, api, device } = this.options;
+    const start = store.environment.now();
+    let reported: number | null = null;
+    return syncOnce(store, api, {
+      device,
+      includeFailed: triggers.has("retry"),
+      skipFailing: triggers.size === 1 && triggers.has("poll"),
+      signal: (this.abortPass = new AbortController()).signal,
+      shouldYield: () =>
+        this.waitingTriggers.size > 0 &&
+        Math.abs(store.environment.now() - start) >= PASS_TURN_MS,
+      onProgress: (share) => {
+        const percent =
+          share === null ? null : Math.min(99, Math.floor(share * 100));
+        if (percent !== reported) this.report(true, (reported = percent));
+      },
+    });
   }
 
   private scheduleRetry(
     failure: ApiFailure | undefined,
     triggers: Set<Trigger>,
   ): void {
-    const { store, random, setTimer } = this.options;
+    const {
+      store,
+      random = Math.random,
+      setTimer = systemTimer,
+    } = this.options;
     // A new connection often fails its first request, so its backoff starts afresh.
     const earlierTries = triggers.has("reconnect")
       ? 0

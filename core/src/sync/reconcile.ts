@@ -1,6 +1,7 @@
 import {
-  authorStampOf,
   KINDS,
+  versionOfField,
+  withFieldVersion,
   type Change,
   type KindName,
   type Stamps,
@@ -15,40 +16,24 @@ const synced = (record: SyncRecord): RecordRow => ({
   refusal: null,
 });
 
-/** `remote`'s entries, with `local`'s, or its lack of one, for each of `kept`. */
-function overlay<T>(
-  kept: string[],
-  local: Record<string, T> = {},
-  remote: Record<string, T> = {},
-): Record<string, T> {
-  const entries = { ...remote };
-  for (const field of kept) {
-    if (field in local) entries[field] = local[field];
-    else delete entries[field];
-  }
-  return entries;
-}
-
-/** The server's record, with this phone's state of each of `kept`. */
+/** The server's record, with this phone's version of each of `kept`: that says what its edit was written over. */
 export function withFieldsOf(
   kept: string[],
   local: SyncRecord,
   remote: SyncRecord,
 ): SyncRecord {
   if (kept.length === 0) return remote;
-  return {
-    ...(overlay([...kept, "updatedAt"], local, remote) as SyncRecord),
-    // A stamp says what the edit replaced, so a newer one must not slip under it.
-    stamps: overlay(
-      [...kept, ...kept.map(authorStampOf)],
-      local.stamps,
-      remote.stamps,
-    ),
-    authors: overlay(kept, local.authors, remote.authors),
-  };
+  return kept.reduce(
+    (record, field) =>
+      withFieldVersion(record, field, versionOfField(local, field)),
+    {
+      ...remote,
+      updatedAt: local.updatedAt,
+    },
+  );
 }
 
-/** The row after the server has judged `sent`. An edit made meanwhile stays owed. */
+/** The row after the server has merged `sent`. An edit made meanwhile stays pending. */
 export function afterReceipt(
   local: RecordRow,
   sent: Change,
@@ -61,13 +46,13 @@ export function afterReceipt(
       ([field, time]) => time !== sent.edits[field],
     ),
   );
-  const owed = Object.keys(edits);
-  return owed.length === 0
+  const pending = Object.keys(edits);
+  return pending.length === 0
     ? synced(remote)
-    : { ...local, edits, record: withFieldsOf(owed, local.record, remote) };
+    : { ...local, edits, record: withFieldsOf(pending, local.record, remote) };
 }
 
-/** The row after a pull. What this phone still owes is kept, and stays owed. */
+/** The row after a pull. Pending edits are kept, and stay pending. */
 export function afterPull(
   kind: KindName,
   local: RecordRow | undefined,
@@ -80,4 +65,22 @@ export function afterPull(
       field in local.edits || local.record.stamps[field] > remote.stamps[field],
   );
   return { ...local, record: withFieldsOf(kept, local.record, remote) };
+}
+
+/** This phone's note, if `next` has in its place one from a phone that had not seen it. */
+export function replacedNote(
+  local: RecordRow,
+  next: RecordRow,
+  phoneId: string,
+): string | null {
+  const [mine, theirs] = [
+    versionOfField(local.record, "notes"),
+    versionOfField(next.record, "notes"),
+  ];
+  if (typeof mine.value !== "string" || typeof theirs.value !== "string")
+    return null;
+  const unseen =
+    "notes" in local.edits ||
+    (mine.author === phoneId && (theirs.overwrote ?? 0) >= mine.changedAt);
+  return unseen && !theirs.value.includes(mine.value) ? mine.value : null;
 }

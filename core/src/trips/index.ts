@@ -3,3 +3,4 @@ export * from "./ranges";
 export * from "./saveAsRoute";
 export * from "./sketch";
 export * from "./splits";
+export * from "./notes";

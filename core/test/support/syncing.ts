@@ -9,6 +9,11 @@ import { RetryQueue, syncOnce } from "../../src/sync";
 import { SyncService } from "../../src/sync-server";
 import { openTestStore } from "./stores";
 
+export const fitBytes = (length = 100) =>
+  new Uint8Array(
+    Buffer.from("\x0e\x10\0\0\0\0\0\0.FIT".padEnd(length, "ride")),
+  );
+
 export async function saveRide(
   store,
   { seconds = 60, original = undefined, ...fields } = {},
@@ -35,11 +40,21 @@ export function syncWorld() {
     }),
   );
 
-  async function newPhone(skewMs = 0) {
-    const store = await openTestStore({ now: () => clock.now + phone.skewMs });
+  async function newPhone(skewMs = 0, file = ":memory:") {
+    const store = await openTestStore({
+      file,
+      now: () => clock.now + phone.skewMs,
+    });
+    const device = {
+      id: async () => phone.deviceId,
+      isMetered: async () => phone.isMetered,
+    };
     const phone = {
       store,
       skewMs,
+      deviceId: randomUUID(),
+      isMetered: false,
+      statuses: [],
       requests: [],
       schedule: null,
       /** Stands between the phone and the server; tests replace it. */
@@ -48,7 +63,7 @@ export function syncWorld() {
         phone.requests.push({ ...request, at: clock.now });
         return phone.carry(request);
       }, fixedToken("rider")),
-      sync: (options?) => syncOnce(store, phone.api, options),
+      sync: (options?) => syncOnce(store, phone.api, { device, ...options }),
       save: (fields?) => saveRide(store, fields),
       edit: (id, patch) =>
         store.write((writer) => writer.update("ride", id, patch)),
@@ -59,7 +74,11 @@ export function syncWorld() {
           store,
           api: phone.api,
           savedSchedule,
-          onStatus: ({ schedule }) => (phone.schedule = schedule),
+          device,
+          onStatus: (status) => {
+            phone.statuses.push(status);
+            phone.schedule = status.schedule;
+          },
           setTimer: clock.setTimer,
           random: () => (phone.requests.length * 0.618) % 1,
         }),

@@ -2,6 +2,9 @@ import type { ApiClient } from "@ride-tracker/core/api";
 import { mediaReplySchema, type MediaReply } from "@ride-tracker/core/contract";
 import { withImageForm } from "../device/images";
 
+/** The system takes a whole image at once, and shows no progress while it drains. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 /** The stored copy is private to the account. */
 export function uploadImage(
   api: ApiClient,
@@ -9,7 +12,7 @@ export function uploadImage(
 ): Promise<MediaReply> {
   return withImageForm(jpeg, (form) =>
     api.json(
-      { method: "POST", path: "/media", form, expectedBytes: jpeg.length },
+      { method: "POST", path: "/media", form, timeoutMs: UPLOAD_TIMEOUT_MS },
       mediaReplySchema,
     ),
   );

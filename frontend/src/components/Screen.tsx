@@ -16,6 +16,7 @@ import { PillRoom } from "../context/PillRoom";
 import { useKeyboardOpen } from "../hooks/useKeyboardOpen";
 import { RoundButton } from "./Button";
 import { TitleBlock, type TitleBlockProps } from "./Headings";
+import { useRefreshControl } from "./sync/useRefreshControl";
 
 const BACK_ICONS = {
   back: "chevron-left",
@@ -81,6 +82,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const typing = useKeyboardOpen();
+  const refreshControl = useRefreshControl();
   const hasButtons = Boolean(back || onMore || topCenter || topRight);
   const padding = useContentStyle({ hasButtons, hasFooter: Boolean(footer) });
   const contentStyle = [padding, styles.sections, props.contentStyle];
@@ -128,6 +130,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={SCROLL_TAB_INDEX}
+            refreshControl={isTab ? refreshControl : undefined}
             contentContainerStyle={contentStyle}
           >
             {content}

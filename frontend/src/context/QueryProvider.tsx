@@ -1,5 +1,4 @@
-import type { KindName } from "@ride-tracker/core/contract";
-import type { Store } from "@ride-tracker/core/store";
+import type { Store, Topic } from "@ride-tracker/core/store";
 import {
   focusManager,
   QueryClient,
@@ -8,11 +7,12 @@ import {
 } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AppState } from "react-native";
+import { onReconnect } from "../device/connectivity";
 
 declare module "@tanstack/react-query" {
   interface Register {
     /** The kinds of record whose changes make this query stale. */
-    queryMeta: { kinds?: readonly KindName[] };
+    queryMeta: { kinds?: readonly Topic[] };
   }
 }
 
@@ -53,6 +53,18 @@ export function QueryProvider({
         void client.invalidateQueries({ predicate });
       }),
     [client, store],
+  );
+
+  useEffect(
+    () =>
+      onReconnect(
+        () =>
+          void client.refetchQueries({
+            type: "active",
+            predicate: ({ state }) => state.status === "error",
+          }),
+      ),
+    [client],
   );
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;

@@ -15,3 +15,7 @@ export function onReconnect(listener: () => void): () => void {
     },
   );
 }
+
+export async function isMetered(): Promise<boolean> {
+  return (await NetInfo.fetch()).details?.isConnectionExpensive ?? false;
+}

@@ -8,6 +8,8 @@ export interface Draft<T> {
   /** False until a draft from an earlier launch has been looked for. */
   loaded: boolean;
   setDraft(value: T): void;
+  /** From the draft as it is now, which may be newer than the one that was rendered. */
+  updateDraft(change: (value: T | undefined) => T | undefined): void;
   clearDraft(): void;
 }
 
@@ -46,6 +48,12 @@ export function useDraft<T>(key: string): Draft<T> {
     draft: draft as T | undefined,
     loaded: loadedKey === key,
     setDraft,
+    updateDraft: (change) =>
+      setDraft(
+        change(
+          reduxStore.getState().drafts[userId]?.[key]?.value as T | undefined,
+        ),
+      ),
     clearDraft,
   };
 }

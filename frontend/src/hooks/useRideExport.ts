@@ -1,7 +1,11 @@
 import { ApiFailure } from "@ride-tracker/core/api";
 import type { Ride } from "@ride-tracker/core/contract";
 import { rideFileName, writeGpx } from "@ride-tracker/core/files";
-import { loadRideOriginal, loadRideTrack } from "@ride-tracker/core/sync";
+import {
+  isGone,
+  loadRideOriginal,
+  loadRideTrack,
+} from "@ride-tracker/core/sync";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../context/AccountContext";
@@ -41,6 +45,11 @@ export function useRideExport(format: keyof typeof FILE_TYPES): RideExport {
     exportRide: mutate,
     isPending,
     errorMessage:
-      error && t(offline ? "files.export.offline" : "files.export.failed"),
+      error &&
+      t(
+        isGone(error)
+          ? "files.export.gone"
+          : `files.export.${offline ? "offline" : "failed"}`,
+      ),
   };
 }

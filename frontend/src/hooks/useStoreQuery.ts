@@ -1,5 +1,5 @@
 import type { KindName } from "@ride-tracker/core/contract";
-import type { Store, Stored } from "@ride-tracker/core/store";
+import type { Store, Stored, Topic } from "@ride-tracker/core/store";
 import {
   skipToken,
   useQuery,
@@ -15,7 +15,7 @@ interface StoreQuery<T> extends Omit<
 > {
   key: QueryKey;
   /** A commit that changes any of these kinds makes the query read again. */
-  kinds: readonly KindName[];
+  kinds: readonly Topic[];
   read(store: Store): Promise<T>;
 }
 

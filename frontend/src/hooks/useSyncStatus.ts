@@ -1,8 +1,9 @@
 import { KIND_NAMES } from "@ride-tracker/core/contract";
 import {
-  countOwed,
+  countUnsent,
+  hasPulled,
   toRetrySchedule,
-  type OwedCounts,
+  type UnsentCounts,
   type QueueStatus,
 } from "@ride-tracker/core/sync";
 import { useAccount } from "../context/AccountContext";
@@ -10,15 +11,27 @@ import { useAppSelector } from "../state/store";
 import { useStoreQuery } from "./useStoreQuery";
 
 export function useSyncStatus(): QueueStatus & {
-  owed: OwedCounts | undefined;
+  unsent: UnsentCounts | undefined;
 } {
   const userId = useAccount().user.id;
-  const syncing = useAppSelector((state) => state.syncing);
+  const activity = useAppSelector((state) => state.syncing);
   const saved = useAppSelector((state) => state.retrySchedules?.[userId]);
-  const owed = useStoreQuery({
-    key: ["owed"],
+  const unsent = useStoreQuery({
+    key: ["unsent"],
     kinds: KIND_NAMES,
-    read: countOwed,
+    read: (store) => store.query(countUnsent),
   }).data;
-  return { syncing, schedule: toRetrySchedule(saved), owed };
+  return { ...activity, schedule: toRetrySchedule(saved), unsent };
+}
+
+/** Why an empty store may not mean an empty account. `null` once a pull has shown that it does. */
+export function useFirstPull(): "underWay" | "failed" | null {
+  const { schedule } = useSyncStatus();
+  const pulled = useStoreQuery({
+    key: ["hasPulled"],
+    kinds: ["ride"],
+    read: (store) => store.query(hasPulled),
+  }).data;
+  if (pulled) return null;
+  return schedule ? "failed" : "underWay";
 }

@@ -10,6 +10,11 @@ export function refusalText(code: string): string {
   return t(`errors.${isKnownCode(code) ? code : "refused"}`);
 }
 
+/** What to say if the app and the server are of versions that cannot sync. */
+export function updateText(code: string): string | undefined {
+  return code.startsWith("update_") ? refusalText(code) : undefined;
+}
+
 /** No answer came from our API, as in airplane mode or behind a Wi-Fi login page. */
 export function isUnreachable(error: unknown): boolean {
   return (

@@ -25,8 +25,14 @@ export const retrySchedulesSlice = createSlice({
 
 export const syncingSlice = createSlice({
   name: "syncing",
-  initialState: false,
+  initialState: { syncing: false, uploadPercent: null } as Omit<
+    QueueStatus,
+    "schedule"
+  >,
   reducers: {},
   extraReducers: (builder) =>
-    builder.addCase(queueReported, (_, { payload }) => payload.syncing),
+    builder.addCase(queueReported, (state, { payload }) => {
+      state.syncing = payload.syncing;
+      state.uploadPercent = payload.uploadPercent;
+    }),
 });

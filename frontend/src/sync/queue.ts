@@ -1,5 +1,7 @@
 import { RetryQueue, type Trigger } from "@ride-tracker/core/sync";
 import { currentAccount, type Account } from "../account";
+import { isMetered } from "../device/connectivity";
+import { deviceId } from "../device/deviceId";
 import { reduxStore, whenRehydrated } from "../state/store";
 import { queueReported } from "../state/syncSlices";
 
@@ -15,11 +17,7 @@ function startQueue({ user, store, api }: Account): RetryQueue {
     savedSchedule: reduxStore.getState().retrySchedules?.[user.id],
     onStatus: (status) =>
       reduxStore.dispatch(queueReported({ ...status, userId: user.id })),
-    setTimer(delayMs, action) {
-      const timer = setTimeout(action, delayMs);
-      return () => clearTimeout(timer);
-    },
-    random: Math.random,
+    device: { id: deviceId, isMetered },
   });
 }
 

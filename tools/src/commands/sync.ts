@@ -1,4 +1,3 @@
-import { selectRows } from "@ride-tracker/core/store";
 import { Command, InvalidArgumentError } from "commander";
 import { printJson } from "../program";
 import { dataOption, withStoreIn } from "./dataOption";
@@ -21,29 +20,24 @@ async function sync({ data, api, token }: SyncOptions): Promise<void> {
   // Loaded here, so that the other commands start without an HTTP client.
   const { ApiClient, fixedToken, httpTransport } =
     await import("@ride-tracker/core/api");
-  const { countOwed, syncOnce } = await import("@ride-tracker/core/sync");
+  const { countUnsent, firstFailed, syncOnce } =
+    await import("@ride-tracker/core/sync");
   await withStoreIn(data, async (store) => {
     const client = new ApiClient(httpTransport(api), fixedToken(token));
     await syncOnce(store, client, { includeFailed: true });
-    const owed = await countOwed(store);
-    printJson(owed);
-    const [failed] = await store.database.read((sql) =>
-      selectRows(
-        sql,
-        "WHERE sync_state = 'failed' ORDER BY kind <> 'ride' LIMIT 1",
-        [],
-      ),
-    );
+    const unsent = await store.query(countUnsent);
+    printJson(unsent);
+    const failed = await store.query(firstFailed);
     if (failed)
       throw new Error(
-        `The server refused ${owed.failedRides ? "a ride" : "a change"}: ${failed.refusal?.message}`,
+        `The server refused ${unsent.failedRides ? "a ride" : "a change"}: ${failed.refusal?.message}`,
       );
   });
 }
 
 export const syncCommand = new Command("sync")
   .description(
-    "one pass of the app's queue, failed rides included: push, then pull",
+    "one pass of the app's queue, failed rides included: push, pull, and fetch the tracks",
   )
   .addOption(dataOption())
   .requiredOption("--api <url>", "the backend's address", address)

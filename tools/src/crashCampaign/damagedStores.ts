@@ -5,7 +5,7 @@ import {
   type RepairReport,
 } from "@ride-tracker/core/repair";
 import { readRideFile } from "@ride-tracker/core/store";
-import { countOwed, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
+import { countUnsent, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
 import { decodeTrack } from "@ride-tracker/core/track";
 import assert from "node:assert/strict";
 import { cpSync, readdirSync, rmSync } from "node:fs";
@@ -88,7 +88,7 @@ async function judge(
     const newId = await recorder.save({ name: "New" });
     await syncOnce(store, api);
     assert.deepEqual(
-      Object.values(await countOwed(store)),
+      Object.values(await store.query(countUnsent)),
       [0, 0, 0, 0],
       "Something is still owed.",
     );
@@ -99,7 +99,7 @@ async function judge(
     for (const { id, ...files } of unsent) {
       for (const type of ["track", "original"] as const) {
         const [held, sent] = [
-          await server.file(ACCOUNT, id, type),
+          (await server.file(ACCOUNT, id, type))?.bytes ?? null,
           files[type],
         ];
         assert(
@@ -163,7 +163,7 @@ async function launchWithoutRoom(
   await Promise.allSettled([
     Recorder.open(store),
     store.list("ride"),
-    store.checkOwed(),
+    store.checkUnsent(),
   ]);
   await store.close();
 }

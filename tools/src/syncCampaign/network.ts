@@ -5,6 +5,7 @@ import type {
 } from "@ride-tracker/core/api";
 import { errorResponse } from "@ride-tracker/core/in-memory-api";
 import { setImmediate } from "node:timers/promises";
+import { gzipSync } from "node:zlib";
 import type { Fate } from "./steps";
 
 /** One phone's connection. */
@@ -12,7 +13,12 @@ export interface Link {
   online: boolean;
   /** What happens to its next requests. */
   fates: Fate[];
+  /** Each connection dies after so many bytes. */
+  cutAfterBytes: number;
+  bytesOnConnection: number;
 }
+
+const HEADER_BYTES = 300;
 
 const noReply = (): Promise<never> =>
   Promise.reject(new Error("No reply came."));
@@ -28,15 +34,21 @@ export class Network {
     private readonly server: (
       request: ApiRequest,
       sender: Link,
-    ) => Promise<ApiResponse>,
+    ) => Promise<ApiResponse | null>,
   ) {}
 
   transportOver(link: Link): Transport {
     return (request) =>
-      this.carry(
-        link.online ? (link.fates.shift() ?? "delivered") : "lostRequest",
-        () => this.deliver(request, link),
-      );
+      new Promise((resolve, reject) => {
+        const abort = (): void => reject(new Error("Aborted."));
+        request.signal?.addEventListener("abort", abort);
+        this.carry(
+          link.online ? (link.fates.shift() ?? "delivered") : "lostRequest",
+          () => this.deliverUntilCut(request, link),
+        )
+          .then(resolve, reject)
+          .finally(() => request.signal?.removeEventListener("abort", abort));
+      });
   }
 
   /** Resolves when nothing moves any more without a timer or a held-up reply. */
@@ -52,19 +64,47 @@ export class Network {
     }
   }
 
+  private async deliverUntilCut(
+    request: ApiRequest,
+    link: Link,
+  ): Promise<ApiResponse> {
+    if (link.cutAfterBytes === Infinity) return this.deliver(request, link);
+    /** How many of `bytes` get through. */
+    const carried = (bytes: number): number => {
+      const left = link.cutAfterBytes - link.bytesOnConnection - HEADER_BYTES;
+      link.bytesOnConnection =
+        bytes > left ? 0 : link.bytesOnConnection + HEADER_BYTES + bytes;
+      return Math.min(bytes, left);
+    };
+    const body = (request.body ?? "") as string | Uint8Array;
+    const sent = carried(body.length);
+    if (sent < body.length) {
+      if (request.path === "/sync/upload" && sent > 0)
+        await this.deliver({ ...request, body: body.slice(0, sent) }, link);
+      return noReply();
+    }
+    const reply = await this.deliver(request, link);
+    const { length } = reply.contentRange
+      ? reply.body
+      : gzipSync(reply.body, { level: 1 });
+    return carried(length) < length ? noReply() : reply;
+  }
+
   private async deliver(
     request: ApiRequest,
     sender: Link,
   ): Promise<ApiResponse> {
+    let reply: ApiResponse | null;
     this.requestsInServer++;
     try {
-      return await this.server(request, sender);
+      reply = await this.server(request, sender);
     } catch (error) {
       this.serverErrors.push(error);
       return errorResponse(500, "internal");
     } finally {
       this.requestsInServer--;
     }
+    return reply ?? noReply();
   }
 
   private async carry(
@@ -81,7 +121,7 @@ export class Network {
       case "repeated":
         return deliver().then(deliver);
       case "lateRequest":
-        this.late.push(deliver);
+        this.late.push(() => deliver().catch(() => undefined));
         return noReply();
       case "lateReply": {
         const reply = await deliver();
@@ -96,6 +136,8 @@ export class Network {
           status: 200,
           body: Buffer.from("<html>Welcome to our Wi-Fi</html>"),
         };
+      case "blocked":
+        return { status: 451, body: Buffer.from("<html>Not here</html>") };
       case "refused":
         return errorResponse(413, "too_large");
     }

@@ -1,7 +1,8 @@
 import { ApiClient, fixedToken } from "@ride-tracker/core/api";
 import { Store, type SqlDriver } from "@ride-tracker/core/store";
 import { RetryQueue, type RetrySchedule } from "@ride-tracker/core/sync";
-import { openSqlite } from "../sqlite";
+import Sqlite from "better-sqlite3";
+import { driverOn } from "../sqlite";
 import type { VirtualClock } from "./clock";
 import type { Link, Network } from "./network";
 
@@ -14,7 +15,12 @@ export interface Surroundings {
 
 /** A real store and queue in an app that can be killed between any two SQL statements. */
 export class Phone {
-  readonly link: Link = { online: true, fates: [] };
+  readonly link: Link = {
+    online: true,
+    fates: [],
+    cutAfterBytes: Infinity,
+    bytesOnConnection: 0,
+  };
   store!: Store;
   api!: ApiClient;
   queue!: RetryQueue;
@@ -23,12 +29,28 @@ export class Phone {
   /** What AsyncStorage holds. */
   savedSchedule: RetrySchedule | null = null;
   private process = { alive: false };
-  private readonly disk = openSqlite(":memory:");
+  private readonly connection: Sqlite.Database;
+  private readonly disk: SqlDriver;
+  private readonly deviceId: string;
 
   constructor(
     private readonly surroundings: Surroundings,
     public skewMs: number,
-  ) {}
+    backup?: Buffer,
+  ) {
+    this.connection = new Sqlite(backup ?? ":memory:");
+    this.disk = driverOn(this.connection);
+    this.deviceId = surroundings.newId();
+  }
+
+  /** A new phone, restored from a backup of this one. */
+  copy(): Phone {
+    return new Phone(
+      this.surroundings,
+      this.skewMs,
+      this.connection.serialize(),
+    );
+  }
 
   get isRunning(): boolean {
     return this.process.alive;
@@ -58,6 +80,7 @@ export class Phone {
       setTimer: (delayMs, action) =>
         clock.setTimer(delayMs, () => process.alive && action()),
       random: () => 0.5,
+      device: { id: async () => this.deviceId, isMetered: async () => false },
     });
     void this.queue.sync("open");
   }

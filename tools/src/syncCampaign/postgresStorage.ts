@@ -15,7 +15,7 @@ const COLUMNS = {
     "seq",
     "deleted",
     "body",
-    "ledger",
+    "merged_edits",
     "created_at",
   ],
   ride_files: ["user_id", "ride_id", "type", "bytes"],

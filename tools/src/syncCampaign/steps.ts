@@ -1,3 +1,4 @@
+import { KIND_NAMES } from "@ride-tracker/core/contract";
 import { MINUTE_MS } from "@ride-tracker/core/ride";
 import fc from "fast-check";
 
@@ -16,13 +17,18 @@ const FATES = [
   "tooMany",
   "loginPage",
   "refused",
+  "blocked",
 ] as const;
 export type Fate = (typeof FATES)[number];
 
-const phone = fc.nat(PHONE_COUNT - 1);
+/** Picks among the phones that there are when the step runs. */
+const phone = fc.nat(11);
 /** Picks among the records that the phone holds when the step runs. */
 const pick = fc.nat(3);
-const kind = fc.constantFrom("ride" as const, "ride" as const, "bike" as const);
+const kind = fc.oneof(
+  { weight: 3, arbitrary: fc.constant("ride" as const) },
+  { weight: 2, arbitrary: fc.constantFrom(...KIND_NAMES) },
+);
 const skewMs = fc.constantFrom(0, 0, 0, YEAR_MS, -YEAR_MS, 5 * MINUTE_MS);
 
 function step<Action extends string, Fields extends object>(
@@ -39,14 +45,18 @@ function step<Action extends string, Fields extends object>(
 }
 
 const anyStep = fc.oneof(
-  step(4, "save", { phone, kind }),
+  step(6, "save", { phone, kind, large: fc.boolean() }),
   step(10, "edit", {
     phone,
     kind,
     pick,
-    field: fc.constantFrom("name" as const, "notes" as const),
+    notes: fc.boolean(),
   }),
-  step(6, "togglePublic", { phone, pick }),
+  step(6, "togglePublic", {
+    phone,
+    pick,
+    kind: fc.constantFrom("ride" as const, "ride" as const, "profile" as const),
+  }),
   step(1, "delete", { phone, kind, pick }),
   step(8, "open", { phone }),
   step(5, "toggleConnection", { phone }),
@@ -64,6 +74,13 @@ const anyStep = fc.oneof(
   step(2, "wait", { ms: fc.constantFrom(MINUTE_MS, 40 * MINUTE_MS) }),
   step(1, "backUp", {}),
   step(1, "restore", {}),
+  step(1, "copyPhone", { phone }),
+  step(2, "cutLink", {
+    phone,
+    afterBytes: fc.constantFrom(4000, 7000, Infinity),
+  }),
+  step(1, "breakRecord", { pick, status: fc.constantFrom(502, null) }),
+  step(1, "writeAsLaterRelease", { pick, readable: fc.boolean() }),
 );
 
 export const anyScenario = fc.record({

@@ -1,25 +1,24 @@
 import { inflateAtMost as inflate } from "@ride-tracker/backend";
-import type { ApiRequest } from "@ride-tracker/core/api";
+import type { ApiRequest, ApiResponse } from "@ride-tracker/core/api";
 import type { PushRequest } from "@ride-tracker/core/contract";
-import { InMemoryApi } from "@ride-tracker/core/in-memory-api";
-import { selectRows, type Writer } from "@ride-tracker/core/store";
+import { errorResponse, InMemoryApi } from "@ride-tracker/core/in-memory-api";
+import { selectRows, type RecordRow } from "@ride-tracker/core/store";
 import {
   LONGEST_WAIT_MS,
-  countOwed,
-  loadRideTrack,
+  unpackJson,
   unpackUpload,
 } from "@ride-tracker/core/sync";
 import {
   SyncService,
   type SyncRepository,
 } from "@ride-tracker/core/sync-server";
-import { decodeTrack } from "@ride-tracker/core/track";
 import assert from "node:assert/strict";
-import { madeUpRide } from "../madeUpRide";
 import { VirtualClock } from "./clock";
-import { RecordStory } from "./expectations";
+import { checkFinalState } from "./finalState";
+import { LATER_FIELD, writeAsLaterRelease } from "./laterRelease";
 import { Network, type Link } from "./network";
 import { Phone } from "./phone";
+import { Riders } from "./riders";
 import type { Scenario, Step } from "./steps";
 
 /** Where the server keeps one fresh account. */
@@ -31,15 +30,22 @@ export interface ServerStorage {
 }
 
 const STEP_MS = 1000;
+const MAX_PHONES = 5;
 
-/** Three phones on one account, a server, and the network between them. */
+const unsentRowsOf = ({ store }: Phone): Promise<RecordRow[]> =>
+  store.query(selectRows, "WHERE sync_state <> 'synced'", []);
+
+/** Three phones on one account and their copies, a server, and the network between them. */
 export class World {
   private readonly clock = new VirtualClock();
+  private readonly api: InMemoryApi;
   private readonly network: Network;
   private readonly phones: Phone[];
-  private readonly stories = new Map<string, RecordStory>();
-  private readonly tracks = new Map<string, Uint8Array>();
+  private readonly riders = new Riders(() => this.newId());
+  /** Records whose every push draws this status, or no reply. */
+  private readonly broken = new Map<string, number | null>();
   private restore?: () => unknown;
+  private wasRestored = false;
   private orderly: boolean;
   private count = 0;
 
@@ -48,17 +54,14 @@ export class World {
     private readonly storage: ServerStorage,
   ) {
     const { clock, newId } = this;
-    const api = new InMemoryApi(
+    this.api = new InMemoryApi(
       new SyncService(storage.repository, {
         now: () => clock.now,
         newId,
         inflate,
       }),
     );
-    this.network = new Network((request, link) => {
-      this.noteSent(request, link);
-      return api.transport(request);
-    });
+    this.network = new Network((request, link) => this.serve(request, link));
     const surroundings = {
       clock,
       network: this.network,
@@ -88,7 +91,14 @@ export class World {
         await this.clock.advance(STEP_MS, this.network.settle);
       }
       await this.heal();
-      await this.check();
+      assert.deepEqual(this.network.serverErrors, []);
+      const { orderly, wasRestored } = this;
+      await checkFinalState(
+        this.storage,
+        this.phones.map(({ store }) => store),
+        this.riders.stories,
+        { orderly, wasRestored },
+      );
     } finally {
       for (const phone of this.phones) await phone.close();
     }
@@ -116,9 +126,19 @@ export class World {
       return (this.restore = await this.storage.backUp());
     // No request outlives the restart that a restore takes.
     if (step.action === "restore")
-      return this.network.releaseAll().then(this.restore);
+      return this.network.releaseAll().then(() => this.restoreServer());
+    if (step.action === "breakRecord") {
+      const ids = [...this.riders.stories.keys()];
+      return this.broken.set(
+        ids.reverse()[step.pick % ids.length],
+        step.status,
+      );
+    }
+    if (step.action === "writeAsLaterRelease")
+      return this.writeAsLaterRelease(step.pick, step.readable);
 
-    const phone = this.phones[step.phone];
+    const index = step.phone % this.phones.length;
+    const phone = this.phones[index];
     switch (step.action) {
       case "open":
         return void phone.queue.sync("open");
@@ -130,76 +150,109 @@ export class World {
       case "kill":
         if (!step.keepsSchedule) phone.savedSchedule = null;
         return (phone.statementsToLive = step.afterStatements);
+      case "copyPhone":
+        return this.phones.length < MAX_PHONES && this.copy(phone);
+      case "cutLink":
+        return (phone.link.cutAfterBytes = step.afterBytes);
       case "setClock":
         this.orderly = false;
         return (phone.skewMs = step.skewMs);
       default:
         // Not awaited: if the app is killed in this write, it never returns, and counts for nothing.
         return void phone.store
-          .write((writer) => this.write(step, writer))
+          .write((writer) => this.riders.write(step, index, writer))
           .then((note) => note?.());
     }
   }
 
-  /** Returns how to add the change to its record's story, once it has committed. */
-  private async write(
-    step: Extract<
-      Step,
-      { action: "save" | "edit" | "togglePublic" | "delete" }
-    >,
-    writer: Writer,
-  ): Promise<(() => unknown) | undefined> {
-    const kind = step.action === "togglePublic" ? "ride" : step.kind;
-    if (step.action === "save") {
-      const id = this.newId();
-      const { ride, track } = madeUpRide({ seed: this.count, seconds: 5 });
-      if (kind === "ride") await writer.createRide(id, ride, track);
-      else
-        await writer.create("bike", id, {
-          name: "Bike",
-          type: "road",
-          startKm: 0,
-          archived: false,
-        });
-      return () => [
-        this.stories.set(id, new RecordStory(kind)),
-        this.tracks.set(id, track),
-      ];
-    }
-    const rows = await selectRows(
-      writer.sql,
-      "WHERE kind = ? AND NOT deleted ORDER BY id",
-      [kind],
-    );
-    const record = rows[step.pick % rows.length]?.record;
-    const story = this.stories.get(record?.id);
-    if (!story) return undefined;
-    if (step.action === "delete") {
-      await writer.remove(kind, record.id);
-      return () => (story.deleted = true);
-    }
-    if (step.action === "togglePublic") {
-      await writer.update("ride", record.id, { isPublic: !record.isPublic });
-      return () => story.setPrivacy(step.phone, !record.isPublic);
-    }
-    const field = kind === "ride" ? step.field : "name";
-    const value = `Edit ${++this.count}`;
-    await writer.update(kind, record.id, { [field]: value });
-    return () => story.edits.push({ field, value, replaced: record[field] });
+  private restoreServer(): unknown {
+    this.wasRestored = true;
+    for (const story of this.riders.stories.values())
+      story.addedField = undefined;
+    return this.restore?.();
   }
 
-  private noteSent({ method, body }: ApiRequest, sender: Link): void {
-    if (method === "GET") return;
-    const push = (
+  private async copy(phone: Phone): Promise<void> {
+    const copy = phone.copy();
+    this.phones.push(copy);
+    await copy.launch();
+    for (const { record } of await unsentRowsOf(copy)) {
+      const story = this.riders.stories.get(record.id);
+      if (story) story.editWasCopied = true;
+    }
+  }
+
+  private async writeAsLaterRelease(
+    pick: number,
+    readable: boolean,
+  ): Promise<void> {
+    const bikes = [...this.riders.stories].filter(
+      ([, { kind }]) => kind === "bike",
+    );
+    const [id, story] = bikes[pick % bikes.length] ?? [];
+    const commit = {
+      readable,
+      now: this.clock.now,
+      token: this.newId().slice(0, 13),
+    };
+    if (id && (await writeAsLaterRelease(this.storage, id, commit)))
+      story.addedField = LATER_FIELD;
+  }
+
+  private async serve(
+    request: ApiRequest,
+    sender: Link,
+  ): Promise<ApiResponse | null> {
+    const ids = await this.recordsPushedBy(request);
+    const status = ids
+      .map((id) => this.broken.get(id))
+      .find((each) => each !== undefined);
+    if (status !== undefined)
+      return status === null ? null : errorResponse(status, "bad_gateway");
+    const phone = this.phones.findIndex(({ link }) => link === sender);
+    for (const id of ids) this.riders.stories.get(id)?.sentBy(phone);
+    return this.api.transport(request);
+  }
+
+  private async recordsPushedBy({
+    method,
+    path,
+    query,
+    body,
+  }: ApiRequest): Promise<string[]> {
+    if (method === "GET" || path === "/sync/upload" || !body) return [];
+    const { repository, userId } = this.storage;
+    let { changes } = (
       method === "PUT"
         ? JSON.parse(body as string)
         : unpackUpload(body as Uint8Array, inflate).push
     ) as PushRequest;
-    const phone = this.phones.findIndex(({ link }) => link === sender);
-    for (const { record } of push.changes)
-      this.stories.get(record.id)?.sentBy(phone);
+    if (query?.changes) {
+      const parts = await repository.transaction(userId, (account) =>
+        account.uploadParts(String(query.changes)),
+      );
+      const packed = Buffer.concat(parts);
+      if (packed.length === parseInt(String(query.changes)))
+        changes = unpackJson(packed, inflate) as typeof changes;
+    }
+    return changes.map(({ record }) => record.id);
   }
 
+  /** With no trigger but their own timers, the queues must send all but `except`. */
+  private async drain(except: Map<string, unknown>): Promise<void> {
+    await this.clock.advance(
+      LONGEST_WAIT_MS * (except.size > 2 ? 3 : 1),
+      this.network.settle,
+    );
+    for (const phone of this.phones)
+      for (const { record, refusal } of await unsentRowsOf(phone))
+        assert(
+          except.has(record.id) || refusal?.code === "too_large",
+          "a queue did not drain",
+        );
+  }
+
+  /** Links that cut connections stay so. */
   private async heal(): Promise<void> {
     for (const phone of this.phones) {
       Object.assign(phone.link, { online: true, fates: [] });
@@ -207,57 +260,10 @@ export class World {
     }
     await this.relaunchKilled();
     await this.network.releaseAll();
-    // With no trigger but their own timers, the queues must drain.
-    await this.clock.advance(LONGEST_WAIT_MS, this.network.settle);
-    for (const { store } of this.phones) {
-      const { pendingRides, pendingChanges } = await countOwed(store);
-      assert.equal(pendingRides + pendingChanges, 0, "a queue did not drain");
-    }
+    await this.drain(this.broken);
+    this.broken.clear();
+    await this.drain(this.broken);
     for (const { queue } of [...this.phones, ...this.phones])
       await queue.sync("retry");
-  }
-
-  private async check(): Promise<void> {
-    const { repository, userId } = this.storage;
-    assert.deepEqual(this.network.serverErrors, []);
-    for (const kind of ["ride", "bike"] as const) {
-      const onServer = (await repository.page(userId, kind, 0, 1000))
-        .map(({ record }) => record)
-        .sort((a, b) => a.id.localeCompare(b.id));
-      const stories = [...this.stories].filter(
-        ([, story]) => story.kind === kind,
-      );
-      assert.equal(
-        onServer.length,
-        stories.length,
-        `the number of ${kind} records`,
-      );
-      for (const [id, story] of stories)
-        story.check(
-          onServer.find((record) => record.id === id),
-          this.orderly,
-        );
-
-      for (const { store, api } of this.phones) {
-        const rows = await store.database.read((sql) =>
-          selectRows(sql, "WHERE kind = ? ORDER BY id", [kind]),
-        );
-        assert.deepEqual(
-          rows,
-          onServer.map((record) => ({
-            record,
-            edits: {},
-            syncState: "synced",
-            refusal: null,
-          })),
-        );
-        for (const { id } of kind === "ride" ? await store.list("ride") : []) {
-          assert.deepEqual(
-            await loadRideTrack(store, api, id),
-            decodeTrack(this.tracks.get(id) as Uint8Array),
-          );
-        }
-      }
-    }
   }
 }

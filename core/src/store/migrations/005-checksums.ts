@@ -7,13 +7,13 @@ ALTER TABLE unfinished_ride ADD COLUMN checksum INTEGER;
 ALTER TABLE point_batches ADD COLUMN checksum INTEGER;
 ALTER TABLE waiting_batches ADD COLUMN checksum INTEGER;
 
-CREATE TABLE owed_files (
+CREATE TABLE unsent_files (
   ride_id TEXT NOT NULL,
   type TEXT NOT NULL,
   PRIMARY KEY (ride_id, type)
 ) WITHOUT ROWID;
 
-INSERT INTO owed_files
+INSERT INTO unsent_files
 SELECT ride_id, type FROM records JOIN ride_files ON ride_id = id
 WHERE kind = 'ride' AND sync_state <> 'synced' AND instr(body, '"stamps":{}') AND type <> 'poster';
 `;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SaveButton, type Saving } from "./SaveButton";
 import { TextField } from "./TextField";
-import { useSchemaForm } from "./useSchemaForm";
+import { changedValues, useSchemaForm } from "./useSchemaForm";
 
 const nameSchema = rideSchema.pick({ name: true });
 
@@ -15,12 +15,12 @@ export function NameForm({
 }: {
   initial: string;
   saving: Saving;
-  onSave: (name: string) => void;
+  onSave: (name: string, changed: { name?: string }) => void;
 }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(nameSchema, { name: initial });
   const save = form.handleSubmit(({ name }) => {
-    if (!saving.isPending) onSave(name);
+    if (!saving.isPending) onSave(name, changedValues(form, { name }));
   });
   return (
     <>

@@ -22,3 +22,15 @@ export function useSchemaForm<Values extends FieldValues>(
   });
   return Object.assign(form, { schema });
 }
+
+/** Only what the rider has changed, so that saving undoes nothing that another phone has changed meanwhile. */
+export function changedValues<Values extends FieldValues>(
+  form: SchemaForm<Values>,
+  values: Values,
+): Partial<Values> {
+  const opened: FieldValues = form.formState.defaultValues ?? {};
+  const changed = Object.entries(values).filter(
+    ([field, value]) => value !== opened[field],
+  );
+  return Object.fromEntries(changed) as Partial<Values>;
+}

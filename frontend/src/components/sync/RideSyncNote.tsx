@@ -13,27 +13,30 @@ export function RideSyncNote({ ride }: { ride: Stored<"ride"> }): ReactNode {
   const { t } = useTranslation();
   const { syncing } = useSyncStatus();
   const gpx = useRideExport("gpx");
-  if (!ride.refusal) return <SyncBadge state={ride.syncState} />;
+  if (!ride.refusal) return <SyncBadge ride={ride} />;
   return (
-    <Notice
-      tone="error"
-      title={t("sync.refused.title")}
-      message={
-        gpx.errorMessage ??
-        t("sync.refused.message", { reason: refusalText(ride.refusal.code) })
-      }
-      actions={[
-        {
-          label: t("common.retry"),
-          busy: syncing,
-          onPress: () => requestSync("retry"),
-        },
-        {
-          label: t("sync.refused.export"),
-          busy: gpx.isPending,
-          onPress: () => gpx.exportRide(ride),
-        },
-      ]}
-    />
+    <>
+      {ride.visibility !== "private" && <SyncBadge ride={ride} />}
+      <Notice
+        tone="error"
+        title={t("sync.refused.title")}
+        message={
+          gpx.errorMessage ??
+          t("sync.refused.message", { reason: refusalText(ride.refusal.code) })
+        }
+        actions={[
+          {
+            label: t("common.retry"),
+            busy: syncing,
+            onPress: () => requestSync("retry"),
+          },
+          {
+            label: t("sync.refused.export"),
+            busy: gpx.isPending,
+            onPress: () => gpx.exportRide(ride),
+          },
+        ]}
+      />
+    </>
   );
 }

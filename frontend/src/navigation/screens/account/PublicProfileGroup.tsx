@@ -3,6 +3,7 @@ import type { Stored } from "@ride-tracker/core/store";
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { getPublicProfile } from "../../../api/publicPages";
 import {
   ErrorNotice,
   Icon,
@@ -12,6 +13,7 @@ import {
   SwitchRow,
 } from "../../../components";
 import { useAccountDetails } from "../../../hooks/useAccountDetails";
+import { useLinkCheck } from "../../../hooks/useLinkCheck";
 import { useUpdateProfile } from "../../../hooks/useProfileEdits";
 import { HandleSheet } from "./HandleSheet";
 
@@ -24,10 +26,13 @@ export function PublicProfileGroup({
   const update = useUpdateProfile();
   const details = useAccountDetails().data;
   const [choosing, setChoosing] = useState(false);
-  const link =
-    details?.handle && details.publicUrl + profilePath(details.handle);
-  const isWaiting =
-    profile.syncState !== "synced" && (profile.isPublic || link);
+  const handle = details?.handle;
+  const link = handle ? details.publicUrl + profilePath(handle) : undefined;
+  const { checkAgain } = useLinkCheck(profile, link, () =>
+    getPublicProfile(handle ?? "", 0),
+  );
+  const isWaiting = profile.syncState !== "synced" && profile.isPublic;
+  const hint = isWaiting ? "account.publicWaiting" : "account.publicHint";
 
   const setPublic = (isPublic: boolean): void => {
     update.mutate({ isPublic });
@@ -35,14 +40,21 @@ export function PublicProfileGroup({
   };
   const copy = async (url: string): Promise<void> => {
     const copied = await setStringAsync(url).catch(() => false);
-    showToast(t(copied ? "account.linkCopied" : "errors.unexpected"));
+    if (!copied) return showToast(t("errors.unexpected"));
+    showToast(
+      t((await checkAgain()) ? "account.linkCopied" : "share.notConfirmed"),
+    );
   };
 
   return (
     <>
       <RowGroup
         title={t("account.sharing")}
-        footnote={t(isWaiting ? "account.publicWaiting" : "account.publicHint")}
+        footnote={t(
+          profile.visibility === "stillPublic"
+            ? "sync.profileStillPublic"
+            : hint,
+        )}
       >
         <SwitchRow
           label={t("account.publicProfile")}

@@ -45,9 +45,9 @@ function BikeFields({ bike }: { bike?: BikeForm & { id: string } }): ReactNode {
     <FormPage
       title={t(bike ? "garage.editBike" : "garage.addBike")}
       form={form}
-      save={(store, values) =>
+      save={(store, values, changed) =>
         bike
-          ? store.write((writer) => writer.update("bike", bike.id, values))
+          ? store.write((writer) => writer.update("bike", bike.id, changed))
           : addBike(store, values)
       }
     >

@@ -85,10 +85,10 @@ function ComponentFields({
     <FormPage
       title={t(part ? "garage.editComponent" : "garage.addComponent")}
       form={form}
-      save={async (store, values) => {
+      save={async (store, values, changed) => {
         if (part)
           return store.write((writer) =>
-            writer.update("component", part.id, values),
+            writer.update("component", part.id, changed),
           );
         await addComponent(store, bikeId, values);
         // Asked here, where the rider can see what it is for.

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import {
   Button,
+  changedValues,
   SaveButton,
   Screen,
   useConfirm,
@@ -17,7 +18,12 @@ type Change = (store: Store) => Promise<unknown>;
 interface FormPageProps<Values extends FieldValues> {
   title: string;
   form: SchemaForm<Values>;
-  save(store: Store, values: Values): Promise<unknown>;
+  /** An edit writes only `changed`. */
+  save(
+    store: Store,
+    values: Values,
+    changed: Partial<Values>,
+  ): Promise<unknown>;
   /** A red link after the fields. */
   removal?: { label: string; question: Question; remove: Change };
 }
@@ -49,7 +55,9 @@ export function FormPage<Values extends FieldValues>({
               change.isSuccess,
           }}
           onPress={form.handleSubmit((values) =>
-            change.mutate((store) => save(store, values)),
+            change.mutate((store) =>
+              save(store, values, changedValues(form, values)),
+            ),
           )}
         />
       }

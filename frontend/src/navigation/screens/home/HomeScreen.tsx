@@ -16,6 +16,7 @@ import {
 import { RepairNotice } from "../../../components/RepairNotice";
 import { ServiceReminders } from "../../../components/ServiceReminders";
 import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
+import { SyncNotices } from "../../../components/sync/SyncNotices";
 import { useProgress } from "../../../hooks/useProgress";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
@@ -98,6 +99,7 @@ export function HomeScreen({ navigation }: RouteProps<"Home">): ReactNode {
         {(data) => <WeeklyGoal progress={data} />}
       </Loaded>
       <StartRide />
+      <SyncNotices />
       <CarryOverOffer dismissible />
       <ServiceReminders />
       {progress.data && (

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FigureText, Ring, SerifLine, Text } from "../../../components";
+import { useFirstPull } from "../../../hooks/useSyncStatus";
 import { useFormat } from "../../../i18n";
 
 export function WeeklyGoal({
@@ -22,6 +23,10 @@ export function WeeklyGoal({
           distance: format.kilometersLeft(leftKm, 1).text,
         })
       : t("progress.goalReached");
+  const firstPull = useFirstPull();
+  const empty = firstPull
+    ? t(`sync.firstPull.${firstPull}`)
+    : t("progress.empty");
   return (
     <View style={styles.goal}>
       <Text variant="overline" center>
@@ -47,7 +52,7 @@ export function WeeklyGoal({
         </Text>
       </Ring>
       <SerifLine center style={styles.line}>
-        {total.rides === 0 ? t("progress.empty") : standing}
+        {total.rides === 0 ? empty : standing}
       </SerifLine>
     </View>
   );

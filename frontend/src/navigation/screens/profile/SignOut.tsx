@@ -1,4 +1,4 @@
-import { countOwed } from "@ride-tracker/core/sync";
+import { countStillPublic, countUnsent } from "@ride-tracker/core/sync";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice, Row, RowGroup, useConfirm } from "../../../components";
@@ -12,11 +12,15 @@ export function SignOut(): ReactNode {
   const session = useSession();
   const status = useAppSelector((state) => state.recording.ride?.status);
   const signOut = useStoreMutation(async (store) => {
-    const { pendingRides, failedRides } = await countOwed(store);
+    const { pendingRides, failedRides } = await store.query(countUnsent);
     const count = pendingRides + failedRides;
+    const stillPublic = await store.query(countStillPublic);
     const confirmed = await confirm({
       title: t("profile.signOutTitle"),
       message: [
+        stillPublic.rides > 0 &&
+          t("sync.stillPublic", { count: stillPublic.rides }),
+        stillPublic.profile && t("sync.profileStillPublic"),
         status &&
           t(
             status === "recording"

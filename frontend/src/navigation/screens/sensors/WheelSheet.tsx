@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BottomSheet,
+  changedValues,
   NumberField,
   SaveButton,
   useSchemaForm,
@@ -21,12 +22,14 @@ export function WheelSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(wheelSchema, { wheelCircMm: sensor.wheelCircMm });
-  const save = useStoreMutation((store, values: { wheelCircMm: number }) =>
+  const save = useStoreMutation((store, values: { wheelCircMm?: number }) =>
     store
       .write((writer) => writer.update("sensor", sensor.id, values))
       .then(onClose),
   );
-  const submit = form.handleSubmit((values) => save.mutate(values));
+  const submit = form.handleSubmit((values) =>
+    save.mutate(changedValues(form, values)),
+  );
   return (
     <BottomSheet visible title={sensor.name} onClose={onClose}>
       <NumberField

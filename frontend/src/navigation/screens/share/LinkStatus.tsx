@@ -4,53 +4,82 @@ import { useTranslation } from "react-i18next";
 import { ErrorNotice, Notice, Text } from "../../../components";
 import type { RideLink } from "../../../hooks/useRideLink";
 
-const PUBLIC_MESSAGES = {
-  synced: "share.publicMessage",
-  pending: "share.publicPending",
-  failed: "share.publicFailed",
-} as const;
-
-/** Who can see the ride now. The server learns of a change only when the ride syncs. */
-export function LinkStatus({
-  ride,
-  link,
-}: {
+interface LinkStatusProps {
   ride: Stored<"ride">;
   link: RideLink;
-}): ReactNode {
+}
+
+function PublicStatus({
+  ride,
+  link: { url, state, publish, withdraw },
+}: LinkStatusProps): ReactNode {
   const { t } = useTranslation();
-  const { url, publish, withdraw } = link;
-  const isCopied = publish.data === true;
+  const isWaiting = ride.visibility === "soonPublic";
+  const works = !isWaiting && state === "works";
+  const waitingFor =
+    ride.syncState === "failed" ? "share.publicFailed" : "share.publicPending";
+  const whenWorking = publish.data ? "share.copied" : "share.public";
   return (
     <>
-      <ErrorNotice title={t("share.linkFailed")} error={publish.error} />
-      <ErrorNotice title={t("share.notPrivate")} error={withdraw.error} />
-      {ride.isPublic && (
-        <Notice
-          icon={isCopied ? "check-circle" : "earth"}
-          title={t(isCopied ? "share.copied" : "share.public")}
-          message={t(PUBLIC_MESSAGES[ride.syncState])}
-          actions={[
-            { label: t("share.makePrivate"), onPress: () => withdraw.mutate() },
-          ]}
-        />
-      )}
-      {ride.isPublic && publish.data === false && (
+      <Notice
+        icon={works && publish.data ? "check-circle" : "earth"}
+        title={t(works ? whenWorking : "share.notConfirmed")}
+        message={t(isWaiting ? waitingFor : `share.linkState.${state}`)}
+        actions={[
+          { label: t("share.makePrivate"), onPress: () => withdraw.mutate() },
+        ]}
+      />
+      {publish.data === false && (
         <Text variant="small" selectable>
           {url}
         </Text>
       )}
-      {!ride.isPublic && withdraw.isSuccess && (
-        <Notice
-          icon="lock"
-          title={t("share.private")}
-          message={t(
-            ride.syncState === "synced"
-              ? "share.privateMessage"
-              : "share.privatePending",
-          )}
-        />
-      )}
+    </>
+  );
+}
+
+function PrivateStatus({
+  ride,
+  link: { publish, withdraw },
+}: LinkStatusProps): ReactNode {
+  const { t } = useTranslation();
+  if (ride.visibility === "stillPublic")
+    return (
+      <Notice
+        tone="warning"
+        icon="earth"
+        title={t("share.notPrivate")}
+        message={t("share.privatePending")}
+      />
+    );
+  if (publish.isSuccess)
+    return (
+      <Notice
+        icon="lock"
+        title={t("share.linkFailed")}
+        message={t("share.privateElsewhere")}
+      />
+    );
+  return (
+    withdraw.isSuccess && (
+      <Notice
+        icon="lock"
+        title={t("share.private")}
+        message={t("share.privateMessage")}
+      />
+    )
+  );
+}
+
+/** Who can see the ride now. A link is said to work only once the server has shown that it does. */
+export function LinkStatus({ ride, link }: LinkStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const Status = ride.isPublic ? PublicStatus : PrivateStatus;
+  return (
+    <>
+      <ErrorNotice title={t("share.linkFailed")} error={link.publish.error} />
+      <ErrorNotice title={t("share.notPrivate")} error={link.withdraw.error} />
+      <Status ride={ride} link={link} />
     </>
   );
 }

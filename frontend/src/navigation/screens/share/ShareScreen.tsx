@@ -53,7 +53,7 @@ function ShareChoices({
   onPoster: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const link = useRideLink(ride.id);
+  const link = useRideLink(ride);
   const posters = usePosterSharing(ride);
   const gpx = useRideExport("gpx");
   const fit = useRideExport("fit");

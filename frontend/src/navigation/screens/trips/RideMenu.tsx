@@ -15,7 +15,7 @@ import { useDraft } from "../../../hooks/useDraft";
 import { useRideExport } from "../../../hooks/useRideExport";
 import { useStoreMutation } from "../../../hooks/useStoreMutation";
 import { useEditRide } from "../../../hooks/useTrips";
-import { notesDraftKey } from "./RideNotes";
+import { notesDraftKey } from "./useNoteDraft";
 
 /** The "more" button, and what it opens. */
 export function RideMenu({ ride }: { ride: Stored<"ride"> }): ReactNode {
@@ -45,7 +45,8 @@ export function RideMenu({ ride }: { ride: Stored<"ride"> }): ReactNode {
       return showToast(t("trips.changeFailed"));
     }
     clearDraft();
-    showToast(t("trips.detail.deleted"));
+    const wasPublic = ["public", "stillPublic"].includes(ride.visibility);
+    showToast(t(`trips.detail.${wasPublic ? "deletedHere" : "deleted"}`));
     navigation.goBack();
   }
 
@@ -92,7 +93,9 @@ export function RideMenu({ ride }: { ride: Stored<"ride"> }): ReactNode {
         <NameForm
           initial={ride.name}
           saving={edit}
-          onSave={(name) => edit.mutate({ name }, { onSuccess: close })}
+          onSave={(_name, changed) =>
+            edit.mutate(changed, { onSuccess: close })
+          }
         />
       </BottomSheet>
     </>

@@ -1,4 +1,5 @@
 import type { Stored } from "@ride-tracker/core/store";
+import { isGone } from "@ride-tracker/core/sync";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice, Notice, Skeleton } from "../../../components";
@@ -16,6 +17,13 @@ export function TrackSections({ ride }: { ride: Stored<"ride"> }): ReactNode {
   const { sketch, zones } = useRideAnalysis(ride, track.data);
   const retry = (): void => void track.refetch();
 
+  if (isGone(track.error))
+    return (
+      <Notice
+        icon="map-marker-off-outline"
+        message={t("trips.detail.trackGone")}
+      />
+    );
   if (isUnreachable(track.error))
     return (
       <Notice

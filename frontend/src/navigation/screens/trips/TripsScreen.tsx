@@ -20,7 +20,11 @@ import { RepairNotice } from "../../../components/RepairNotice";
 import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
 import { StaleNotice } from "../../../components/sync/StaleNotice";
 import { SyncBadge } from "../../../components/sync/SyncBadge";
+import { SyncNotices } from "../../../components/sync/SyncNotices";
+import { TracksToCome } from "../../../components/sync/TracksToCome";
+import { useRefreshControl } from "../../../components/sync/useRefreshControl";
 import { TripCard } from "../../../components/TripCard";
+import { useFirstPull } from "../../../hooks/useSyncStatus";
 import { useTripCount, useTrips } from "../../../hooks/useTrips";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
@@ -37,7 +41,7 @@ const Trip = memo(function Trip({ ride }: { ride: Stored<"ride"> }) {
       onPress={() => navigation.navigate("RideDetail", { rideId: ride.id })}
       corner={<FavoriteStar ride={ride} variant="bare" />}
     >
-      <SyncBadge state={ride.syncState} />
+      <SyncBadge ride={ride} />
     </TripCard>
   );
 });
@@ -49,6 +53,8 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
   const trips = useTrips(filter);
   const count = useTripCount(filter);
   const format = useFormat();
+  const firstPull = useFirstPull();
+  const refreshControl = useRefreshControl();
   const change = (part: TripFilter): void =>
     setFilter((current) => ({ ...current, ...part }));
   const openImport = (): void => navigation.navigate("Import");
@@ -74,6 +80,8 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
       <TripFilters filter={filter} onChange={change} />
       <RepairNotice />
       <StaleNotice />
+      <SyncNotices />
+      <TracksToCome />
       <CarryOverOffer />
       <ErrorNotice error={trips.error} onRetry={trips.refetch} />
       {count ? (
@@ -96,7 +104,9 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
       />
     ) : (
       <EmptyBox
-        message={t("trips.empty")}
+        message={
+          firstPull ? t(`sync.firstPull.${firstPull}`) : t("trips.empty")
+        }
         action={{ label: t("trips.import"), onPress: openImport }}
       />
     );
@@ -106,6 +116,7 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
     <Screen layout="bare">
       <FlatList
         data={trips.data}
+        refreshControl={refreshControl}
         renderItem={({ item }) => <Trip ride={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={<View>{withoutTrips()}</View>}
