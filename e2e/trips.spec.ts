@@ -139,7 +139,7 @@ test("a ride's edits work offline, survive a kill and reach the server", async (
   await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue(
     "Headwind",
   );
-  await press(page, "Save notes");
+  await expect(page.getByText("Not saved yet")).toBeHidden();
   await press(page, "More");
   await page.getByRole("button", { name: "Rename" }).click();
   await page.getByLabel("Name", { exact: true }).fill("<Lake> & back");
@@ -173,6 +173,7 @@ test("a ride from another phone shows its figures offline, and can be deleted", 
   backend,
 }) => {
   const { page } = phone;
+  await page.route(/\/track$/, (route) => route.abort());
   await openTripsWith(phone, backend, (store) =>
     saveTrips(store, [{ avgPowerW: null }]),
   );

@@ -100,7 +100,9 @@ test("a ride made private offline is still public, in the list and on signing ou
   await phone.screenshot("sync-still-public");
   await openTab(page, "Profile");
   await press(page, "Sign out");
-  await expect(page.getByText(/is still public.*Your rides/s)).toBeVisible();
+  await expect(
+    page.getByText(/is still public.*has not synced yet/s),
+  ).toBeVisible();
 });
 
 test("renaming a bike keeps another phone's change to its starting distance", async ({
@@ -114,7 +116,7 @@ test("renaming a bike keeps another phone's change to its starting distance", as
   await signUp(phone, backend);
   await openTab(page, "Garage");
   await page.getByText("Tourer").click();
-  await press(page, "Edit");
+  await press(page, "Edit bike");
   await field(page, "Name").fill("Commuter");
   await editElsewhere(backend, "bike", { startKm: 500 });
   const pulled = page.waitForResponse(/\/bikes\?/);

@@ -131,7 +131,7 @@ async function attemptsOn(route, owner) {
       [Buffer.from("other"), { "content-type": "application/octet-stream" }],
     ];
   const bodies = {
-    "PUT /rides/:id/original": undefined,
+    "PUT /rides/:id/original": { digest: digestOf(Buffer.from(MARK)) },
     "PUT /account/handle": { handle: "owner" },
     "POST /media": formWith(await picture().png().toBuffer()),
     "POST /route": {

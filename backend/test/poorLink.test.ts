@@ -4,10 +4,14 @@ import {
   MAX_PART_BYTES,
   MAX_UPLOAD_BYTES,
 } from "@ride-tracker/core/contract";
-import { loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
+import {
+  loadRideOriginal,
+  loadRideTrack,
+  syncOnce,
+} from "@ride-tracker/core/sync";
 import { MAX_UPLOADS, UPLOAD_LIFE_MS } from "@ride-tracker/core/sync-server";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
-import { saveRide } from "@ride-tracker/core/testing/syncing";
+import { fitBytes, saveRide } from "@ride-tracker/core/testing/syncing";
 import { TcpProxy } from "@ride-tracker/tools/tcpProxy";
 import { randomUUID } from "node:crypto";
 import { beforeAll, expect, onTestFinished, test, vi } from "vitest";
@@ -65,6 +69,17 @@ test("over connections that die after 24 kB, a 10-hour ride goes up and comes do
     expect(proxy.bytesCarried).toBeLessThan(2 * length);
   }
   expect(await loadRideTrack(second, api, id)).toHaveLength(36_000);
+});
+
+test("a FIT original follows its ride", async () => {
+  const { api } = await riderBehindProxy({});
+  const [first, second] = [await openTestStore(), await openTestStore()];
+  const original = fitBytes(148_000);
+  const id = await saveRide(first, { original });
+  for (const store of [first, second]) await syncOnce(store, api);
+  expect(
+    Buffer.from(await loadRideOriginal(second, api, id)).equals(original),
+  ).toBe(true);
 });
 
 test("a download that moves outlasts its timeout, and one that is silent does not", async () => {
@@ -131,10 +146,7 @@ test("a part that leaves a gap, repeats or overruns adds nothing, and a garbled 
   expect(await received(4, "ef")).toBe(6);
   expect(
     refusalOf(
-      await rider.request(
-        "PUT",
-        `/rides/${randomUUID()}/original?digest=${digest}`,
-      ),
+      await rider.request("PUT", `/rides/${randomUUID()}/original`, { digest }),
     ),
   ).toBe("409 upload_missing");
   expect(await uploadsOf(rider)).toEqual([]);

@@ -41,7 +41,7 @@ export const pushQuerySchema = z.object({
   track: digest.optional(),
 });
 
-export const originalQuerySchema = checkpointQuerySchema.extend({ digest });
+export const originalRequestSchema = checkpointQuerySchema.extend({ digest });
 export const originalReplySchema = z.object({ ...history, digest });
 
 const kind = z.enum(KIND_NAMES);

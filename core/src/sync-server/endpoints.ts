@@ -10,7 +10,7 @@ import {
   headsReplySchema,
   indexQuerySchema,
   indexReplySchema,
-  originalQuerySchema,
+  originalRequestSchema,
   originalReplySchema,
   partQuerySchema,
   pullQuerySchema,
@@ -124,10 +124,10 @@ export const SYNC_ENDPOINTS: SyncEndpoint[] = [
     method: "PUT",
     path: "/rides/:id/original",
     summary: "Keep an upload as the FIT file that a ride came from",
-    query: originalQuerySchema,
+    body: originalRequestSchema,
     reply: originalReplySchema,
-    handle: ({ writes }, { id, query }) =>
-      writes.addOriginal(id, query.digest, query.checkpoint),
+    handle: ({ writes }, { id, body }) =>
+      writes.addOriginal(id, body.digest, body.checkpoint),
   }),
   ...(["track", "original"] as const).map((type) =>
     endpoint({

@@ -79,7 +79,7 @@ async function sendOriginal(
         {
           method: "PUT",
           path: `/rides/${id}/original`,
-          query: { digest, checkpoint },
+          json: { digest, checkpoint },
         },
         originalReplySchema,
       ),
@@ -87,8 +87,9 @@ async function sendOriginal(
     if (reply.digest !== digest) throw badReply();
     await store.database.transaction((sql) => noteHistory(sql, reply));
   } catch (error) {
-    // The ride itself is safe, and the phone keeps its file.
-    if (!(error instanceof ApiFailure && error.kind === "refused")) throw error;
+    // The server will never take it. The ride itself is safe, and the phone keeps its file.
+    if (!(error instanceof ApiFailure && error.code === "invalid_original"))
+      throw error;
   } finally {
     link.report(null);
   }

@@ -220,7 +220,12 @@ export class World {
     query,
     body,
   }: ApiRequest): Promise<string[]> {
-    if (method === "GET" || path === "/sync/upload" || !body) return [];
+    if (
+      method === "GET" ||
+      path === "/sync/upload" ||
+      path.endsWith("/original")
+    )
+      return [];
     const { repository, userId } = this.storage;
     let { changes } = (
       method === "PUT"
