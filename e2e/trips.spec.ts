@@ -27,6 +27,9 @@ test("check 10: at age 40 with no override, zone 5 starts at 162 bpm", async ({
   const birthYear = await page.evaluate(() => new Date().getFullYear() - 40);
   await openRide(phone, backend, 3000, { birthYear });
   await expect(page.getByTestId("zone-5")).toContainText(/162–180\sbpm/);
+  await expect(page.getByTestId("ride-elapsed")).toContainText("49:59");
+  await expect(page.getByTestId("ride-cadence")).toContainText(/\d\d\srpm/);
+  await phone.screenshot("ride-figures");
 });
 
 test("trips can be starred, searched and filtered offline", async ({

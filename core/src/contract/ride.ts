@@ -13,6 +13,8 @@ const splitSchema = z.object({
   index: count,
   distanceM: amount,
   sec: amount,
+  /** The part of the distance that was covered while auto-paused, if any. */
+  pushedM: amount.optional(),
   ascentM: amount.nullable(),
   avgHr: count.nullable(),
 });

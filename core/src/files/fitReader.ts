@@ -1,7 +1,7 @@
 import FitParser from "fit-file-parser";
 import { blankPoint, MAX_TRACK_POINTS, type TrackPoint } from "../track";
 import { RideFileError } from "./errors";
-import { sliceFit } from "./fitSlices";
+import { sliceFit, type FitMessages } from "./fitSlices";
 import { NO_TIME, type FileContents, type OnProgress } from "./reading";
 
 /** A damaged file can put any value in any field. */
@@ -93,6 +93,24 @@ function applyPauses(points: TrackPoint[], events: TimerEvent[]): TrackPoint[] {
   });
 }
 
+type Parsed = Awaited<ReturnType<FitParser["parseAsync"]>>;
+
+/** One bad message makes the parser drop all, so this halves its way to the last good one. */
+async function parseSoundPart(
+  parser: FitParser,
+  slice: FitMessages,
+): Promise<{ messages: Parsed | null; isWhole: boolean }> {
+  let messages: Parsed | null = null;
+  let sound = 0;
+  let unsound = slice.count + 1;
+  for (let count = slice.count; count > sound; count = (sound + unsound) >> 1) {
+    const parsed = await parser.parseAsync(slice.upTo(count)).catch(() => null);
+    if (parsed) [messages, sound] = [parsed, count];
+    else unsound = count;
+  }
+  return { messages, isWhole: sound === slice.count };
+}
+
 export async function readFit(
   bytes: Uint8Array,
   onProgress: OnProgress,
@@ -102,18 +120,17 @@ export async function readFit(
   const timerEvents: TimerEvent[] = [];
   let cutOff = false;
   for (const slice of sliceFit(bytes)) {
-    const messages =
-      slice.type === "file" &&
-      (await parser.parseAsync(slice.buffer).catch(() => null));
-    if (!messages) {
+    if (slice.type === "cutOff") {
       cutOff = true;
       break;
     }
-    for (const record of messages.records ?? []) addRecord(points, record);
-    for (const event of messages.events ?? [])
+    const { messages, isWhole } = await parseSoundPart(parser, slice);
+    for (const record of messages?.records ?? []) addRecord(points, record);
+    for (const event of messages?.events ?? [])
       timerEvents.push(...toTimerEvents(event));
     if (points.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
     await onProgress(slice.done);
+    if ((cutOff = !isWhole)) break;
   }
   return { name: null, points: applyPauses(points, timerEvents), cutOff };
 }

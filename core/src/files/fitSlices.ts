@@ -19,8 +19,16 @@ const CRC_BYTES = 2;
 const COMPRESSED_TIME = 0x80;
 const DEFINITION = 0x40;
 
-export type FitSlice =
-  { type: "file"; buffer: ArrayBuffer; done: number } | { type: "cutOff" };
+/** Some messages as a file. It is valid until the next slice is asked for. */
+export interface FitMessages {
+  type: "file";
+  count: number;
+  /** A file of only the first so many. */
+  upTo(count: number): ArrayBuffer;
+  done: number;
+}
+
+export type FitSlice = FitMessages | { type: "cutOff" };
 
 export function startsFit(bytes: Uint8Array, at = 0): boolean {
   return (
@@ -50,6 +58,7 @@ function* sliceMessages(
     Math.min(Math.max(0, end - start), 2 * MAX_SLICE_BYTES),
   );
   let size = 0;
+  let ends: number[] = [];
   const define = ({ narrowed }: Definition): void => {
     messages.set(narrowed, size);
     size += narrowed.length;
@@ -58,7 +67,8 @@ function* sliceMessages(
   let at = start;
   const slice = (): FitSlice => ({
     type: "file",
-    buffer: asFile(messages.subarray(0, size)),
+    count: ends.length,
+    upTo: (count) => asFile(messages.subarray(0, ends[count - 1] ?? 0)),
     done: at / bytes.length,
   });
   while (at < end) {
@@ -72,6 +82,7 @@ function* sliceMessages(
     if (at - sliceStart >= (hasFullTime ? SLICE_BYTES : MAX_SLICE_BYTES)) {
       yield slice();
       size = 0;
+      ends = [];
       definitions.forEach(define);
       sliceStart = at;
     }
@@ -91,6 +102,7 @@ function* sliceMessages(
     if (definition.isRead || definition.hasTime || compressed) {
       for (let index = 0, count = kept.length; index < count; index++)
         messages[size++] = bytes[at + kept[index]];
+      ends.push(size);
     }
     at += length;
   }

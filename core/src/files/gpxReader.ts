@@ -3,11 +3,13 @@ import type { TNode } from "txml/txml";
 import { blankPoint, type TrackPoint } from "../track";
 import { RideFileError } from "./errors";
 import { NO_TIME, type FileContents, type OnProgress } from "./reading";
+import { splitBefore } from "./timeline";
 import { decodeXml, localName, textOf, walkXml } from "./xml";
 
 const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);
 const ELEMENTS_PER_TURN = 500;
 const MAX_TIME_LENGTH = 64;
+const STRETCH_POINTS = 3;
 
 /** By local name, in the point itself or in any maker's extension. */
 const READINGS = new Map<
@@ -56,6 +58,20 @@ function readPoint(node: TNode, afterPause: boolean): TrackPoint {
   return point;
 }
 
+/** Some apps give every point a segment of its own, so a pause needs a real stretch of track beside it. */
+function joinTinySegments(points: TrackPoint[]): TrackPoint[] {
+  splitBefore(points, ({ afterPause }) => afterPause).forEach(
+    (segment, index, segments) => {
+      if (
+        Math.max(segment.length, segments[index - 1]?.length ?? 0) <
+        STRETCH_POINTS
+      )
+        segment[0].afterPause = false;
+    },
+  );
+  return points;
+}
+
 /** Gives the file's tracks, or its planned routes if it has no track. */
 export async function readGpx(
   bytes: Uint8Array,
@@ -92,7 +108,7 @@ export async function readGpx(
   return {
     name:
       (hasTrack ? names.trk : names.rte) || names.metadata || names.gpx || null,
-    points: hasTrack ? trackPoints : routePoints,
+    points: joinTinySegments(hasTrack ? trackPoints : routePoints),
     cutOff,
   };
 }

@@ -6,7 +6,7 @@ import {
   type Route,
   type Split,
 } from "../contract";
-import { lengthOf } from "../geo";
+import { lengthOf, metersBetween } from "../geo";
 import {
   addPoint,
   ascentOf,
@@ -28,6 +28,8 @@ import { inTimeOrder } from "./timeline";
 const POINTS_PER_TURN = 2000;
 /** Parsing's share of the work. */
 const PARSING = 0.85;
+const SCATTER_M = 50;
+const LEAST_RIDDEN_SHARE = 0.1;
 
 /** A file that was read and measured, and is not stored yet. */
 export interface PreparedImport extends Pick<RideFile, "format" | "cutOff"> {
@@ -58,11 +60,30 @@ async function inTurns(
   }
 }
 
-async function measure(
-  timed: TrackPoint[],
-  weightKg: number | undefined,
-  onProgress: OnProgress,
+/** Whether a track goes somewhere, and next to none of that could be ridden at its times. */
+function fallsShortOf(
+  { distanceM, movingSec }: RideFigures,
+  track: TrackPoint[],
+): boolean {
+  const riddenM = movingSec > 0 ? distanceM : 0;
+  let [from] = track;
+  let trackM = 0;
+  for (const point of track) {
+    const meters = point.afterPause ? 0 : metersBetween(from, point);
+    if (meters < SCATTER_M && !point.afterPause) continue;
+    trackM += meters;
+    from = point;
+  }
+  return riddenM < LEAST_RIDDEN_SHARE * trackM;
+}
+
+/** `null` if the file has no usable times. */
+export async function measureFile(
+  { points: timed, path }: RideFile,
+  weightKg?: number,
+  onProgress: OnProgress = () => {},
 ): Promise<Pick<PreparedImport, "figures" | "points"> | null> {
+  if (timed.length < path.length / 2) return null;
   const candidates = withoutFalseStart(inTimeOrder(timed));
   const jumps = startJumpFilter();
   const metrics = startMetrics();
@@ -77,9 +98,12 @@ async function measure(
     filterJumps(jumps, point).forEach(count),
   );
   flushJumpFilter(jumps).forEach(count);
+  const figures = rideFigures(metrics, splits, weightKg);
   // Route planners invent times, often ones at which nobody could ride.
-  if (points.length < Math.max(2, candidates.length / 2)) return null;
-  return { figures: rideFigures(metrics, splits, weightKg), points };
+  const isRidden =
+    points.length >= Math.max(2, candidates.length / 2) &&
+    !fallsShortOf(figures, candidates);
+  return isRidden ? { figures, points } : null;
 }
 
 /** The name in the file, or else the file's own. */
@@ -100,16 +124,13 @@ export async function prepareImport(
   bytes: Uint8Array,
   { fileName, weightKg, onProgress }: ImportOptions,
 ): Promise<PreparedImport> {
-  const { format, name, points, path, cutOff } = await parseRideFile(
-    bytes,
-    (done) => onProgress?.(done * PARSING),
+  const file = await parseRideFile(bytes, (done) =>
+    onProgress?.(done * PARSING),
   );
-  const ride =
-    points.length < path.length / 2
-      ? null
-      : await measure(points, weightKg, (done) =>
-          onProgress?.(PARSING + done * (1 - PARSING)),
-        );
+  const { format, name, points, path, cutOff } = file;
+  const ride = await measureFile(file, weightKg, (done) =>
+    onProgress?.(PARSING + done * (1 - PARSING)),
+  );
   return {
     format,
     cutOff,

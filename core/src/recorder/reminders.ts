@@ -12,7 +12,7 @@ function standingMs(ride: RideState, at: number): number {
   const { stops, metrics } = ride.summary;
   const sinceCommandMs = at - ride.statusSince;
   if (ride.status === "paused") return sinceCommandMs;
-  const stoodMs = metrics.motion.autoPaused
+  const stoodMs = metrics.motion.standstill
     ? (stops.current?.stop.stoodMs ?? 0)
     : 0;
   // Indoors no usable fix may come at all.

@@ -49,12 +49,12 @@ export function summarize(
   const ending = (): Ending => endingOf(summary, weightKg);
   if (lastPoint && point.t - lastPoint.t >= SILENCE_MS)
     noteHalt(stops, lastPoint, ending);
-  const { autoPaused } = metrics.motion;
+  const wasStanding = metrics.motion.standstill !== null;
   const { movingMs } = metrics.totals;
   addPoint(metrics, point);
   summary.pointCount++;
   summary.lastPoint = point;
   notePosition(stops, point, point.t - (metrics.totals.movingMs - movingMs));
-  if (metrics.motion.autoPaused && !(autoPaused && stops.current))
+  if (metrics.motion.standstill && !(wasStanding && stops.current))
     noteHalt(stops, point, ending);
 }

@@ -2,13 +2,16 @@ import { SECOND_MS } from "./units";
 
 const HYSTERESIS_M = 3;
 /** Seconds of smoothing for each meter of noise, when the noise is as large as the terrain's trend. */
-const SMOOTHING_SEC_PER_M = 30;
+const SMOOTHING_SEC_PER_M = 1.3;
 const MAX_SMOOTHING_SEC = 120;
 const TREND_SEC = 10;
 /** Noise and terrain are averaged over about this many readings. */
 const AVERAGED_READINGS = 240;
 /** A change of height over a pause is real when it is this many times the noise. */
 const REAL_CHANGE = 3;
+const LEAST_STEP_M = 12;
+const STEEPEST_GRADE = 0.5;
+const FASTEST_CLIMB_MS = 1.5;
 
 interface Hysteresis {
   smoothM: number;
@@ -70,17 +73,36 @@ function countRise(climb: Hysteresis): void {
   }
 }
 
-/** Takes an altitude reached after `ms` of riding. */
-export function addAltitude(climb: Climb, altM: number, ms: number): void {
+/** Heights of 0, or on another datum, begin and end with a step that nobody could ride. */
+function isStep(
+  { altM: fromM, noiseM }: Climb,
+  altM: number,
+  meters: number,
+  sec: number,
+): boolean {
+  const rideableM = Math.min(STEEPEST_GRADE * meters, FASTEST_CLIMB_MS * sec);
+  return (
+    Math.abs(altM - fromM) > LEAST_STEP_M + REAL_CHANGE * noiseM + rideableM
+  );
+}
+
+/** Takes an altitude reached after so many `meters` and `ms`. */
+export function addAltitude(
+  climb: Climb,
+  altM: number,
+  meters: number,
+  ms: number,
+): void {
   if (climb.readings === 0) {
     climb.altM = climb.smoothM = climb.turnM = altM;
     climb.readings = 1;
     climb.afterBreak = false;
     return;
   }
-  if (climb.afterBreak) return skipBreak(climb, altM);
-
   const sec = ms / SECOND_MS;
+  if (climb.afterBreak || isStep(climb, altM, meters, sec))
+    return skipBreak(climb, altM);
+
   const rate = (altM - climb.altM) / sec;
   const averaged = Math.min(climb.readings++, AVERAGED_READINGS);
   climb.noiseM += (Math.abs(rate - climb.rate) - climb.noiseM) / averaged;
@@ -91,7 +113,7 @@ export function addAltitude(climb: Climb, altM: number, ms: number): void {
 
   const roughness = climb.terrain > 0 ? climb.noiseM / climb.terrain : 0;
   const smoothingSec = Math.min(
-    SMOOTHING_SEC_PER_M * climb.noiseM * roughness,
+    SMOOTHING_SEC_PER_M * climb.noiseM * roughness ** 3,
     MAX_SMOOTHING_SEC,
   );
   const weight = Math.max(sec / (sec + smoothingSec), 1 / climb.readings);

@@ -2,6 +2,7 @@ import { toInstant, type RideFigures, type Split } from "../contract";
 import type { TrackPoint } from "../track";
 import { averagePower, calories } from "./energy";
 import { addPoint, startMetrics, type MetricsState } from "./metrics";
+import { topKmh } from "./topSpeed";
 import { averageOf, splitBetween, wholeSeconds } from "./totals";
 import { kmhOver } from "./units";
 
@@ -26,19 +27,15 @@ export function liveReadings(state: MetricsState): LiveReadings {
     distanceM: Math.round(totals.distanceM),
     movingSec: wholeSeconds(totals.movingMs),
     ascentM: state.climb.readings > 0 ? Math.round(totals.ascentM) : null,
-    speedKmh: motion.autoPaused ? 0 : motion.speedKmh,
+    speedKmh: motion.standstill ? 0 : motion.speedKmh,
     avgKmh:
       totals.movingMs > 0
-        ? hundredths(kmhOver(totals.distanceM, totals.movingMs))
+        ? hundredths(
+            kmhOver(totals.distanceM - totals.pushedM, totals.movingMs),
+          )
         : 0,
-    autoPaused: motion.autoPaused,
+    autoPaused: motion.standstill !== null,
   };
-}
-
-function topKmh({ topSpeed, totals }: MetricsState): number {
-  return topSpeed.deviceMs > totals.movingMs / 2
-    ? topSpeed.deviceKmh
-    : Math.max(topSpeed.deviceKmh, topSpeed.derivedKmh);
 }
 
 /** `finishedSplits` are all that `addPoint` returned. Leaves `state` as it is. */
@@ -58,7 +55,10 @@ export function rideFigures(
     distanceM,
     ascentM,
     avgKmh,
-    maxKmh: Math.max(hundredths(topKmh(state)), avgKmh),
+    maxKmh: Math.max(
+      hundredths(topKmh(state.topSpeed, totals.movingMs)),
+      avgKmh,
+    ),
     avgHr: averageOf(totals.hrSum, totals.hrMs),
     maxHr: state.maxHr,
     avgPowerW: averagePower(power),

@@ -1,3 +1,4 @@
+export * from "./cadence";
 export { ascentOf } from "./climb";
 export * from "./figures";
 export {

@@ -2,7 +2,8 @@ import type { Split } from "../contract";
 import type { TrackPoint } from "../track";
 import { addAltitude, startClimb, type Climb } from "./climb";
 import { addPower, type Power } from "./energy";
-import { advance, deviceKmh, startMotion, type Motion } from "./motion";
+import { advance, startMotion, type Motion } from "./motion";
+import { addSpeed, startTopSpeed, type TopSpeed } from "./topSpeed";
 import {
   SPLIT_M,
   splitBetween,
@@ -10,18 +11,10 @@ import {
   totalsAt,
   type Totals,
 } from "./totals";
-import { kmhOver, SECOND_MS } from "./units";
+import { SECOND_MS } from "./units";
 
 /** One sensor reading speaks for no more of a gap than this. */
 const MAX_READING_MS = 30 * SECOND_MS;
-
-interface TopSpeed {
-  deviceKmh: number;
-  /** Riding time that had a reading from the device. */
-  deviceMs: number;
-  derivedKmh: number;
-  lastStepKmh: number;
-}
 
 /** Plain JSON of bounded size. Read it through `liveReadings` and `rideFigures`. */
 export interface MetricsState {
@@ -47,7 +40,7 @@ export function startMetrics(): MetricsState {
     totals: startTotals(),
     splitStart: startTotals(),
     climb: startClimb(),
-    topSpeed: { deviceKmh: 0, deviceMs: 0, derivedKmh: 0, lastStepKmh: 0 },
+    topSpeed: startTopSpeed(),
     power: { sum: 0, ms: 0, idleMs: 0 },
     maxHr: null,
   };
@@ -55,23 +48,6 @@ export function startMetrics(): MetricsState {
 
 export function readingMs(stepMs: number): number {
   return Math.min(stepMs, MAX_READING_MS);
-}
-
-function noteSpeed(
-  { topSpeed, motion }: MetricsState,
-  to: TrackPoint,
-  meters: number,
-  ms: number,
-): void {
-  const stepKmh = kmhOver(meters, ms);
-  if (deviceKmh(to) !== null) {
-    topSpeed.deviceMs += ms;
-  } else {
-    // A position that slips makes one step look fast, but not two and the last few seconds.
-    const held = Math.min(stepKmh, topSpeed.lastStepKmh, motion.speedKmh ?? 0);
-    if (held > topSpeed.derivedKmh) topSpeed.derivedKmh = held;
-  }
-  topSpeed.lastStepKmh = stepKmh;
 }
 
 function countStep(
@@ -86,14 +62,17 @@ function countStep(
   const splitEndM = state.splitStart.distanceM + SPLIT_M;
   const before = totals.distanceM + meters >= splitEndM ? { ...totals } : null;
 
-  if (from.t !== state.riddenTo) {
+  const isJoined = from.t === state.riddenTo;
+  if (!isJoined) {
     climb.afterBreak = true;
-    if (from.altM !== null) addAltitude(climb, from.altM, ms);
+    if (from.altM !== null) addAltitude(climb, from.altM, 0, 0);
   }
-  if (to.altM !== null) addAltitude(climb, to.altM, ms);
+  if (to.altM !== null)
+    addAltitude(climb, to.altM, meters, ms || to.t - from.t);
   state.riddenTo = to.t;
   totals.distanceM += meters;
   totals.movingMs += ms;
+  if (ms === 0) totals.pushedM += meters;
   totals.ascentM = climb.ascentM;
   const sensorMs = readingMs(ms);
   if (to.hr !== null) {
@@ -101,7 +80,7 @@ function countStep(
     totals.hrMs += sensorMs;
   }
   if (to.powerW !== null) addPower(state.power, to.powerW, sensorMs);
-  noteSpeed(state, to, meters, ms);
+  if (ms > 0) addSpeed(state.topSpeed, from, to, ms);
 
   if (!before) return;
   for (let endM = splitEndM; endM <= totals.distanceM; endM += SPLIT_M) {
@@ -121,8 +100,6 @@ export function addPoint(state: MetricsState, point: TrackPoint): Split[] {
   state.endedAt = point.t;
   if (point.hr !== null && point.hr > (state.maxHr ?? 0))
     state.maxHr = point.hr;
-  const { topSpeed } = state;
-  topSpeed.deviceKmh = Math.max(topSpeed.deviceKmh, deviceKmh(point) ?? 0);
   advance(state.motion, point, (from, to, meters, ms) =>
     countStep(state, from, to, meters, ms, finished),
   );

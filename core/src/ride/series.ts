@@ -54,7 +54,7 @@ function sumStretches(
         sums.altitudeMeters += share * meters;
       }
       sums.meters = fills ? stretchM : sums.meters + share * meters;
-      sums.ms += share * ms;
+      sums.ms += share * (ms || to.t - from.t);
       sums.to = to;
       left -= share;
     }

@@ -3,9 +3,11 @@ import { SECOND_MS } from "./units";
 
 export const SPLIT_M = 1000;
 
-/** Running sums over the time that counts as riding. */
+/** Running sums over the steps that count. */
 export interface Totals {
   distanceM: number;
+  /** The part of that which was covered while auto-paused. */
+  pushedM: number;
   movingMs: number;
   ascentM: number;
   /** Beats a minute times milliseconds, and the time that had a heart rate. */
@@ -14,7 +16,14 @@ export interface Totals {
 }
 
 export function startTotals(): Totals {
-  return { distanceM: 0, movingMs: 0, ascentM: 0, hrSum: 0, hrMs: 0 };
+  return {
+    distanceM: 0,
+    pushedM: 0,
+    movingMs: 0,
+    ascentM: 0,
+    hrSum: 0,
+    hrMs: 0,
+  };
 }
 
 /** The totals at the moment when `distanceM` was passed, between two readings. */
@@ -24,6 +33,7 @@ export function totalsAt(from: Totals, to: Totals, distanceM: number): Totals {
     from[field] + share * (to[field] - from[field]);
   return {
     distanceM,
+    pushedM: between("pushedM"),
     movingMs: between("movingMs"),
     ascentM: between("ascentM"),
     hrSum: between("hrSum"),
@@ -45,10 +55,12 @@ export function splitBetween(
   to: Totals,
   hasAltitude: boolean,
 ): Split {
+  const pushedM = Math.round(to.pushedM - from.pushedM);
   return {
     index: from.distanceM / SPLIT_M + 1,
     distanceM: Math.round(to.distanceM) - from.distanceM,
     sec: wholeSeconds(to.movingMs) - wholeSeconds(from.movingMs),
+    ...(pushedM > 0 && { pushedM }),
     ascentM: hasAltitude
       ? Math.round(to.ascentM) - Math.round(from.ascentM)
       : null,

@@ -1,5 +1,6 @@
 import { ApiFailure, type ApiClient, type Call } from "../api";
 import { headsReplySchema, MAX_PART_BYTES } from "../contract";
+import { clamp } from "../numbers";
 import { SECOND_MS } from "../ride";
 
 /** Holds an ordinary ride, and leaves a 2.5 kB/s link before it would seem to have stalled. */
@@ -127,10 +128,7 @@ export class Link {
   }
 
   private resize(factor: number): void {
-    this.bytes = Math.max(
-      FEWEST_BYTES,
-      Math.min(this.bytes * factor, MAX_PART_BYTES),
-    );
+    this.bytes = clamp(this.bytes * factor, FEWEST_BYTES, MAX_PART_BYTES);
   }
 
   private patient(call: Call): Call {

@@ -8,9 +8,11 @@ export interface RankedSplit extends Split {
   isFastest: boolean;
 }
 
-/** Only whole kilometers compete for fastest, and only if there are several. */
+/** Only whole kilometers that were ridden throughout compete for fastest, and only if there are several. */
 export function rankSplits(splits: readonly Split[]): RankedSplit[] {
-  const whole = splits.filter(({ distanceM }) => distanceM >= SPLIT_M);
+  const whole = splits.filter(
+    ({ distanceM, pushedM }) => distanceM >= SPLIT_M && !pushedM,
+  );
   const fastest =
     whole.length > 1
       ? whole.reduce((best, split) => (split.sec < best.sec ? split : best))
@@ -20,7 +22,9 @@ export function rankSplits(splits: readonly Split[]): RankedSplit[] {
     .map((split) => ({
       ...split,
       isPartial: split.distanceM < SPLIT_M,
-      kmh: split.sec ? kmhOver(split.distanceM, split.sec * SECOND_MS) : null,
+      kmh: split.sec
+        ? kmhOver(split.distanceM - (split.pushedM ?? 0), split.sec * SECOND_MS)
+        : null,
       isFastest: split === fastest,
     }));
 }

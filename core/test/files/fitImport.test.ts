@@ -90,3 +90,13 @@ test("a FIT that turns to garbage gives the part before", async () => {
   const ride = await importOf(whole.slice().fill(0x0f, from));
   expect([ride.cutOff, ride.points.length]).toEqual([true, 3501]);
 });
+
+test("a whole ride followed by stray bytes keeps every record, with the warning", async () => {
+  const badDefinition = [0x4b, 0, 0xe5, 20, 0, 1, 1, 1, 2];
+  const bytes = Buffer.concat([
+    whole.subarray(0, -2),
+    Buffer.from([...badDefinition, 0x0b, 1, 0x2f, 0x2f, 0, 0]),
+  ]);
+  bytes.writeUInt32LE(bytes.length - bytes[0] - 2, 4);
+  expect(await importOf(bytes)).toMatchObject({ cutOff: true, figures });
+});

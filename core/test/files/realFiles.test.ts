@@ -1,8 +1,13 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { importedRoute, writeGpx } from "../../src/files";
+import { mean } from "../../src/numbers";
 import { importOf } from "../support/gpxFiles";
-import { expectDeviceFigures, REAL_RIDES } from "../support/realRides";
+import {
+  deviceAscentOf,
+  expectDeviceFigures,
+  REAL_RIDES,
+} from "../support/realRides";
 import { hasSharedData, sharedPath } from "../support/sharedData";
 
 const importShared = (name) =>
@@ -18,6 +23,17 @@ describe.skipIf(!hasSharedData)("real files", () => {
       expect((await importOf(writeGpx(name, points))).figures).toEqual(figures);
     },
   );
+
+  test("ascent is within 10 % of the barometers' on average", async () => {
+    const errors = [];
+    for (const name of REAL_RIDES.filter(deviceAscentOf))
+      errors.push(
+        Math.abs(
+          (await importShared(name)).figures.ascentM / deviceAscentOf(name) - 1,
+        ),
+      );
+    expect(mean(errors)).toBeLessThan(0.1);
+  });
 
   test.each(["garmin-edge800-indoor.fit", "waypoints-only.gpx"])(
     "%s has no track",

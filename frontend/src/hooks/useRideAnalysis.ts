@@ -1,4 +1,5 @@
 import {
+  averageCadence,
   maxHeartRate,
   timeInZones,
   type TimeInZone,
@@ -39,4 +40,14 @@ export function useRideAnalysis(
       : undefined,
   );
   return { sketch, zones };
+}
+
+export function useAverageCadence(
+  rideId: string,
+  track: TrackPoint[] | undefined,
+): number | null | undefined {
+  return useInOwnTurn(
+    ["cadence", rideId],
+    track && (() => averageCadence(track)),
+  );
 }

@@ -1,5 +1,6 @@
 import { lockFile } from "@ride-tracker/backend/system";
 import {
+  measureFile,
   nameOfImport,
   parseRideFile,
   RideFileError,
@@ -23,7 +24,7 @@ interface ReplayOptions {
 async function readRecording(path: string): Promise<Recording> {
   const bytes = await readRideFileAt(path);
   const file = await parseRideFile(bytes);
-  if (file.points.length < 2) throw new RideFileError("noTimes");
+  if (!(await measureFile(file))) throw new RideFileError("noTimes");
   warnIfCutOff(file);
   return {
     name: nameOfImport(file, basename(path)),

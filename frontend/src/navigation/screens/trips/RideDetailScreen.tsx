@@ -17,6 +17,7 @@ import { useRecord } from "../../../hooks/useStoreQuery";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
 import { FavoriteStar } from "./FavoriteStar";
+import { AverageCadence, ElapsedTime } from "./FurtherFigures";
 import { RideBike } from "./RideBike";
 import { RideButtons } from "./RideButtons";
 import { RideFigures } from "./RideFigures";
@@ -35,7 +36,10 @@ function RideDetail({ ride }: { ride: Stored<"ride"> }): ReactNode {
   const header = (
     <View style={styles.header}>
       <TitleBlock overline={date} title={ride.name} />
-      <RideFigures ride={ride} />
+      <RideFigures ride={ride}>
+        <ElapsedTime ride={ride} />
+        <AverageCadence ride={ride} />
+      </RideFigures>
       <RideSyncNote ride={ride} />
       <RideButtons ride={ride} />
       <TrackSections ride={ride} />
