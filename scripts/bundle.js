@@ -6,6 +6,7 @@ import { isStale, root } from "./workspace.js";
 const WORKSPACE_OF_PROGRAM = {
   serve: "backend",
   region: "backend",
+  "move-database": "backend",
   ride: "tools",
   bench: "tools",
   "crash-campaign": "tools",

@@ -1,8 +1,9 @@
 import { pathToFileURL } from "node:url";
 import { buildWebIfStale } from "./buildWeb.js";
 import { bundleProgram } from "./bundle.js";
-import { installWhatIsMissing } from "./workspace.js";
+import { installWhatIsMissing, loadSettings } from "./workspace.js";
 
 installWhatIsMissing();
 await buildWebIfStale();
+loadSettings();
 await import(pathToFileURL(await bundleProgram("serve")));

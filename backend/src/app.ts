@@ -1,8 +1,8 @@
+import rateLimit from "@fastify/rate-limit";
 import type { SyncRepository } from "@ride-tracker/core/sync-server";
 import Fastify, { type RouteOptions } from "fastify";
 import {
   serializerCompiler,
-  validatorCompiler,
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
 import type { Config } from "./config/config";
@@ -10,8 +10,11 @@ import type { Context } from "./context";
 import { CONTROLLERS } from "./controller";
 import type { App } from "./controller/types";
 import type { Db } from "./database/tables";
+import { limitBodies } from "./http/bodyBudget";
 import { answerError, describeError, notFound } from "./http/errors";
+import { FairShare } from "./http/fairShare";
 import { setUpHeaders } from "./http/headers";
+import { validatorCompiler } from "./http/validation";
 import { serveWebApp } from "./http/webApp";
 import { keepFirstSecret } from "./repository/server";
 import { PostgresSyncRepository } from "./repository/sync";
@@ -40,10 +43,12 @@ function addApi(api: App, context: Context): void {
   api.addHook("onRoute", (route) => {
     if (route.method !== "HEAD") api.apiRoutes.push(route);
   });
-  api.addHook("onRequest", async (request, reply) => {
-    reply.header("cache-control", "no-store");
-    await guard(context, request);
-  });
+  api.addHook(
+    "onRequest",
+    async (_request, reply) => void reply.header("cache-control", "no-store"),
+  );
+  api.addHook("onRequest", guard(api, context));
+  limitBodies(api);
   for (const controller of CONTROLLERS)
     api.register(async (scope: App) => controller(scope, context));
 }
@@ -62,6 +67,7 @@ export async function buildApp({
       serializers: { err: describeError },
     },
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: 16 * 1024,
     connectionTimeout: IDLE_CONNECTION_MS,
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -69,6 +75,7 @@ export async function buildApp({
     config,
     db,
     syncRepository,
+    fairShare: new FairShare(),
     now,
     secret: config.secret ?? (await keepFirstSecret(db, randomToken())),
     publicUrl: () => config.publicUrl ?? app.listeningOrigin,
@@ -76,6 +83,7 @@ export async function buildApp({
   app.decorate("context", context);
   app.decorate("apiRoutes", []);
   app.decorateRequest("userId", "");
+  app.decorateRequest("sessionId", "");
   app.decorateRequest("protocolVersion", 0);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -83,6 +91,7 @@ export async function buildApp({
   app.setNotFoundHandler(() => {
     throw notFound();
   });
+  await app.register(rateLimit, { global: false });
   await setUpHeaders(app, config);
   await serveWebApp(app, config);
   await app.register(async (api: App) => addApi(api, context));

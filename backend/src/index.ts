@@ -7,4 +7,4 @@ export type { Db } from "./database/tables";
 export { injectTransport } from "./http/injectTransport";
 export { signInAs } from "./service/sessions";
 export { PostgresSyncRepository } from "./repository/sync";
-export { createSyncService, inflateAtMost } from "./service/sync";
+export { inflateAtMost } from "./service/sync";

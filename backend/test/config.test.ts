@@ -8,7 +8,7 @@ test("by default the server is private and keeps its data outside the installed 
   expect(config).toMatchObject({
     host: "127.0.0.1",
     port: 3000,
-    trustedProxies: [],
+    trustedProxies: ["127.0.0.1", "::1"],
     providers: [],
   });
   expect(config.dataDir).toMatch(/\.bike-ride-tracker$/);

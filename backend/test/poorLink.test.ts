@@ -10,8 +10,10 @@ import {
   syncOnce,
 } from "@ride-tracker/core/sync";
 import { MAX_UPLOADS, UPLOAD_LIFE_MS } from "@ride-tracker/core/sync-server";
+import { fitFile } from "@ride-tracker/core/testing/fitFiles";
+import { sensorRide } from "@ride-tracker/core/testing/rides";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
-import { fitBytes, saveRide } from "@ride-tracker/core/testing/syncing";
+import { saveRide } from "@ride-tracker/core/testing/syncing";
 import { TcpProxy } from "@ride-tracker/tools/tcpProxy";
 import { randomUUID } from "node:crypto";
 import { beforeAll, expect, onTestFinished, test, vi } from "vitest";
@@ -74,7 +76,7 @@ test("over connections that die after 24 kB, a 10-hour ride goes up and comes do
 test("a FIT original follows its ride", async () => {
   const { api } = await riderBehindProxy({});
   const [first, second] = [await openTestStore(), await openTestStore()];
-  const original = fitBytes(148_000);
+  const original = fitFile(sensorRide(7000));
   const id = await saveRide(first, { original });
   for (const store of [first, second]) await syncOnce(store, api);
   expect(

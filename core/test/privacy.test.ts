@@ -172,6 +172,10 @@ test("figures are rounded, the distance at a point that differs by account", () 
 });
 
 test("the day is the rider's own", () => {
-  expect(publicDay("2025-06-15T01:30:00.000Z", -122.4)).toBe("2025-06-14");
-  expect(publicDay("2025-06-14T20:30:00.000Z", 151.2)).toBe("2025-06-15");
+  expect(publicDay("2025-06-15T01:30:00.000Z", "America/Los_Angeles")).toBe(
+    "2025-06-14",
+  );
+  expect(publicDay("2025-06-14T20:30:00.000Z", "Australia/Sydney")).toBe(
+    "2025-06-15",
+  );
 });

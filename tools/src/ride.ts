@@ -1,4 +1,6 @@
 import { Command } from "commander";
+import { exportCommand } from "./commands/export";
+import { importCommand } from "./commands/import";
 import { inspectCommand } from "./commands/inspect";
 import { listCommand } from "./commands/list";
 import { replayCommand } from "./commands/replay";
@@ -10,6 +12,8 @@ const program = new Command("ride").description(
 );
 program.addCommand(inspectCommand);
 program.addCommand(replayCommand);
+program.addCommand(importCommand);
+program.addCommand(exportCommand);
 program.addCommand(listCommand);
 program.addCommand(syncCommand);
 

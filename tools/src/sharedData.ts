@@ -13,3 +13,9 @@ export function realRideFiles(extension: ".fit" | ".gpx"): string[] {
     .filter((name) => name.toLowerCase().endsWith(extension))
     .map((name) => join(RIDES_DIR, name));
 }
+
+/** A small OpenStreetMap extract, and a place in it. */
+export function realRegion(): { file: string; start: [number, number] } | null {
+  const file = join(RIDES_DIR, "../osm/north-bayreuth.osm.pbf");
+  return existsSync(file) ? { file, start: [50.02, 11.5] } : null;
+}

@@ -6,7 +6,7 @@ import { complaintOf, ride } from "./support/ride";
 
 const files = Object.entries(HARD_RIDES);
 
-describe.skipIf(files.length === 0).concurrent.each(["inspect", "replay"])(
+describe.skipIf(files.length === 0).each(["inspect", "replay"])(
   "ride %s",
   (command) => {
     test.each(files)("%s", (name, ranges) =>

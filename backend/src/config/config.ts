@@ -20,6 +20,10 @@ export interface Config {
   smtp?: { url: string; from: string; requireTLS: boolean };
   /** Addresses whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
+  /** Who may make an account: addresses, and domains with their `@`. Without it, anyone. */
+  allowedEmails?: string[];
+  /** Of one account's records and ride files. */
+  quotaBytes: number;
   providers: ProviderConfig[];
   /** A MapLibre style that replaces the plain base map. */
   mapStyleUrl?: string;
@@ -34,6 +38,7 @@ const isProxyRange = (text: string): boolean =>
   (ipaddr.isValidCIDR(text) && ipaddr.parseCIDR(text)[1] > 0);
 
 const PORT_RULE = "must be a whole number from 0 to 65535";
+const QUOTA_RULE = "must be a number of megabytes";
 const ORIGIN_RULE =
   "must be an address with no path, like https://rides.example.org";
 
@@ -71,7 +76,28 @@ const settingsSchema = z.object({
       (entries) => entries.every(isProxyRange),
       "must list the proxy's own addresses or ranges, like 127.0.0.1,10.0.0.0/8",
     )
-    .default([]),
+    .default(["127.0.0.1", "::1"]),
+  ALLOWED_EMAILS: z
+    .string()
+    .toLowerCase()
+    .transform((list) =>
+      list
+        .split(/[\s,;]+/)
+        .filter(Boolean)
+        .map((entry) => (entry.includes("@") ? entry : `@${entry}`)),
+    )
+    .refine(
+      (entries) =>
+        entries.every(
+          (entry) => z.email().safeParse(entry.replace(/^@/, "any@")).success,
+        ),
+      "must list addresses or domains, like me@example.org,club.example",
+    )
+    .optional(),
+  ACCOUNT_QUOTA_MB: z.coerce
+    .number(QUOTA_RULE)
+    .positive(QUOTA_RULE)
+    .default(10_000),
 });
 
 function isLoopback(host: string): boolean {
@@ -120,6 +146,8 @@ export function readConfig(env: Environment): Config {
           }
         : undefined,
     trustedProxies: settings.TRUST_PROXY,
+    allowedEmails: settings.ALLOWED_EMAILS,
+    quotaBytes: settings.ACCOUNT_QUOTA_MB * 1e6,
     providers: readProviders(env),
     mapStyleUrl: settings.MAP_STYLE_URL,
   };

@@ -17,7 +17,7 @@ export const SIGN_IN_ROUTE = {
   bodyLimit: 16 * 1024,
   config: {
     public: true,
-    rateLimit: { name: "auth", max: 1200, windowSec: 60 },
+    rate: { name: "auth", max: 1200, windowSec: 60 },
   },
 };
 

@@ -8,15 +8,15 @@ import {
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Context } from "../context";
-import { bodyBudget } from "../http/bodyBudget";
 import { notFound } from "../http/errors";
 import { deleteMedia, findMedia } from "../repository/media";
+import { callerOf } from "../security/guard";
 import { storeMedia } from "../service/media";
 import type { App } from "./types";
 
 const FORM_MAX_BYTES = MEDIA_MAX_BYTES + 64 * 1024;
 const params = z.object({ id: uuid });
-const rateLimit = { name: "media", max: 300, windowSec: 60 };
+const rate = { name: "media", max: 300, windowSec: 60 };
 
 const tooLarge = (): Refusal =>
   new Refusal(
@@ -44,12 +44,18 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   );
 }
 
-function sendImage(
+/** In its caller's turn, like the sync routes. */
+async function sendImage(
+  { db, fairShare }: Context,
   reply: FastifyReply,
-  bytes: Buffer | undefined,
-): FastifyReply {
+  match: Parameters<typeof findMedia>[1],
+): Promise<Buffer> {
+  const bytes = await fairShare.serve(callerOf(reply.request), "media", () =>
+    findMedia(db, match),
+  );
   if (!bytes) throw notFound();
-  return reply.type("image/jpeg").send(bytes);
+  reply.type("image/jpeg");
+  return bytes;
 }
 
 export async function mediaController(
@@ -69,40 +75,45 @@ export async function mediaController(
   app.post(
     "/media",
     {
-      config: { rateLimit: { name: "uploads", max: 120, windowSec: 3600 } },
+      config: { rate: { name: "uploads", max: 120, windowSec: 3600 } },
       bodyLimit: FORM_MAX_BYTES,
-      onRequest: bodyBudget(),
       schema: {
         summary: "Stores a poster or a background.",
         description:
-          "The body is a multipart form with one JPEG, PNG or WebP file. It is stored as a JPEG without metadata. Only the account can fetch `url`, unless `shared` is true.",
-        querystring: z.object({ shared: z.enum(["true", "false"]).optional() }),
+          "The body is a multipart form with one JPEG, PNG or WebP file. It is stored as a JPEG without metadata. Only the account can fetch `url`, unless `shared` is true. It is deleted with the ride that `rideId` names.",
+        querystring: z.object({
+          shared: z.enum(["true", "false"]).optional(),
+          rideId: uuid.optional(),
+        }),
         response: { 200: mediaReplySchema },
       },
     },
-    async (request) =>
-      storeMedia(
-        context,
-        request.userId,
-        await readUpload(request),
-        request.query.shared === "true",
-      ),
+    async (request) => {
+      const { userId, query } = request;
+      const upload = await readUpload(request);
+      return context.fairShare.serve(userId, "media", () =>
+        storeMedia(context, userId, upload, {
+          shared: query.shared === "true",
+          rideId: query.rideId,
+        }),
+      );
+    },
   );
 
   app.get(
     "/media/:id",
     {
-      config: { rateLimit },
+      config: { rate },
       schema: { summary: "One of the account's images, as a JPEG.", params },
     },
     async ({ userId, params }, reply) =>
-      sendImage(reply, await findMedia(db, { id: params.id, user_id: userId })),
+      sendImage(context, reply, { id: params.id, user_id: userId }),
   );
 
   app.delete(
     "/media/:id",
     {
-      config: { rateLimit },
+      config: { rate },
       schema: {
         summary: "Deletes one of the account's images, and so ends its link.",
         params,
@@ -118,10 +129,10 @@ export async function mediaController(
   app.get(
     "/p/:id",
     {
-      config: { public: true, rateLimit },
+      config: { public: true, rate },
       schema: { summary: "An image that its owner shared, as a JPEG.", params },
     },
     async ({ params }, reply) =>
-      sendImage(reply, await findMedia(db, { id: params.id, shared: true })),
+      sendImage(context, reply, { id: params.id, shared: true }),
   );
 }

@@ -16,12 +16,13 @@ import {
   type LinkPreview,
 } from "../http/webPage";
 import { translatorFor } from "../i18n";
+import { callerOf } from "../security/guard";
 import { readPublicProfile, readSharedRide } from "../service/publicPages";
 import type { App } from "./types";
 
 const config = {
   public: true,
-  rateLimit: { name: "pages", max: 300, windowSec: 60 },
+  rate: { name: "pages", max: 300, windowSec: 60 },
 };
 const description =
   "A browser gets the web viewer, with link-preview tags, instead. Private, deleted and unknown are the same 404.";
@@ -29,10 +30,15 @@ const description =
 export function publicPagesController(app: App, context: Context): void {
   async function answer<T>(
     reply: FastifyReply,
-    found: T | undefined,
+    read: () => Promise<T | undefined>,
     preview: (found: T, t: TFunction) => LinkPreview,
   ): Promise<T> {
     const { request } = reply;
+    const found = await context.fairShare.serve(
+      callerOf(request),
+      "pages",
+      read,
+    );
     reply.header("vary", "accept, accept-language");
     if (!wantsPage(request, context.config)) {
       if (!found) throw notFound();
@@ -63,7 +69,7 @@ export function publicPagesController(app: App, context: Context): void {
     async ({ params, query }, reply) =>
       answer(
         reply,
-        await readPublicProfile(context, params.name, query.page),
+        () => readPublicProfile(context, params.name, query.page),
         (profile, t) => ({
           title: profile.displayName,
           description: t("preview.profile", {
@@ -90,10 +96,11 @@ export function publicPagesController(app: App, context: Context): void {
     async ({ params }, reply) =>
       answer(
         reply,
-        await readSharedRide(context, params.id),
+        () => readSharedRide(context, params.id),
         ({ id, name, distanceM, rider }, t) => ({
           title: name,
           description: t(rider ? "preview.rideBy" : "preview.ride", {
+            context: distanceM === 0 ? "short" : undefined,
             km: distanceM / 1000,
             name: rider?.displayName,
           }),

@@ -21,12 +21,16 @@ import type { App } from "./types";
 const MAX_PLANS_AT_ONCE = 8;
 const TILE_MAX_AGE_SEC = 24 * 3600;
 
-function addPlanning(app: App, installed: InstalledRegion): void {
+function addPlanning(
+  app: App,
+  { fairShare }: Context,
+  installed: InstalledRegion,
+): void {
   let plansRunning = 0;
   app.post(
     "/route",
     {
-      config: { rateLimit: { name: "route", max: 120, windowSec: 60 } },
+      config: { rate: { name: "route", max: 120, windowSec: 60 } },
       bodyLimit: 64 * 1024,
       schema: {
         summary: "Plans a route on the installed region and analyses it.",
@@ -35,37 +39,41 @@ function addPlanning(app: App, installed: InstalledRegion): void {
         response: { 200: plannedRouteSchema },
       },
     },
-    async ({ body }) => {
+    async ({ body, userId }) => {
       const { engine, region } = await installed.forRouting();
       if (plansRunning >= MAX_PLANS_AT_ONCE)
         throw new Refusal(429, "planner_busy", "The planner is busy.", 2);
       plansRunning++;
-      return planRoute(engine, region.bounds, body).finally(
-        () => plansRunning--,
-      );
+      return fairShare
+        .serve(userId, "route", () => planRoute(engine, region.bounds, body))
+        .finally(() => plansRunning--);
     },
   );
 }
 
 function addSearch(
   app: App,
-  { db }: Context,
+  { db, fairShare }: Context,
   installed: InstalledRegion,
 ): void {
   app.get(
     "/geocode",
     {
-      config: { rateLimit: { name: "geocode", max: 240, windowSec: 60 } },
+      config: { rate: { name: "geocode", max: 240, windowSec: 60 } },
       schema: {
         summary: "Suggests addresses, streets and places, nearest first.",
         querystring: geocodeQuerySchema,
         response: { 200: geocodeReplySchema },
       },
     },
-    async ({ query }) => {
+    async ({ query, userId }) => {
       const [west, south, east, north] = (await installed.forSearch()).bounds;
       const { q, lat = (south + north) / 2, lon = (west + east) / 2 } = query;
-      return { results: await suggestPlaces(db, q, { lat, lon }) };
+      return {
+        results: await fairShare.serve(userId, "search", () =>
+          suggestPlaces(db, q, { lat, lon }),
+        ),
+      };
     },
   );
 }
@@ -75,12 +83,12 @@ function addBaseMap(
   { config }: Context,
   installed: InstalledRegion,
 ): void {
-  const rateLimit = { name: "map", max: 1200, windowSec: 60 };
+  const rate = { name: "map", max: 1200, windowSec: 60 };
   const whole = z.coerce.number().int().min(0);
   app.get(
     "/map",
     {
-      config: { public: true, rateLimit },
+      config: { public: true, rate },
       schema: {
         summary: "Says what the base map is drawn from.",
         response: { 200: mapInfoSchema },
@@ -96,7 +104,7 @@ function addBaseMap(
   app.get(
     "/tiles/:z/:x/:y",
     {
-      config: { public: true, rateLimit },
+      config: { public: true, rate },
       schema: {
         summary: "A tile of the base map.",
         description:
@@ -124,7 +132,7 @@ export async function regionController(
   const { config, db } = context;
   const installed = new InstalledRegion(config.dataDir, db, logError);
   app.addHook("onClose", () => installed.close());
-  addPlanning(app, installed);
+  addPlanning(app, context, installed);
   addSearch(app, context, installed);
   addBaseMap(app, context, installed);
   // Starts loading the address index, so that the first search need not wait for it.

@@ -21,7 +21,7 @@ import type { App } from "./types";
 // Lower than for other sign-in routes, because these call the provider.
 const config = {
   public: true,
-  rateLimit: { name: "social", max: 60, windowSec: 60 },
+  rate: { name: "social", max: 60, windowSec: 60 },
 };
 const params = z.object({ provider: z.string() });
 

@@ -9,11 +9,15 @@ import {
   replyWith,
   SYNC_ENDPOINTS,
   type Slice,
+  type SyncEndpoint,
+  type SyncService,
 } from "@ride-tracker/core/sync-server";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Context } from "../context";
-import { bodyBudget } from "../http/bodyBudget";
-import { BYTES_TYPE, readBytes } from "../http/byteBodies";
+import { BYTES_TYPE, JSON_TYPE, readBytes } from "../http/byteBodies";
+import { BINARY_DISCOUNT, noteWork } from "../http/fairShare";
+import { parseJsonBody, validatorCompiler } from "../http/validation";
 import type { RateLimit } from "../security/rateLimit";
 import { DERIVED_FIELDS } from "../service/derivedFields";
 import { createSyncService } from "../service/sync";
@@ -31,10 +35,60 @@ const DOWNLOAD_RATE_LIMIT: RateLimit = {
   windowSec: 60,
 };
 
+/** JSON is read as bytes too, so that it is parsed only in its sender's turn. */
+function bodyFor(
+  { body, maxBytes }: SyncEndpoint,
+  { body: bytes, headers }: FastifyRequest,
+): unknown {
+  if (!body && !maxBytes) return undefined;
+  const type = body ? JSON_TYPE : BYTES_TYPE;
+  if (
+    !(bytes instanceof Buffer) ||
+    !headers["content-type"]?.toLowerCase().startsWith(type)
+  )
+    throw new Refusal(415, "unsupported_type", `The body must be ${type}.`);
+  noteWork(body ? bytes.length : bytes.length / BINARY_DISCOUNT);
+  return body ? parseJsonBody(body, bytes) : bytes;
+}
+
+async function answer(
+  context: Context,
+  service: SyncService,
+  endpoint: SyncEndpoint,
+  reply: FastifyReply,
+): Promise<string | Uint8Array> {
+  const { userId, protocolVersion, params, query, headers } = reply.request;
+  const range = rangeOf(headers.range);
+  const input = {
+    id: (params as { id: string }).id,
+    query,
+    body: bodyFor(endpoint, reply.request),
+    range,
+  };
+  const result = await endpoint.handle(
+    service.accountOf(userId, protocolVersion),
+    input,
+  );
+  if (!endpoint.reply) {
+    const { status, contentRange, body } = replyWith(result as Slice, range);
+    if (contentRange) reply.header("content-range", contentRange);
+    reply.status(status);
+    return body;
+  }
+  // The app derives these figures itself, and keeps every field that it is sent.
+  const derive =
+    protocolVersion === 1 && endpoint.lists && DERIVED_FIELDS[endpoint.lists];
+  const derived = derive && {
+    records: await derive(context, userId, (result as PullReply).records),
+  };
+  reply.type(JSON_TYPE);
+  // Records were validated on the way in; checking them again would also strip derived fields.
+  return JSON.stringify({ ...result, ...derived });
+}
+
 export function syncController(app: App, context: Context): void {
-  const service = createSyncService(context.syncRepository, context.now);
-  app.addContentTypeParser(BYTES_TYPE, readBytes);
-  app.addHook("onRequest", bodyBudget());
+  const service = createSyncService(context);
+  app.addContentTypeParser([BYTES_TYPE, JSON_TYPE], readBytes);
   app.addHook(
     "onRequest",
     async (_request, reply) =>
@@ -47,7 +101,6 @@ export function syncController(app: App, context: Context): void {
       path,
       summary,
       description,
-      lists,
       query,
       body,
       maxBytes,
@@ -57,9 +110,7 @@ export function syncController(app: App, context: Context): void {
       method,
       url: path,
       config: {
-        rateLimit: path.endsWith("/track")
-          ? DOWNLOAD_RATE_LIMIT
-          : SYNC_RATE_LIMIT,
+        rate: path.endsWith("/track") ? DOWNLOAD_RATE_LIMIT : SYNC_RATE_LIMIT,
         keepsCutBody,
       },
       // A page's security headers would be a tenth of a small part, and no browser shows these replies.
@@ -73,42 +124,14 @@ export function syncController(app: App, context: Context): void {
         ...(body && { body }),
         ...(endpoint.reply && { response: { 200: endpoint.reply } }),
       },
-      // Records were validated on the way in; checking them again would also strip derived fields.
-      serializerCompiler: () => JSON.stringify,
-      async handler(
-        { userId, protocolVersion, params, query, body, headers },
-        reply,
-      ) {
-        if (maxBytes && !(body instanceof Uint8Array))
-          throw new Refusal(
-            415,
-            "unsupported_type",
-            `An upload must be ${BYTES_TYPE}.`,
-          );
-        const range = rangeOf(headers.range);
-        const { id } = params as { id: string };
-        const answer = await endpoint.handle(
-          service.accountOf(userId, protocolVersion),
-          { id, query, body, range },
-        );
-        if (!endpoint.reply) {
-          const {
-            status,
-            contentRange,
-            body: bytes,
-          } = replyWith(answer as Slice, range);
-          if (contentRange) reply.header("content-range", contentRange);
-          reply.status(status);
-          return bytes;
-        }
-        // The app derives these figures itself, and keeps every field that it is sent.
-        const derive = protocolVersion === 1 && lists && DERIVED_FIELDS[lists];
-        if (!derive) return answer;
-        return {
-          ...answer,
-          records: await derive(context, userId, (answer as PullReply).records),
-        };
-      },
+      validatorCompiler: (route) =>
+        route.httpPart === "body"
+          ? () => true
+          : validatorCompiler(route as never),
+      handler: ({ userId }, reply) =>
+        context.fairShare.serve(userId, "sync", () =>
+          answer(context, service, endpoint, reply),
+        ),
     });
   }
 }

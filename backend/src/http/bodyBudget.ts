@@ -1,41 +1,64 @@
-import { Refusal } from "@ride-tracker/core/contract";
-import type { onRequestAsyncHookHandler } from "fastify";
+import { MAX_PUSH_BYTES, Refusal } from "@ride-tracker/core/contract";
+import type { FastifyInstance, FastifyReply } from "fastify";
+import { callerOf } from "../security/guard";
 
 const MIB = 1024 * 1024;
 const BODY_BUDGET_BYTES = 256 * MIB;
-/** So that one account's slow uploads cannot keep the others out. */
-const ACCOUNT_BODY_BUDGET_BYTES = 64 * MIB;
+/** So that one caller's slow transfers cannot keep the others out. */
+const CALLER_BODY_BUDGET_BYTES = 64 * MIB;
+/** A smaller reply fits the system's own buffer. */
+const SMALL_REPLY_BYTES = 64 * 1024;
 const RETRY_AFTER_SEC = 30;
 
-/** A hook that caps the memory which bodies being received hold, by turning requests away unread. */
-export function bodyBudget(): onRequestAsyncHookHandler {
-  const heldByAccount = new Map<string, number>();
+/** Caps the memory held by bodies that are being received or sent, by turning requests away. */
+export function limitBodies(app: FastifyInstance): void {
+  const heldByCaller = new Map<string, number>();
   let heldInAll = 0;
-  const hold = (userId: string, bytes: number): void => {
+  const add = (caller: string, bytes: number): void => {
     heldInAll += bytes;
-    const held = (heldByAccount.get(userId) ?? 0) + bytes;
-    if (held > 0) heldByAccount.set(userId, held);
-    else heldByAccount.delete(userId);
+    const held = (heldByCaller.get(caller) ?? 0) + bytes;
+    if (held > 0) heldByCaller.set(caller, held);
+    else heldByCaller.delete(caller);
   };
-
-  return async ({ method, headers, routeOptions, userId, raw }, reply) => {
-    if (method === "GET" || raw.destroyed) return;
-    const bytes = Math.min(
-      Number(headers["content-length"] ?? Infinity),
-      routeOptions.bodyLimit,
-    );
+  const hold = ({ request, raw }: FastifyReply, bytes: number): void => {
+    if (raw.destroyed) return;
+    const caller = callerOf(request);
     if (
       heldInAll + bytes > BODY_BUDGET_BYTES ||
-      (heldByAccount.get(userId) ?? 0) + bytes > ACCOUNT_BODY_BUDGET_BYTES
-    ) {
+      (heldByCaller.get(caller) ?? 0) + bytes > CALLER_BODY_BUDGET_BYTES
+    )
       throw new Refusal(
         429,
         "rate_limited",
-        "Too many uploads are under way. Try again shortly.",
+        "Too many transfers are under way. Try again shortly.",
         RETRY_AFTER_SEC,
       );
-    }
-    hold(userId, bytes);
-    reply.raw.once("close", () => hold(userId, -bytes));
+    add(caller, bytes);
+    raw.once("close", () => add(caller, -bytes));
   };
+
+  app.addHook(
+    "onRequest",
+    async ({ method, headers, routeOptions, raw }, reply) => {
+      if (method === "GET" || raw.destroyed) return;
+      hold(
+        reply,
+        Math.min(
+          Number(headers["content-length"] ?? Infinity),
+          routeOptions.bodyLimit,
+        ),
+      );
+    },
+  );
+  app.addHook("onSend", async ({ method, headers, raw }, reply, payload) => {
+    // Keeping the connection would mean reading all of a refused body.
+    if (
+      !raw.complete &&
+      Number(headers["content-length"] ?? Infinity) > MAX_PUSH_BYTES &&
+      method !== "GET"
+    )
+      reply.header("connection", "close");
+    const { length = 0 } = (payload ?? {}) as { length?: number };
+    if (method === "GET" && length > SMALL_REPLY_BYTES) hold(reply, length);
+  });
 }

@@ -10,6 +10,7 @@ declare module "fastify" {
 }
 
 export const BYTES_TYPE = "application/octet-stream";
+export const JSON_TYPE = "application/json";
 
 /** Fastify's own parser would drop a cut body, and a poor link would have to send it all again. */
 export function readBytes(

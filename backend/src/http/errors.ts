@@ -11,27 +11,8 @@ export function notFound(): Refusal {
   return new Refusal(404, "not_found", "There is nothing at this address.");
 }
 
-/** Some of a schema's messages are keys for the app's translations, like `notAnEmail`. */
-function inWords(message = ""): string {
-  return /^\w+$/.test(message)
-    ? message.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
-    : message;
-}
-
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  const [issue] = error.validation ?? [];
-  if (issue) {
-    const field = `${error.validationContext}${issue.instancePath}`.replace(
-      /\/$/,
-      "",
-    );
-    return new Refusal(
-      400,
-      "invalid_request",
-      `The request's ${field} is not valid: ${inWords(issue.message)}.`,
-    );
-  }
   const status = error.statusCode ?? 500;
   return status >= 400 && status < 500
     ? new Refusal(

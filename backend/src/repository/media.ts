@@ -1,8 +1,10 @@
 import { sql, type Generated } from "kysely";
 import type { Db } from "../database/tables";
+import { BINARY_DISCOUNT, noteWork } from "../http/fairShare";
 
 export interface NewMedia {
   user_id: string;
+  ride_id: string | null;
   checksum: string;
   shared: boolean;
   bytes: Buffer;
@@ -22,11 +24,24 @@ export async function insertMedia(db: Db, media: NewMedia): Promise<string> {
     .onConflict((conflict) =>
       conflict
         .columns(["user_id", "checksum", "shared"])
-        .doUpdateSet({ shared: media.shared }),
+        .doUpdateSet({ ride_id: media.ride_id }),
     )
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
+}
+
+export async function isRideDeleted(
+  db: Db,
+  userId: string,
+  rideId: string,
+): Promise<boolean> {
+  const ride = await db
+    .selectFrom("records")
+    .select("deleted")
+    .where(({ and }) => and({ user_id: userId, kind: "ride", id: rideId }))
+    .executeTakeFirst();
+  return ride?.deleted ?? false;
 }
 
 export function mediaUsage(
@@ -52,6 +67,7 @@ export async function findMedia(
     .select("bytes")
     .where(({ and }) => and(match))
     .executeTakeFirst();
+  noteWork((media?.bytes.length ?? 0) / BINARY_DISCOUNT);
   return media?.bytes;
 }
 

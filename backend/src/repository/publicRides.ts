@@ -16,6 +16,8 @@ export interface PublishedRide {
     Ride,
     "name" | "startedAt" | "distanceM" | "movingSec" | "ascentM"
   >;
+  /** Of its record. */
+  bytes: number;
   /** `null` until the ride's first view. */
   outline: Outline | null;
 }
@@ -33,7 +35,7 @@ async function selectPublished(
   // Ids are unique per account only. A link stays with the first to use it, even once deleted.
   const { rows } = await sql<PublishedRide>`
     SELECT ride.id, ride.user_id AS "userId", users.privacy_secret AS "privacySecret",
-      ride.body - 'splits' AS ride, ride_outlines.outline
+      ride.body - 'splits' AS ride, ride.bytes, ride_outlines.outline
     FROM records ride
     JOIN users ON users.id = ride.user_id
     JOIN ride_files track ON (track.user_id, track.ride_id, track.type) = (ride.user_id, ride.id, 'track')

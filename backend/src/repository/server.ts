@@ -35,7 +35,16 @@ const EXPIRING_TABLES = [
   "uploads",
 ] as const;
 
+/** A phone whose last commit is older only compares its records once, as after a restore. */
+const COMMITS_KEPT = 50_000;
+
 export async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
+  await sql`
+    DELETE FROM sync_commits USING (
+      SELECT id, (SELECT max(seq) FROM sync_commits WHERE user_id = users.id) AS newest FROM users
+    ) AS account WHERE user_id = account.id AND seq < newest - ${COMMITS_KEPT}`.execute(
+    db,
+  );
   for (const table of EXPIRING_TABLES)
     await db.deleteFrom(table).where("expires_at", "<=", now).execute();
 }

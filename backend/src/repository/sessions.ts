@@ -72,3 +72,16 @@ export async function deleteSession(
     .where("key_hash", "=", keyHash)
     .execute();
 }
+
+export async function deleteOtherSessions(
+  db: Db,
+  userId: string,
+  keptId: string,
+): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom("sessions")
+    .where("user_id", "=", userId)
+    .where("id", "<>", keptId)
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}

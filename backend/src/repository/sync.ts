@@ -1,10 +1,13 @@
 import {
   KIND_NAMES,
   MAX_PAGE_BYTES,
+  MAX_PUSH_BYTES,
   MAX_UPLOAD_BYTES,
+  Refusal,
   type KindName,
   type SyncRecord,
 } from "@ride-tracker/core/contract";
+import { sum } from "@ride-tracker/core/numbers";
 import type { RideFileType } from "@ride-tracker/core/store";
 import type {
   AccountTransaction,
@@ -16,12 +19,13 @@ import type {
   PageRow,
   Slice,
   SyncRepository,
-  Write,
 } from "@ride-tracker/core/sync-server";
 import { sql, type Generated, type JSONColumnType } from "kysely";
 import type { Db } from "../database/tables";
-import { deleteUploads, uploadsOf } from "./uploads";
-import { withAccountLocked } from "./users";
+import { BINARY_DISCOUNT, noteWork } from "../http/fairShare";
+import { insertFiles, writeRecords } from "./syncWrite";
+import { uploadsOf } from "./uploads";
+import { storedBytesOf, withAccountLocked } from "./users";
 
 declare module "../database/tables" {
   interface Tables {
@@ -72,23 +76,45 @@ const FILE_TYPES = sql<RideFileType[]>`ARRAY(
   WHERE user_id = records.user_id AND ride_id = records.id AND records.kind = 'ride'
 )`.as("files");
 
-function findRecords(
+/** Refuses more than one request could have written at once. A phone then asks for half as many. */
+async function findRecords(
   db: Db,
   userId: string,
   kind: KindName,
   ids: string[],
 ): Promise<HeldRecord[]> {
-  return db
+  const fits = sql`sum(bytes) OVER () <= ${2 * MAX_PUSH_BYTES}::int OR count(*) OVER () = 1`;
+  const rows = await db
     .selectFrom("records")
-    .select(["body as record", "merged_edits as mergedEdits", FILE_TYPES])
+    .select([
+      sql<SyncRecord>`CASE WHEN ${fits} THEN body END`.as("record"),
+      "bytes",
+      "merged_edits as mergedEdits",
+      FILE_TYPES,
+    ])
     .where("user_id", "=", userId)
     .where("kind", "=", kind)
     .where("id", "=", sql<string>`ANY(${ids})`)
     .execute();
+  if (rows.some(({ record }) => !record))
+    throw new Refusal(
+      413,
+      "too_large",
+      "These records are too large to change at once.",
+    );
+  return counted(rows).map(({ bytes, ...held }) => held);
+}
+
+function counted<Row extends { bytes: number }>(rows: Row[]): Row[] {
+  noteWork(sum(rows.map(({ bytes }) => bytes)));
+  return rows;
 }
 
 export class PostgresSyncRepository implements SyncRepository {
-  constructor(private readonly db: Db) {}
+  constructor(
+    private readonly db: Db,
+    private readonly storeFiles = insertFiles,
+  ) {}
 
   transaction<T>(
     userId: string,
@@ -97,9 +123,10 @@ export class PostgresSyncRepository implements SyncRepository {
     return withAccountLocked(this.db, userId, (tx) =>
       work({
         ...uploadsOf(tx, userId),
+        storedBytes: () => storedBytesOf(tx, userId),
         log: (asked) => readLog(tx, userId, asked),
         find: (kind, ids) => findRecords(tx, userId, kind, ids),
-        write: (write) => this.write(tx, userId, write),
+        write: (write) => writeRecords(tx, userId, write, this.storeFiles),
       }),
     );
   }
@@ -132,29 +159,32 @@ export class PostgresSyncRepository implements SyncRepository {
       ) AS candidates WHERE bytes_before <= ${maxBytes} ORDER BY seq`.execute(
       this.db,
     );
-    return rows;
+    return counted(rows);
   }
 
-  pageById(
+  async pageById(
     userId: string,
     kind: KindName,
     after: string,
     limit: number,
   ): ReturnType<SyncRepository["pageById"]> {
-    const id = sql<string>`id COLLATE "C"`;
+    type Row = PageRow & { files: RideFileType[]; candidates: number };
     // A fingerprint leaves out the lists, which are most of a record.
-    const withoutLists = sql<SyncRecord>`(
-      SELECT jsonb_object_agg(key, value) FROM jsonb_each(body) WHERE jsonb_typeof(value) <> 'array'
-    )`;
-    return this.db
-      .selectFrom("records")
-      .select(["seq", withoutLists.as("record"), FILE_TYPES])
-      .where("user_id", "=", userId)
-      .where("kind", "=", kind)
-      .where(id, ">", after)
-      .orderBy(id)
-      .limit(limit)
-      .execute();
+    const { rows } = await sql<Row>`
+      SELECT seq, bytes, candidates, ${FILE_TYPES},
+        (SELECT jsonb_object_agg(key, value) FROM jsonb_each(body) WHERE jsonb_typeof(value) <> 'array') AS record
+      FROM (
+        SELECT *, sum(bytes) OVER (ORDER BY id COLLATE "C") - bytes AS bytes_before, count(*) OVER () AS candidates FROM (
+          SELECT * FROM records WHERE user_id = ${userId} AND kind = ${kind} AND id COLLATE "C" > ${after}
+          ORDER BY id COLLATE "C" LIMIT ${limit}
+        ) AS next
+      ) AS records WHERE bytes_before <= ${MAX_PAGE_BYTES} ORDER BY id COLLATE "C"`.execute(
+      this.db,
+    );
+    return {
+      rows: counted(rows),
+      more: rows.length === limit || rows.length < (rows[0]?.candidates ?? 0),
+    };
   }
 
   async record(
@@ -182,65 +212,7 @@ export class PostgresSyncRepository implements SyncRepository {
       .where("ride_id", "=", rideId)
       .where("type", "=", type)
       .executeTakeFirst();
+    noteWork((row?.total ?? 0) / BINARY_DISCOUNT);
     return row ?? null;
-  }
-
-  protected async insertFiles(
-    tx: Db,
-    userId: string,
-    files: Write["files"],
-  ): Promise<void> {
-    const rows = files.map(({ rideId, type, bytes }) => ({
-      user_id: userId,
-      ride_id: rideId,
-      type,
-      bytes,
-    }));
-    await tx.insertInto("ride_files").values(rows).execute();
-  }
-
-  private async write(
-    tx: Db,
-    userId: string,
-    { kind, rows, files, commit }: Write,
-  ): Promise<void> {
-    await tx
-      .with("commit", (db) =>
-        db.insertInto("sync_commits").values({ user_id: userId, ...commit }),
-      )
-      .insertInto("records")
-      .values(
-        rows.map(({ record, mergedEdits, seq }) => ({
-          user_id: userId,
-          kind,
-          id: record.id,
-          seq,
-          deleted: record.deleted,
-          body: JSON.stringify(record),
-          merged_edits: JSON.stringify(mergedEdits),
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict.columns(["user_id", "kind", "id"]).doUpdateSet(({ ref }) => ({
-          seq: ref("excluded.seq"),
-          deleted: ref("excluded.deleted"),
-          body: sql`excluded.body`,
-          merged_edits: sql`excluded.merged_edits`,
-        })),
-      )
-      .execute();
-    if (files.length > 0) await this.insertFiles(tx, userId, files);
-    const deletedIds = rows
-      .filter(({ record }) => record.deleted)
-      .map(({ record }) => record.id);
-    if (deletedIds.length === 0) return;
-    await deleteUploads(tx, userId, "record_id", deletedIds);
-    if (kind === "ride") {
-      await tx
-        .deleteFrom("ride_files")
-        .where("user_id", "=", userId)
-        .where("ride_id", "in", deletedIds)
-        .execute();
-    }
   }
 }

@@ -1,5 +1,6 @@
 import type { AccountTransaction } from "@ride-tracker/core/sync-server";
 import type { Db } from "../database/tables";
+import { BINARY_DISCOUNT, noteWork } from "../http/fairShare";
 
 declare module "../database/tables" {
   interface Tables {
@@ -36,7 +37,7 @@ export async function deleteUploads(
 export function uploadsOf(
   db: Db,
   userId: string,
-): Omit<AccountTransaction, "log" | "find" | "write"> {
+): Omit<AccountTransaction, "log" | "find" | "write" | "storedBytes"> {
   return {
     async uploads() {
       const rows = await db
@@ -89,6 +90,7 @@ export function uploadsOf(
         .where("digest", "=", digest)
         .orderBy("ends_at")
         .execute();
+      for (const { bytes } of parts) noteWork(bytes.length / BINARY_DISCOUNT);
       return parts.map(({ bytes }) => bytes);
     },
 

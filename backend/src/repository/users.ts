@@ -10,7 +10,9 @@ declare module "../database/tables" {
       created_at: Date;
       handle: string | null;
       privacy_secret: Generated<string>;
+      stored_bytes: Generated<number>;
     };
+    deleted_accounts: { id: string };
   }
 }
 
@@ -32,6 +34,36 @@ export async function findOrCreateUser(
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
+}
+
+export async function hasAccount(db: Db, email: string): Promise<boolean> {
+  return Boolean(
+    await db
+      .selectFrom("users")
+      .select("id")
+      .where("email", "=", email)
+      .executeTakeFirst(),
+  );
+}
+
+export async function wasDeleted(db: Db, id: string): Promise<boolean> {
+  return Boolean(
+    await db
+      .selectFrom("deleted_accounts")
+      .select("id")
+      .where("id", "=", id)
+      .executeTakeFirst(),
+  );
+}
+
+export async function storedBytesOf(db: Db, id: string): Promise<number> {
+  return (
+    await db
+      .selectFrom("users")
+      .select("stored_bytes")
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow()
+  ).stored_bytes;
 }
 
 export async function readAccount(
@@ -80,11 +112,17 @@ export async function claimHandle(
   }
 }
 
-/** Every other table of the account's follows by cascade. */
+/** Every other table of the account's follows by cascade. Only its id is kept, to tell its phones. */
 export async function deleteUser(db: Db, id: string): Promise<void> {
   await db
     .with("gone", (query) =>
       query.deleteFrom("users").where("id", "=", id).returning("email"),
+    )
+    .with("noted", (query) =>
+      query
+        .insertInto("deleted_accounts")
+        .values({ id })
+        .onConflict((conflict) => conflict.doNothing()),
     )
     .deleteFrom("sign_in_codes")
     .where("email", "in", ({ selectFrom }) =>

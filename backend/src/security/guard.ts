@@ -1,55 +1,57 @@
-import {
-  PROTOCOL_HEADER,
-  protocolOf,
-  Refusal,
-} from "@ride-tracker/core/contract";
-import type { FastifyRequest } from "fastify";
+import { PROTOCOL_HEADER, protocolOf } from "@ride-tracker/core/contract";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Context } from "../context";
-import { userOfAccessToken } from "../service/sessions";
-import { networkOf, spendAllowance, type RateLimit } from "./rateLimit";
+import { sessionOfAccessToken } from "../service/sessions";
+import { networkOf, tooManyRequests, type RateLimit } from "./rateLimit";
 
 declare module "fastify" {
   interface FastifyRequest {
-    /** The signed-in account. Not set on public routes. */
+    /** The signed-in account and its session. Not set on public routes. */
     userId: string;
+    sessionId: string;
     protocolVersion: number;
   }
   interface FastifyContextConfig {
     /** Every route needs an access token unless it says this. */
     public?: boolean;
-    /** Counted per account, or per network on a public route. */
-    rateLimit?: RateLimit;
+    /** Counted by each process, for each caller. */
+    rate?: RateLimit;
   }
 }
 
-async function signedInUser(
-  context: Context,
-  request: FastifyRequest,
-): Promise<string> {
-  const token = /^Bearer +(\S+)$/i.exec(
-    request.headers.authorization ?? "",
-  )?.[1];
-  const userId = token && (await userOfAccessToken(context, token));
-  if (userId) return userId;
-  throw new Refusal(
-    401,
-    "unauthorized",
-    "The access token is missing, has expired or was revoked.",
-  );
-}
+/** The account, or on a public route the network. */
+export const callerOf = ({ userId, ip }: FastifyRequest): string =>
+  userId || networkOf(ip);
 
-/** Runs before a request's body is read. */
-export async function guard(
+/** A hook that runs before a request's body is read. */
+export function guard(
+  app: FastifyInstance,
   context: Context,
-  request: FastifyRequest,
-): Promise<void> {
-  const { public: isPublic, rateLimit } = request.routeOptions.config;
-  request.protocolVersion = protocolOf(request.headers[PROTOCOL_HEADER]);
-  if (!isPublic) request.userId = await signedInUser(context, request);
-  if (rateLimit)
-    await spendAllowance(
-      context,
-      rateLimit,
-      isPublic ? networkOf(request.ip) : request.userId,
-    );
+): (request: FastifyRequest) => Promise<void> {
+  const counters = new Map<
+    string,
+    ReturnType<FastifyInstance["createRateLimit"]>
+  >();
+  return async (request) => {
+    const { public: isPublic, rate } = request.routeOptions.config;
+    request.protocolVersion = protocolOf(request.headers[PROTOCOL_HEADER]);
+    if (!isPublic) {
+      const token = /^Bearer +(\S+)$/i.exec(
+        request.headers.authorization ?? "",
+      )?.[1];
+      Object.assign(request, await sessionOfAccessToken(context, token ?? ""));
+    }
+    if (!rate) return;
+    const count =
+      counters.get(rate.name) ??
+      app.createRateLimit({
+        max: rate.max,
+        timeWindow: rate.windowSec * 1000,
+        keyGenerator: callerOf,
+      });
+    counters.set(rate.name, count);
+    const counted = await count(request);
+    if (!counted.isAllowed && counted.isExceeded)
+      throw tooManyRequests(counted.ttlInSeconds);
+  };
 }

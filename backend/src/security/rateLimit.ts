@@ -11,6 +11,16 @@ export interface RateLimit {
   windowSec: number;
 }
 
+export const tooManyRequests = (waitSec: number): Refusal =>
+  new Refusal(
+    429,
+    "rate_limited",
+    `Too many requests. Try again in ${waitSec} seconds.`,
+    waitSec,
+  );
+
+// The limits on signing in are counted in the database, so that they hold across restarts and backends.
+
 // Hashed, so that the table holds no email or network address.
 const keyOf = (
   { secret }: Context,
@@ -39,20 +49,14 @@ async function count(
 }
 
 /** Counts `cost` against `subject`, and refuses with 429 once that is more than the limit. */
-export async function spendAllowance(
+export async function checkLimit(
   context: Context,
   limit: RateLimit,
   subject: string,
   cost = 1,
 ): Promise<void> {
   const { used, waitSec } = await count(context, limit, subject, cost);
-  if (used <= limit.max) return;
-  throw new Refusal(
-    429,
-    "rate_limited",
-    `Too many requests. Try again in ${waitSec} seconds.`,
-    waitSec,
-  );
+  if (used > limit.max) throw tooManyRequests(waitSec);
 }
 
 /** True only the first time that `value` is seen within `windowSec`. */
@@ -70,7 +74,7 @@ export async function isFirstUse(
   return used === 1;
 }
 
-export function restoreAllowance(
+export function resetLimit(
   context: Context,
   limit: RateLimit,
   subject: string,

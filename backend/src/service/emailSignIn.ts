@@ -9,13 +9,9 @@ import type { Context } from "../context";
 import { translatorFor } from "../i18n";
 import { deleteCodes, insertCode, spendTry } from "../repository/signInCodes";
 import { keyedHash } from "../security/hashing";
-import {
-  restoreAllowance,
-  spendAllowance,
-  type RateLimit,
-} from "../security/rateLimit";
+import { resetLimit, checkLimit, type RateLimit } from "../security/rateLimit";
 import { sendMail } from "./mail";
-import { signInAs } from "./sessions";
+import { checkMaySignIn, signInAs } from "./sessions";
 
 const CODE_LIFETIME_MIN = 10;
 const TRIES_PER_CODE = 5;
@@ -39,9 +35,10 @@ export async function sendCode(
 ): Promise<void> {
   const { email, language, network } = request;
   const { smtp } = context.config;
-  if (smtp) await spendAllowance(context, MAILS_PER_NETWORK, network);
+  await checkMaySignIn(context, email);
+  if (smtp) await checkLimit(context, MAILS_PER_NETWORK, network);
   for (const limit of CODES_PER_ADDRESS)
-    await spendAllowance(context, limit, email);
+    await checkLimit(context, limit, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   const expiresAt = new Date(context.now() + CODE_LIFETIME_MIN * MINUTE_MS);
@@ -72,6 +69,6 @@ export async function verifyCode(
   if (!live.includes(hash) || !(await deleteCodes(db, email)).includes(hash))
     throw new Refusal(400, "wrong_code", "That code is not right.");
   for (const limit of CODES_PER_ADDRESS)
-    await restoreAllowance(context, limit, email);
+    await resetLimit(context, limit, email);
   return signInAs(context, email);
 }

@@ -1,8 +1,16 @@
+import { oneAtATime } from "@ride-tracker/core/async";
 import { Refusal } from "@ride-tracker/core/contract";
 import sharp from "sharp";
 
 const MAX_MEGAPIXELS = 50;
 const STORED_SIDE_PX = 2560;
+/** An interlaced image, and a WebP, can only be unpacked whole. */
+const MAX_INTERLACED_MEGAPIXELS = 16;
+
+// One image at a time, on one thread, with nothing kept: a large one takes a few hundred megabytes.
+const inTurn = oneAtATime();
+sharp.concurrency(1);
+sharp.cache(false);
 
 // Uploads never reach sharp's other decoders, such as SVG's.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -15,15 +23,21 @@ sharp.unblock({
 });
 
 /** An upright JPEG of the same picture, with nothing else of the file in it. */
-export async function cleanImage(upload: Buffer): Promise<Buffer> {
+export function cleanImage(upload: Buffer): Promise<Buffer> {
+  return inTurn(() => convert(upload));
+}
+
+async function convert(upload: Buffer): Promise<Buffer> {
   try {
     const image = sharp(upload, { limitInputPixels: false, failOn: "error" });
-    const { width, height } = await image.metadata();
-    if (width * height > MAX_MEGAPIXELS * 1e6)
+    const { width, height, isProgressive, format } = await image.metadata();
+    const isHeldWhole = isProgressive || format === "webp";
+    const megapixels = isHeldWhole ? MAX_INTERLACED_MEGAPIXELS : MAX_MEGAPIXELS;
+    if (width * height > megapixels * 1e6)
       throw new Refusal(
         413,
         "too_large",
-        `An image may have at most ${MAX_MEGAPIXELS} megapixels.`,
+        `Such an image may have at most ${megapixels} megapixels.`,
       );
     return await image
       .autoOrient()

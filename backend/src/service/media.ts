@@ -1,6 +1,8 @@
 import { Refusal, type MediaReply } from "@ride-tracker/core/contract";
 import type { Context } from "../context";
-import { insertMedia, mediaUsage } from "../repository/media";
+import { notFound } from "../http/errors";
+import { noteWork } from "../http/fairShare";
+import { insertMedia, isRideDeleted, mediaUsage } from "../repository/media";
 import { withAccountLocked } from "../repository/users";
 import { sha256 } from "../security/hashing";
 import { cleanImage } from "./images";
@@ -11,12 +13,15 @@ export async function storeMedia(
   { db, publicUrl }: Context,
   userId: string,
   upload: Buffer,
-  shared: boolean,
+  { shared, rideId }: { shared: boolean; rideId?: string },
 ): Promise<MediaReply> {
   const bytes = await cleanImage(upload);
+  noteWork(upload.length + bytes.length);
   const id = await withAccountLocked(db, userId, async (tx) => {
+    if (rideId && (await isRideDeleted(tx, userId, rideId))) throw notFound();
     const id = await insertMedia(tx, {
       user_id: userId,
+      ride_id: rideId ?? null,
       checksum: sha256(bytes),
       shared,
       bytes,

@@ -1,3 +1,4 @@
+import timeZoneAt from "@photostructure/tz-lookup";
 import {
   handle,
   type PublicProfile,
@@ -13,6 +14,7 @@ import { levelOf } from "@ride-tracker/core/progress";
 import { decodeTrack } from "@ride-tracker/core/track";
 import { z } from "zod";
 import type { Context } from "../context";
+import { noteWork } from "../http/fairShare";
 import {
   findPublishedProfile,
   findPublishedRide,
@@ -24,6 +26,7 @@ import {
 } from "../repository/publicRides";
 
 export const RIDES_PER_PAGE = 6;
+const POINT_WORK = 20;
 
 async function makeOutline(
   { db, syncRepository }: Context,
@@ -36,8 +39,12 @@ async function makeOutline(
   );
   if (!file) return undefined;
   const track = decodeTrack(file.bytes);
+  noteWork(track.length * POINT_WORK);
   const outline = {
-    date: publicDay(published.ride.startedAt, track[0]?.lon ?? 0),
+    date: publicDay(
+      published.ride.startedAt,
+      track[0] ? timeZoneAt(track[0].lat, track[0].lon) : "UTC",
+    ),
     lines: visibleLines(track, published.privacySecret),
   };
   await keepOutline(db, published, outline);
@@ -50,6 +57,7 @@ async function toPublicRide(
 ): Promise<PublicRide | undefined> {
   const { id, ride, privacySecret } = published;
   const outline = published.outline ?? (await makeOutline(context, published));
+  noteWork(published.bytes + (outline?.lines.flat().length ?? 0) * POINT_WORK);
   return (
     outline && {
       id,
@@ -98,11 +106,10 @@ export async function readPublicProfile(
     page * RIDES_PER_PAGE,
     RIDES_PER_PAGE + 1,
   );
-  const rides = await Promise.all(
-    listed
-      .slice(0, RIDES_PER_PAGE)
-      .map((published) => toPublicRide(context, published)),
-  );
+  const rides: (PublicRide | undefined)[] = [];
+  // One track in memory at a time.
+  for (const published of listed.slice(0, RIDES_PER_PAGE))
+    rides.push(await toPublicRide(context, published));
   return {
     displayName: profile.displayName,
     handle: name,

@@ -12,7 +12,7 @@ import {
   insertSession,
   type SessionRef,
 } from "../repository/sessions";
-import { findOrCreateUser, readAccount } from "../repository/users";
+import { findOrCreateUser, hasAccount, readAccount } from "../repository/users";
 import { randomToken, sha256 } from "../security/hashing";
 import { readToken, signToken, type Claims } from "../security/tokens";
 
@@ -60,11 +60,31 @@ export async function startSession(
   };
 }
 
+/** An account that exists keeps working, whatever the list of allowed addresses says. */
+export async function checkMaySignIn(
+  { config: { allowedEmails }, db }: Context,
+  email: string,
+): Promise<void> {
+  const domain = email.slice(email.lastIndexOf("@"));
+  if (
+    !allowedEmails ||
+    allowedEmails.some((entry) => entry === email || entry === domain)
+  )
+    return;
+  if (!(await hasAccount(db, email)))
+    throw new Refusal(
+      403,
+      "sign_up_closed",
+      "This server does not take new accounts for this address.",
+    );
+}
+
 /** Signs in whoever has shown that `email` is theirs, creating the account the first time. */
 export async function signInAs(
   context: Context,
   email: string,
 ): Promise<Session> {
+  await checkMaySignIn(context, email);
   return startSession(
     context,
     await findOrCreateUser(context.db, email, new Date(context.now())),
@@ -105,16 +125,21 @@ export async function endSession(
   if (claims) await deleteSession(context.db, sessionOf(claims));
 }
 
-export async function userOfAccessToken(
+export async function sessionOfAccessToken(
   context: Context,
   accessToken: string,
-): Promise<string | undefined> {
+): Promise<{ userId: string; sessionId: string }> {
   const claims = await readToken(context, "access", accessToken);
-  return (
+  const userId =
     claims &&
-    findSessionUser(context.db, {
+    (await findSessionUser(context.db, {
       id: claims.sid,
       keyHash: sha256(claims.proof),
-    })
+    }));
+  if (userId) return { userId, sessionId: claims.sid };
+  throw new Refusal(
+    401,
+    "unauthorized",
+    "The access token is missing, has expired or was revoked.",
   );
 }

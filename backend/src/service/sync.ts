@@ -1,24 +1,35 @@
-import {
-  SyncService,
-  type SyncRepository,
-} from "@ride-tracker/core/sync-server";
+import { isFitRide } from "@ride-tracker/core/files";
+import { SyncService } from "@ride-tracker/core/sync-server";
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { inflateRawSync } from "node:zlib";
+import type { Context } from "../context";
+import { noteWork } from "../http/fairShare";
 
 export function inflateAtMost(
   packed: Uint8Array,
   maxOutputLength: number,
 ): Uint8Array {
-  return inflateRawSync(packed, { maxOutputLength });
+  let work = maxOutputLength;
+  try {
+    const bytes = inflateRawSync(packed, { maxOutputLength });
+    work = bytes.length;
+    return bytes;
+  } finally {
+    noteWork(work);
+  }
 }
 
-export function createSyncService(
-  repository: SyncRepository,
-  now: () => number,
-): SyncService {
-  return new SyncService(repository, {
+export function createSyncService({
+  syncRepository,
+  now,
+  config,
+}: Context): SyncService {
+  return new SyncService(syncRepository, {
     now,
     newId: randomUUID,
     inflate: inflateAtMost,
+    isFitRide: (bytes) => isFitRide(bytes, () => setImmediate()),
+    quotaBytes: config.quotaBytes,
   });
 }

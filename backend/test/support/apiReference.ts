@@ -86,7 +86,7 @@ const sizeOf = (bytes) =>
 
 function sectionOf({ method, url, schema, config, bodyLimit }) {
   const { summary, description, querystring, body, response } = schema;
-  const limit = config?.rateLimit;
+  const limit = config?.rate;
   const terms = [
     config?.public && "Public.",
     limit && `Limit \`${limit.name}\`: ${limit.max} in ${limit.windowSec} s.`,

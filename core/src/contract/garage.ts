@@ -49,14 +49,18 @@ export const COMPONENT_KINDS = componentSchema.shape.kind.options;
 export const bikeFormSchema = bikeSchema.omit({ archived: true });
 export type BikeForm = z.infer<typeof bikeFormSchema>;
 
-export const componentFormSchema = componentSchema.pick({
-  kind: true,
-  label: true,
-  kmAtInstall: true,
-  serviceIntervalKm: true,
-});
+export const componentFormSchema = componentSchema
+  .pick({
+    kind: true,
+    label: true,
+    kmAtInstall: true,
+    serviceIntervalKm: true,
+  })
+  .extend({ installedAt: instant.optional() });
 export type ComponentForm = z.infer<typeof componentFormSchema>;
 
-export const maintenanceFormSchema = maintenanceEventSchema.pick({
-  note: true,
-});
+export const maintenanceFormSchema = maintenanceEventSchema
+  .pick({
+    note: true,
+  })
+  .extend({ date: instant.optional() });

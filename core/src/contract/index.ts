@@ -1,6 +1,7 @@
 export * from "./auth";
 export * from "./errors";
 export * from "./fieldVersion";
+export * from "./firstFault";
 export * from "./garage";
 export * from "./kinds";
 export * from "./profile";

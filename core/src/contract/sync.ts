@@ -148,4 +148,4 @@ export type HeadsReply = z.infer<typeof headsReplySchema>;
 /** Limits of `POST /rides/sync`. A 72-hour ride takes about 1.5 MB. */
 export const MAX_UPLOAD_BYTES = 32 * 1024 * 1024;
 /** Of a `PUT` body, and of an upload's summary once unpacked. */
-export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+export const MAX_PUSH_BYTES = 4 * 1024 * 1024;

@@ -12,10 +12,15 @@ const MESSAGES = {
   damaged: "File is damaged or cut off before its first point.",
   noTrack: "File has no track.",
   noTimes: "File has no usable times, so it can only be imported as a route.",
+  unreadable: "File could not be opened.",
+  badArchive: "File is a damaged, encrypted or unsupported zip or gzip.",
+  bomb: "File unpacks to far more than any rides would.",
   tooLong: "File holds more than one ride can. Split it and import the parts.",
 };
 
 export type RideFileErrorCode = keyof typeof MESSAGES;
+
+export const messageOf = (code: RideFileErrorCode): string => MESSAGES[code];
 
 export class RideFileError extends Error {
   constructor(readonly code: RideFileErrorCode) {

@@ -8,8 +8,10 @@ const FIELD_BYTES = 3;
 const WIDEST_FIELD = 8;
 
 const TIMESTAMP = 253;
-/** Besides timestamps: a record's position, altitude, speed and sensors, and an event's type. */
+/** Besides timestamps: a record's position, altitude, speed and sensors, an event's type, and the sport. */
 const FIELDS_READ: Partial<Record<number, number[]>> = {
+  12: [0],
+  18: [5],
   20: [0, 1, 2, 78, 6, 73, 3, 4, 7],
   21: [0, 1],
 };

@@ -26,6 +26,8 @@ type Message = Partial<
 /** Earlier times count seconds since the device was switched on. */
 const FIRST_REAL_TIME = Date.UTC(1998, 6, 4);
 
+const MAY_BE_A_RIDE = ["cycling", "e_biking", "generic"];
+
 const numberOf = (value: unknown): number | null =>
   typeof value === "number" ? value : null;
 
@@ -114,10 +116,12 @@ async function parseSoundPart(
 export async function readFit(
   bytes: Uint8Array,
   onProgress: OnProgress,
+  hasEnough = (_points: TrackPoint[]): boolean => false,
 ): Promise<FileContents> {
   const parser = new FitParser();
   const points: TrackPoint[] = [];
   const timerEvents: TimerEvent[] = [];
+  const sports = new Set<unknown>();
   let cutOff = false;
   for (const slice of sliceFit(bytes)) {
     if (slice.type === "cutOff") {
@@ -128,9 +132,21 @@ export async function readFit(
     for (const record of messages?.records ?? []) addRecord(points, record);
     for (const event of messages?.events ?? [])
       timerEvents.push(...toTimerEvents(event));
+    for (const { sport = "generic" } of [
+      ...(messages?.sessions ?? []),
+      ...(messages?.sports ?? []),
+    ])
+      sports.add(sport);
     if (points.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
     await onProgress(slice.done);
-    if ((cutOff = !isWhole)) break;
+    if ((cutOff = !isWhole) || hasEnough(points)) break;
   }
-  return { name: null, points: applyPauses(points, timerEvents), cutOff };
+  const isOtherSport =
+    sports.size > 0 && !MAY_BE_A_RIDE.some((sport) => sports.has(sport));
+  return {
+    name: null,
+    isOtherSport,
+    points: applyPauses(points, timerEvents),
+    cutOff,
+  };
 }

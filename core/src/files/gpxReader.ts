@@ -10,6 +10,9 @@ const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);
 const ELEMENTS_PER_TURN = 500;
 const MAX_TIME_LENGTH = 64;
 const STRETCH_POINTS = 3;
+/** The type is free text, so only what is plainly no ride counts. The numbers are Strava's. */
+const OTHER_SPORT =
+  /run|walk|hik|swim|ski|snow|skat|rowing|paddl|kayak|canoe|sail|surf|driv|motor|^(4|9|10)$/i;
 
 /** By local name, in the point itself or in any maker's extension. */
 const READINGS = new Map<
@@ -81,6 +84,7 @@ export async function readGpx(
   const routePoints: TrackPoint[] = [];
   const names: Partial<Record<string, string>> = {};
   let isGpx = false;
+  let isOtherSport = false;
   let cutOff = false;
   let afterPause = false;
   let elements = 0;
@@ -97,6 +101,8 @@ export async function readGpx(
         const points = name === "trkpt" ? trackPoints : routePoints;
         points.push(readPoint(node, afterPause));
         afterPause = false;
+      } else if (name === "type" && parent === "trk") {
+        isOtherSport ||= OTHER_SPORT.test(textOf(node).trim());
       } else if (name === "name") {
         names[parent] ||= textOf(node).trim();
       }
@@ -109,6 +115,7 @@ export async function readGpx(
     name:
       (hasTrack ? names.trk : names.rte) || names.metadata || names.gpx || null,
     points: joinTinySegments(hasTrack ? trackPoints : routePoints),
+    isOtherSport,
     cutOff,
   };
 }

@@ -1,6 +1,7 @@
 import { strToU8 } from "fflate";
 import { stringify } from "txml/txml";
-import { toInstant } from "../contract";
+import { toInstant, type Route } from "../contract";
+import type { Position } from "../geo";
 import type { TrackPoint } from "../track";
 import { MAX_FILE_BYTES } from "./errors";
 import { splitBefore } from "./timeline";
@@ -13,6 +14,7 @@ const OPENING = `<?xml version="1.0" encoding="UTF-8"?>
 const NOT_IN_XML = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 /** The schema's longitudes stop short of it. */
 const ANTIMERIDIAN = 180;
+const POINTS_PER_PIECE = 2000;
 
 function element(name: string, content: string | number | null): string {
   return content === null || content === ""
@@ -49,10 +51,12 @@ const COMPACT: Extensions = {
     element("r:power", powerW),
 };
 
+const placeXml = ({ lat, lon }: Position): string =>
+  `lat="${lat}" lon="${lon === ANTIMERIDIAN ? -ANTIMERIDIAN : lon}"`;
+
 function pointXml(point: TrackPoint, extensions: Extensions): string {
-  const lon = point.lon === ANTIMERIDIAN ? -ANTIMERIDIAN : point.lon;
   return (
-    `<trkpt lat="${point.lat}" lon="${lon}">` +
+    `<trkpt ${placeXml(point)}>` +
     element("ele", point.altM) +
     element("time", toInstant(point.t).replace(".000", "")) +
     element("extensions", extensions.of(point)) +
@@ -60,31 +64,49 @@ function pointXml(point: TrackPoint, extensions: Extensions): string {
   );
 }
 
-function documentXml(
+const nameXml = (name: string): string =>
+  element(
+    "name",
+    stringify([name.replace(NOT_IN_XML, " ")], { encodeEntities: true }),
+  );
+
+/** A ride's GPX in pieces, for one that is too long to hold as one text. */
+export function* gpxPieces(
   name: string,
   points: readonly TrackPoint[],
-  extensions: Extensions,
-): string {
-  const segments = splitBefore(points, (point) => point.afterPause).map(
-    (segment) =>
-      `<trkseg>\n${segment.map((point) => pointXml(point, extensions)).join("")}</trkseg>\n`,
-  );
-  return `${OPENING}${extensions.namespaces}>
-<trk>${element("name", name)}<type>cycling</type>
-${segments.join("")}</trk>
-</gpx>
-`;
+  extensions = GARMIN,
+): Generator<string> {
+  yield `${OPENING}${extensions.namespaces}>\n<trk>${nameXml(name)}<type>cycling</type>\n`;
+  for (const segment of splitBefore(points, (point) => point.afterPause)) {
+    yield "<trkseg>\n";
+    for (let at = 0; at < segment.length; at += POINTS_PER_PIECE)
+      yield segment
+        .slice(at, at + POINTS_PER_PIECE)
+        .map((point) => pointXml(point, extensions))
+        .join("");
+    yield "</trkseg>\n";
+  }
+  yield "</trk>\n</gpx>\n";
 }
 
 /** GPX 1.1, with a segment for each stretch between pauses. Compact if it would be too large to import. */
 export function writeGpx(name: string, points: readonly TrackPoint[]): string {
-  const nameXml = stringify([name.replace(NOT_IN_XML, " ")], {
-    encodeEntities: true,
-  });
-  const usual = documentXml(nameXml, points, GARMIN);
+  const usual = [...gpxPieces(name, points)].join("");
   // Only the name has characters of more than one byte.
-  const bytes = usual.length - nameXml.length + strToU8(nameXml).length;
+  const bytes = usual.length - name.length + strToU8(name).length;
   return bytes <= MAX_FILE_BYTES
     ? usual
-    : documentXml(nameXml, points, COMPACT);
+    : [...gpxPieces(name, points, COMPACT)].join("");
+}
+
+/** As a track without times, which bike computers follow more readily than a GPX route. */
+export function writeRouteGpx({
+  name,
+  geometry,
+}: Pick<Route, "name" | "geometry">): string {
+  const points = geometry.map(
+    ([lat, lon, altM]) =>
+      `<trkpt ${placeXml({ lat, lon })}>${element("ele", altM)}</trkpt>\n`,
+  );
+  return `${OPENING}>\n<trk>${nameXml(name)}<type>cycling</type>\n<trkseg>\n${points.join("")}</trkseg>\n</trk>\n</gpx>\n`;
 }

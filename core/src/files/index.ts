@@ -3,11 +3,14 @@ export {
   MAX_FILE_BYTES,
   MAX_FILE_MB,
   MAX_XML_DEPTH,
+  messageOf,
   RideFileError,
+  type RideFileErrorCode,
 } from "./errors";
-export { parseRideFile } from "./parse";
+export { isFitRide, parseRideFile } from "./parse";
 export type { OnProgress } from "./reading";
 export * from "./fileName";
 export * from "./gpxWriter";
+export * from "./gzip";
 export * from "./prepareImport";
 export * from "./saveImport";

@@ -15,12 +15,14 @@ import {
   rideFigures,
   startJumpFilter,
   startMetrics,
+  partOfDay,
   withoutFalseStart,
 } from "../ride";
 import { routeFromPoints } from "../routes";
 import { newRide, type NewRide } from "../store";
 import type { TrackPoint } from "../track";
-import { RideFileError } from "./errors";
+import { checkFileSize, RideFileError } from "./errors";
+import { unpacked } from "./gzip";
 import { parseRideFile, type RideFile } from "./parse";
 import type { OnProgress } from "./reading";
 import { inTimeOrder } from "./timeline";
@@ -32,7 +34,10 @@ const SCATTER_M = 50;
 const LEAST_RIDDEN_SHARE = 0.1;
 
 /** A file that was read and measured, and is not stored yet. */
-export interface PreparedImport extends Pick<RideFile, "format" | "cutOff"> {
+export interface PreparedImport extends Pick<
+  RideFile,
+  "format" | "isOtherSport" | "cutOff"
+> {
   name: string;
   /** `null` if the file has no usable times, and so can only be a route. */
   figures: RideFigures | null;
@@ -46,6 +51,8 @@ export interface PreparedImport extends Pick<RideFile, "format" | "cutOff"> {
 export interface ImportOptions {
   fileName: string;
   weightKg?: number;
+  /** The name that a ride recorded at this time would get. */
+  nameFor?(startedAt: number): string;
   onProgress?: OnProgress;
 }
 
@@ -106,35 +113,54 @@ export async function measureFile(
   return isRidden ? { figures, points } : null;
 }
 
-/** The name in the file, or else the file's own. */
+/** As Strava's and Garmin's exports name their files. */
+const ONLY_A_NUMBER = /^[\d\s_.-]+(activity)?$/i;
+
+const englishName = (startedAt: number): string =>
+  `${partOfDay(startedAt)} ride`.replace(/^./, (first) => first.toUpperCase());
+
+/** The name in the file, or else the file's own unless that is only a number. */
 export function nameOfImport(
-  { name, format }: Pick<RideFile, "name" | "format">,
+  { name, format, points }: Pick<RideFile, "name" | "format" | "points">,
   fileName: string,
+  nameFor = englishName,
 ): string {
+  const stem = fileName.replace(/\.(gpx|fit)(\.gz)?$/i, "");
+  const fallback =
+    points.length > 0 && ONLY_A_NUMBER.test(stem) ? nameFor(points[0].t) : stem;
   return (
-    [name, fileName.replace(/\.(gpx|fit)$/i, "")]
+    [name, fallback]
       .map((text) => text?.replace(/\s+/g, " ").slice(0, NAME_MAX_LENGTH))
       .map((text) => nameSchema.safeParse(text).data)
       .find(Boolean) ?? format.toUpperCase()
   );
 }
 
+/** Such a ride was recorded with a wrong clock. */
+export const isInFuture = (
+  { startedAt }: Pick<RideFigures, "startedAt">,
+  now: number,
+): boolean => Date.parse(startedAt) > now;
+
 /** Throws a `RideFileError` if the file can be neither a ride nor a route. */
 export async function prepareImport(
-  bytes: Uint8Array,
-  { fileName, weightKg, onProgress }: ImportOptions,
+  content: Uint8Array,
+  { fileName, weightKg, nameFor, onProgress }: ImportOptions,
 ): Promise<PreparedImport> {
+  checkFileSize(content.length);
+  const bytes = unpacked(content);
   const file = await parseRideFile(bytes, (done) =>
     onProgress?.(done * PARSING),
   );
-  const { format, name, points, path, cutOff } = file;
+  const { format, points, path, isOtherSport, cutOff } = file;
   const ride = await measureFile(file, weightKg, (done) =>
     onProgress?.(PARSING + done * (1 - PARSING)),
   );
   return {
     format,
     cutOff,
-    name: nameOfImport({ name, format }, fileName),
+    isOtherSport,
+    name: nameOfImport(file, fileName, nameFor),
     original: format === "fit" ? bytes : undefined,
     figures: ride?.figures ?? null,
     points: ride?.points ?? [],

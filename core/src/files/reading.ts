@@ -7,6 +7,8 @@ export const NO_TIME = 0;
 
 export interface FileContents {
   name: string | null;
+  /** The file says that it is a run, a swim or the like. */
+  isOtherSport: boolean;
   /** As the file states them: not rounded, and any number may be impossible. */
   points: TrackPoint[];
   /** The file ends early or turns unreadable; `points` are those before that. */

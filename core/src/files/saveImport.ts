@@ -14,14 +14,14 @@ export interface RideImportOptions {
 }
 
 /** The saved ride that shares over half of this ride's time, or of its own. */
-async function findOverlappingRide(
+export async function findOverlappingRide(
   sql: Sql,
   { startedAt, endedAt }: Pick<RideFigures, "startedAt" | "endedAt">,
 ): Promise<Stored<"ride"> | null> {
   const [row] = await sql.all<{ id: string }>(
     `SELECT id, min(ended_at, end_ms) - max(started_at, start_ms) AS shared_ms
      FROM ride_index, (SELECT ? AS start_ms, ? AS end_ms)
-     WHERE 2 * shared_ms > min(ended_at - started_at, end_ms - start_ms)
+     WHERE ended_at > start_ms AND started_at < end_ms AND 2 * shared_ms > min(ended_at - started_at, end_ms - start_ms)
      ORDER BY shared_ms DESC LIMIT 1`,
     [Date.parse(startedAt), Date.parse(endedAt)],
   );

@@ -1,11 +1,13 @@
 import type { Bike, Component, MaintenanceEvent } from "../contract";
-import { successorId } from "./lineage";
+import type { Units } from "../units";
+import { placeInLine, successorId } from "./lineage";
 import { readOdometer, type MeterReader, type Odometer } from "./odometer";
 import { wearOf, type Wear } from "./wear";
 
 type Identified<Fields> = Fields & { id: string };
 
 export interface GarageRecords {
+  units?: Units;
   bikes: Identified<Bike>[];
   components: Identified<Component>[];
   events: Identified<MaintenanceEvent>[];
@@ -44,6 +46,7 @@ function componentFigures(
   part: Component,
   lastServiceAt: string | null,
   odometer: Odometer,
+  units: Units,
 ): ComponentFigures {
   const fittedAtM = odometer(part.bikeId, part.installedAt);
   const endM = odometer(part.bikeId, part.retiredAt);
@@ -59,7 +62,7 @@ function componentFigures(
     lastServiceKm: servicedM / 1000,
     lastServiceAt,
     kmSinceService: (totalM - servicedM) / 1000,
-    wear: wearOf(totalM - servicedM, part.serviceIntervalKm),
+    wear: wearOf((totalM - servicedM) / 1000, part.serviceIntervalKm, units),
   };
 }
 
@@ -67,10 +70,13 @@ function componentFigures(
 function withRetirement(
   components: Identified<Component>[],
 ): Identified<Component>[] {
-  const fittings = new Map(components.map((it) => [it.id, it.installedAt]));
+  const fittings = new Map(
+    components.map((it) => [placeInLine(it.id), it.installedAt]),
+  );
   return components.map((part) => ({
     ...part,
-    retiredAt: part.retiredAt ?? fittings.get(successorId(part.id)) ?? null,
+    retiredAt:
+      part.retiredAt ?? fittings.get(placeInLine(successorId(part.id))) ?? null,
   }));
 }
 
@@ -111,7 +117,12 @@ export async function deriveFigures(
     components: new Map(
       parts.map((part) => [
         part.id,
-        componentFigures(part, lastServices.get(part.id) ?? null, odometer),
+        componentFigures(
+          part,
+          lastServices.get(part.id) ?? null,
+          odometer,
+          records.units ?? "metric",
+        ),
       ]),
     ),
     events: new Map(

@@ -1,6 +1,18 @@
-import { toInstant, type BikeForm, type ComponentForm } from "../contract";
-import { getRecord, type Store, type Stored, type Writer } from "../store";
-import { replacementEventId, successorId } from "./lineage";
+import {
+  toInstant,
+  type BikeForm,
+  type ComponentForm,
+  type MaintenanceEvent,
+} from "../contract";
+import {
+  getRecord,
+  listRecords,
+  readRow,
+  type Store,
+  type Stored,
+  type Writer,
+} from "../store";
+import { placeInLine, replacementEventId, successorId } from "./lineage";
 
 export async function addBike(store: Store, form: BikeForm): Promise<string> {
   const id = store.environment.newId();
@@ -10,18 +22,19 @@ export async function addBike(store: Store, form: BikeForm): Promise<string> {
   return id;
 }
 
-/** Fits the part now: rides that started earlier do not wear it. */
+/** Rides that started before its fitting, which is now unless the form says otherwise, do not wear it. */
 export async function addComponent(
   store: Store,
   bikeId: string,
   form: ComponentForm,
 ): Promise<string> {
   const id = store.environment.newId();
+  const installedAt = form.installedAt ?? toInstant(store.environment.now());
   await store.write((writer) =>
     writer.create("component", id, {
       ...form,
       bikeId,
-      installedAt: toInstant(store.environment.now()),
+      installedAt,
       retiredAt: null,
       remindedAt: null,
     }),
@@ -29,10 +42,11 @@ export async function addComponent(
   return id;
 }
 
-/** Does nothing to a part that is gone. */
+/** Does nothing to a part that is gone. Without `doneAt` the work is done now. */
 function workOn(
   store: Store,
   componentId: string,
+  doneAt: string | undefined,
   work: (
     writer: Writer,
     part: Stored<"component">,
@@ -42,12 +56,18 @@ function workOn(
   return store.write(async (writer) => {
     const part = await getRecord(writer.sql, "component", componentId);
     if (!part) return;
-    // Even on a clock that runs behind, work follows the fitting and the reminder.
-    const earliest = Date.parse(part.remindedAt ?? part.installedAt) + 1;
+    // Even on a clock that runs behind, work follows the fitting, and work done now follows the reminder.
+    const earliest =
+      Date.parse((doneAt ? null : part.remindedAt) ?? part.installedAt) + 1;
     await work(
       writer,
       part,
-      toInstant(Math.max(store.environment.now(), earliest)),
+      toInstant(
+        Math.max(
+          doneAt ? Date.parse(doneAt) : store.environment.now(),
+          earliest,
+        ),
+      ),
     );
   });
 }
@@ -56,15 +76,38 @@ export function logService(
   store: Store,
   componentId: string,
   note: string,
+  doneAt?: string,
 ): Promise<void> {
-  return workOn(store, componentId, (writer, _part, date) =>
-    writer.create("maintenance", store.environment.newId(), {
-      componentId,
-      type: "service",
-      date,
-      note,
-    }),
+  return workOn(
+    store,
+    componentId,
+    doneAt,
+    async (writer, { remindedAt }, date) => {
+      await writer.create("maintenance", store.environment.newId(), {
+        componentId,
+        type: "service",
+        date,
+        note,
+      });
+      // That reminder was for the interval before, and must not stand for the new one.
+      if (remindedAt && remindedAt >= date)
+        await writer.update("component", componentId, { remindedAt: null });
+    },
   );
+}
+
+/** The first attempt at replacing this part that has not been undone. */
+async function currentAttempt(
+  { sql }: Writer,
+  componentId: string,
+): Promise<number> {
+  let attempt = 0;
+  while (
+    (await readRow(sql, "component", successorId(componentId, attempt)))?.record
+      .deleted
+  )
+    attempt++;
+  return attempt;
 }
 
 /** Retires the part and fits a new one like it. Repeating it changes nothing. */
@@ -72,23 +115,28 @@ export function replaceComponent(
   store: Store,
   componentId: string,
   note: string,
+  doneAt?: string,
 ): Promise<void> {
-  return workOn(store, componentId, async (writer, part, date) => {
-    const fitted = await writer.create("component", successorId(componentId), {
-      ...part,
-      installedAt: date,
-      kmAtInstall: 0,
-      retiredAt: null,
-      remindedAt: null,
-    });
+  return workOn(store, componentId, doneAt, async (writer, part, date) => {
+    const attempt = await currentAttempt(writer, componentId);
+    const fitted = await writer.create(
+      "component",
+      successorId(componentId, attempt),
+      {
+        ...part,
+        installedAt: date,
+        kmAtInstall: 0,
+        retiredAt: null,
+        remindedAt: null,
+      },
+    );
     if (!fitted) return;
     await writer.update("component", componentId, { retiredAt: date });
-    await writer.create("maintenance", replacementEventId(componentId), {
-      componentId,
-      type: "replace",
-      date,
-      note,
-    });
+    await writer.create(
+      "maintenance",
+      replacementEventId(componentId, attempt),
+      { componentId, type: "replace", date, note },
+    );
   });
 }
 
@@ -97,7 +145,45 @@ export function retireComponent(
   store: Store,
   componentId: string,
 ): Promise<void> {
-  return workOn(store, componentId, (writer, _part, retiredAt) =>
+  return workOn(store, componentId, undefined, (writer, _part, retiredAt) =>
     writer.update("component", componentId, { retiredAt }),
   );
+}
+
+/** A replacement can be undone only while the part that it fitted has not been replaced in turn. */
+export function isRemovable(
+  { type, componentId }: MaintenanceEvent,
+  history: MaintenanceEvent[],
+): boolean {
+  const successor = placeInLine(successorId(componentId));
+  return (
+    type === "service" ||
+    !history.some(
+      (later) =>
+        later.type === "replace" &&
+        placeInLine(later.componentId) === successor,
+    )
+  );
+}
+
+/** Removing a replacement puts the old part back, with the services that were logged for the new one. */
+export function removeEntry(store: Store, eventId: string): Promise<void> {
+  return store.write(async (writer) => {
+    const history = await listRecords(writer.sql, "maintenance");
+    const event = history.find(({ id }) => id === eventId);
+    if (!event || !isRemovable(event, history)) return;
+    const { type, componentId } = event;
+    await writer.remove("maintenance", eventId);
+    if (type === "service") return;
+    const fittedId = successorId(
+      componentId,
+      await currentAttempt(writer, componentId),
+    );
+    for (const { id } of history.filter(
+      (later) => later.componentId === fittedId,
+    ))
+      await writer.update("maintenance", id, { componentId });
+    await writer.remove("component", fittedId);
+    await writer.update("component", componentId, { retiredAt: null });
+  });
 }

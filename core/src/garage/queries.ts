@@ -1,5 +1,5 @@
-import { COMPONENT_KINDS } from "../contract";
-import { listRecords, type Sql, type Stored } from "../store";
+import { COMPONENT_KINDS, PROFILE_ID } from "../contract";
+import { getRecord, listRecords, type Sql, type Stored } from "../store";
 import { foldForSearch } from "../text";
 import {
   deriveFigures,
@@ -65,7 +65,12 @@ export async function loadGarage(sql: Sql): Promise<GarageBike[]> {
   const components = await listRecords(sql, "component");
   const events = await listRecords(sql, "maintenance");
   const figures = await deriveFigures(
-    { bikes, components, events },
+    {
+      bikes,
+      components,
+      events,
+      units: (await getRecord(sql, "profile", PROFILE_ID))?.units,
+    },
     rideIndexReader(sql),
   );
 

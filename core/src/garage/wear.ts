@@ -1,4 +1,5 @@
 import { COMPONENT_KINDS, type ComponentKind } from "../contract";
+import { shownSoFar, toShown, type Units } from "../units";
 
 export const DEFAULT_INTERVAL_KM: Record<ComponentKind, number | null> = {
   chain: 3000,
@@ -24,10 +25,14 @@ const DUE_SOON_PERCENT = 90;
 
 export type Wear = "ok" | "dueSoon" | "overdue";
 
-export function wearOf(metersSinceService: number, intervalKm: number): Wear {
-  const intervalM = intervalKm * 1000;
-  if (metersSinceService >= intervalM) return "overdue";
-  return metersSinceService * 100 >= intervalM * DUE_SOON_PERCENT
-    ? "dueSoon"
-    : "ok";
+/** Judged on the two figures that the rider sees, since an interval in miles is stored in whole kilometers. */
+export function wearOf(
+  kmSinceService: number,
+  intervalKm: number,
+  units: Units,
+): Wear {
+  const used = shownSoFar(kmSinceService, units);
+  const interval = Math.round(toShown(intervalKm, "km", units));
+  if (used >= interval) return "overdue";
+  return used * 100 >= interval * DUE_SOON_PERCENT ? "dueSoon" : "ok";
 }

@@ -7,10 +7,19 @@ const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** Within this, flat geometry is right to a thousandth of a millimeter, and much cheaper without a JIT. */
+const FLAT_DEGREES = 0.001;
+
 /** Great-circle distance, by the haversine formula. */
 export function metersBetween(from: Position, to: Position): number {
-  const northward = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const eastward = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const north = to.lat - from.lat;
+  const east = to.lon - from.lon;
+  if (north * north + east * east < FLAT_DEGREES * FLAT_DEGREES) {
+    const shrunk = east * Math.cos((from.lat + north / 2) * RADIANS_PER_DEGREE);
+    return METERS_PER_DEGREE * (north * north + shrunk * shrunk) ** 0.5;
+  }
+  const northward = Math.sin((north * RADIANS_PER_DEGREE) / 2);
+  const eastward = Math.sin((east * RADIANS_PER_DEGREE) / 2);
   const haversine =
     northward * northward +
     Math.cos(from.lat * RADIANS_PER_DEGREE) *

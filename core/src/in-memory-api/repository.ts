@@ -58,6 +58,7 @@ export class InMemoryRepository implements SyncRepository {
           this.rowsOf(userId, kind)
             .filter(({ record }) => ids.includes(record.id))
             .map(withFileTypes),
+        storedBytes: async () => 0,
         uploads: async () => [...this.account(userId).uploads],
         uploadParts: async (digest) => this.partsOf(userId, digest),
         saveUpload: async (upload, part) => {
@@ -117,11 +118,13 @@ export class InMemoryRepository implements SyncRepository {
     after: string,
     limit: number,
   ): ReturnType<SyncRepository["pageById"]> {
-    return this.rowsOf(userId, kind)
+    const rows = this.rowsOf(userId, kind)
       .filter(({ record }) => record.id > after)
-      .sort((a, b) => (a.record.id < b.record.id ? -1 : 1))
-      .slice(0, limit)
-      .map(withFileTypes);
+      .sort((a, b) => (a.record.id < b.record.id ? -1 : 1));
+    return {
+      rows: rows.slice(0, limit).map(withFileTypes),
+      more: rows.length > limit,
+    };
   }
 
   async record(

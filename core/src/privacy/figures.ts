@@ -1,7 +1,5 @@
-import { toInstant, type PublicRide, type Ride } from "../contract";
+import type { PublicRide, Ride } from "../contract";
 import { secretNumber } from "./secretNumbers";
-
-const MS_PER_DEGREE_EAST = 240_000;
 
 const roundTo = (step: number, value: number): number =>
   Math.round(value / step) * step;
@@ -26,9 +24,8 @@ export function publicFigures(
   };
 }
 
-/** The day by the sun, since a ride has no time zone. The hour would tell when nobody is home. */
-export function publicDay(startedAt: string, lon: number): string {
-  return toInstant(
-    Date.parse(startedAt) + Math.round(lon) * MS_PER_DEGREE_EAST,
-  ).slice(0, 10);
+/** The day where the ride began. The hour would tell when nobody is home. */
+export function publicDay(startedAt: string, timeZone: string): string {
+  // Sweden writes dates as ISO 8601 does.
+  return new Date(startedAt).toLocaleDateString("sv-SE", { timeZone });
 }

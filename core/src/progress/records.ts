@@ -24,20 +24,18 @@ async function reachedAt(sql: Sql, km: number): Promise<string | null> {
   return ride ? toInstant(ride.ended_at) : null;
 }
 
-/** A badge that is on record stays earned, whatever rides are deleted later. */
+/** Derived from the rides that exist, so a badge goes with them and can be earned again. */
 export async function loadBadges(sql: Sql, totalKm: number): Promise<Badge[]> {
-  const recorded = await listRecords(sql, "achievement");
   const badges: Badge[] = [];
-  for (const badge of BADGES) {
-    const earnedAt =
-      recorded.find(({ code }) => code === badge.code)?.earnedAt ??
-      (totalKm >= badge.km ? await reachedAt(sql, badge.km) : null);
-    badges.push({ ...badge, earnedAt });
-  }
+  for (const badge of BADGES)
+    badges.push({
+      ...badge,
+      earnedAt: totalKm >= badge.km ? await reachedAt(sql, badge.km) : null,
+    });
   return badges;
 }
 
-/** Puts this week's goal and the earned badges on record. Writes nothing if they are there. */
+/** Puts this week's goal and each badge's first earning on record. Writes nothing if they are there. */
 export function recordProgress(store: Store): Promise<void> {
   return store.write(async (writer) => {
     const { goal, total } = await loadProgress(
@@ -48,7 +46,13 @@ export function recordProgress(store: Store): Promise<void> {
     const fields = { weekStart, targetKm: goal.targetKm };
     if (!(await writer.create("goal", weekStart, fields)))
       await writer.update("goal", weekStart, fields);
-    for (const { code, earnedAt } of await loadBadges(writer.sql, total.km)) {
+    const recorded = new Set(
+      (await listRecords(writer.sql, "achievement")).map(({ code }) => code),
+    );
+    for (const { code, km } of BADGES.filter(
+      ({ code, km }) => !recorded.has(code) && total.km >= km,
+    )) {
+      const earnedAt = await reachedAt(writer.sql, km);
       if (earnedAt)
         await writer.create("achievement", code, { code, earnedAt });
     }

@@ -167,13 +167,11 @@ export class Spare {
     if (this.driver) return this.driver;
     const driver = (this.driver = await this.disk.openDatabase(this.file));
     try {
-      // A copy that goes leaves nothing behind, and gives its room back.
-      await driver.exec(
-        "PRAGMA busy_timeout = 5000; PRAGMA secure_delete = ON",
-      );
+      await driver.exec("PRAGMA busy_timeout = 5000");
       const [{ page_count }] = await driver.all<{ page_count: number }>(
         "PRAGMA page_count",
       );
+      // A copy that goes gives its room back.
       if (page_count === 0) await driver.exec("PRAGMA auto_vacuum = FULL");
       await prepareDatabase(driver, MIGRATIONS);
       return driver;

@@ -10,6 +10,7 @@ export {
 } from "./jumps";
 export { addPoint, startMetrics, type MetricsState } from "./metrics";
 export { breaksIn, forEachRiddenStep, type SkippedGaps } from "./motion";
+export * from "./partOfDay";
 export * from "./series";
 export * from "./units";
 export * from "./zones";

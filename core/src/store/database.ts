@@ -56,6 +56,8 @@ export async function prepareDatabase(
     -- After a kill SQLite rereads the whole log, so a short one recovers sooner.
     PRAGMA wal_autocheckpoint = 256;
     PRAGMA foreign_keys = ON;
+    -- What is deleted is overwritten, not just unlinked.
+    PRAGMA secure_delete = ON;
   `);
   const applied = await versionOf(sql);
   if (applied > migrations.length) throw new NewerStoreError();

@@ -107,11 +107,15 @@ function mergeCopy(
     : { ...sent, changedAt: held.changedAt + 1, author: undefined };
 }
 
+/** More than have ever edited one field of a real record. */
+const MAX_PHONES = 50;
+
 function noteMerged(
   times: Record<string, number>,
   { author, writtenAt = 0 }: Partial<FieldVersion>,
 ): void {
-  if (author) times[author] = Math.max(times[author] ?? 0, writtenAt);
+  if (author && (author in times || Object.keys(times).length < MAX_PHONES))
+    times[author] = Math.max(times[author] ?? 0, writtenAt);
 }
 
 /** Decides what the server holds after a phone's change. Repeating a change alters nothing. */

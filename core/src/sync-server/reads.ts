@@ -74,7 +74,7 @@ export class SyncReads {
     checkpoint?: string,
   ): Promise<IndexReply> {
     const head = (await this.repository.heads(this.userId))[kind] ?? 0;
-    const rows = await this.repository.pageById(
+    const { rows, more } = await this.repository.pageById(
       this.userId,
       kind,
       after,
@@ -89,7 +89,7 @@ export class SyncReads {
         files,
       })),
       head,
-      more: rows.length === limit,
+      more,
     };
   }
 

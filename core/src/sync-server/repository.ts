@@ -25,7 +25,7 @@ export interface HeldRecord extends Merged {
 export interface Write {
   kind: KindName;
   /** A deleted record loses its files and uploads. */
-  rows: (Merged & { seq: number })[];
+  rows: (Merged & { seq: number; isNew: boolean })[];
   files: { rideId: string; type: RideFileType; bytes: Uint8Array }[];
   commit: Commit;
 }
@@ -47,6 +47,8 @@ export interface PageRow {
 }
 
 export interface AccountTransaction {
+  /** Of the account's records and files. */
+  storedBytes(): Promise<number>;
   uploads(): Promise<Upload[]>;
   /** `part` ends at `upload.received`. */
   saveUpload(upload: Upload, part?: Uint8Array): Promise<void>;
@@ -77,13 +79,16 @@ export interface SyncRepository {
     limit: number,
     maxBytes?: number,
   ): Promise<PageRow[]>;
-  /** In the byte order of their ids. */
+  /** In the byte order of their ids. It may hold fewer than `limit` before the end. */
   pageById(
     userId: string,
     kind: KindName,
     after: string,
     limit: number,
-  ): Promise<{ seq: number; record: SyncRecord; files: RideFileType[] }[]>;
+  ): Promise<{
+    rows: { seq: number; record: SyncRecord; files: RideFileType[] }[];
+    more: boolean;
+  }>;
   record(
     userId: string,
     kind: KindName,

@@ -6,6 +6,10 @@ import { SyncWrites } from "./writes";
 
 export interface ServerEnvironment extends Environment {
   inflate: BoundedInflate;
+  /** Whether the importer would take this as a FIT file. */
+  isFitRide(bytes: Uint8Array): Promise<boolean>;
+  /** Of one account. */
+  quotaBytes: number;
 }
 
 export interface SyncAccount {
@@ -13,12 +17,20 @@ export interface SyncAccount {
   writes: SyncWrites;
 }
 
+/** For the in-memory API. */
+const NO_LIMITS = { isFitRide: async () => true, quotaBytes: Infinity };
+
 /** The server's half of sync, for every kind of record. */
 export class SyncService {
+  private readonly environment: ServerEnvironment;
+
   constructor(
     private readonly repository: SyncRepository,
-    private readonly environment: ServerEnvironment,
-  ) {}
+    environment: Omit<ServerEnvironment, keyof typeof NO_LIMITS> &
+      Partial<ServerEnvironment>,
+  ) {
+    this.environment = { ...NO_LIMITS, ...environment };
+  }
 
   /** For one request, which names its `protocol`. */
   accountOf(userId: string, protocol: number): SyncAccount {

@@ -2,6 +2,7 @@ import {
   KINDS,
   RECORD_SCHEMAS,
   Refusal,
+  parseToFirstFault,
   pushRequestSchema,
   type Change,
   type History,
@@ -10,6 +11,7 @@ import {
   type PushRequest,
   type SyncRecord,
 } from "../contract";
+import { sum } from "../numbers";
 import type { RideFileType } from "../store";
 import { unpackJson, unpackUpload, type RideFiles } from "../sync/upload";
 import { sameTrack, validateTrack } from "../track";
@@ -46,7 +48,7 @@ function validateChanges(
         "invalid_request",
         "A record is in this request twice.",
       );
-    const parsed = RECORD_SCHEMAS[kind].safeParse(record);
+    const parsed = parseToFirstFault(RECORD_SCHEMAS[kind], record);
     if (parsed.success) changes.set(record.id, { record: parsed.data, edits });
     else {
       const message = `The field ${parsed.error.issues[0].path.join(".")} is not valid.`;
@@ -129,7 +131,7 @@ export class SyncWrites {
     const { inflate } = this.environment;
     const { push, files } = readingUpload(() => unpackUpload(body, inflate));
     const request = await this.completed(
-      readingUpload(() => parsed(pushRequestSchema.safeParse(push))),
+      readingUpload(() => parsed(parseToFirstFault(pushRequestSchema, push))),
       uploaded,
     );
     if (uploaded.track) files.track = await this.take(uploaded.track);
@@ -140,6 +142,8 @@ export class SyncWrites {
       if (!sameTrack(named, validateTrack(files.track, inflate)))
         throw new Error("The track is not the one that the ride names.");
     });
+    if (files.original && !(await this.environment.isFitRide(files.original)))
+      files.original = null;
     return this.store("ride", request, files);
   }
 
@@ -150,10 +154,16 @@ export class SyncWrites {
     checkpoint?: string,
   ): Promise<History & { digest: string }> {
     const bytes = await this.take(digest);
+    if (!(await this.environment.isFitRide(bytes)))
+      throw new Refusal(
+        400,
+        "invalid_original",
+        "The file is not a FIT file that could be imported.",
+      );
     return this.commit("ride", checkpoint, async (transaction, write) => {
       const [held] = await transaction.find("ride", [rideId]);
       if (held && !held.record.deleted && !held.files.includes("original")) {
-        write.rows.push({ ...held, seq: ++write.commit.seq });
+        write.rows.push({ ...held, seq: ++write.commit.seq, isNew: false });
         write.files.push({ rideId, type: "original", bytes });
       }
       return { digest };
@@ -178,7 +188,8 @@ export class SyncWrites {
     const packed = await this.take(uploaded.changes);
     const changes = readingUpload(() =>
       parsed(
-        pushRequestSchema.shape.changes.safeParse(
+        parseToFirstFault(
+          pushRequestSchema.shape.changes,
           unpackJson(packed, this.environment.inflate),
         ),
       ),
@@ -215,7 +226,7 @@ export class SyncWrites {
           : [];
         write.files.push(...added);
         if (added.length > 0 || differ(held, merged))
-          write.rows.push({ ...merged, seq: ++write.commit.seq });
+          write.rows.push({ ...merged, seq: ++write.commit.seq, isNew: !held });
         const receipt = receiptFor(change.record, {
           ...merged,
           files: [...kept, ...added.map(({ type }) => type)],
@@ -224,6 +235,27 @@ export class SyncWrites {
       });
       return { stored, refused };
     });
+  }
+
+  /** Edits and deletions have more room, so that a rider past the quota can still go private and make space. */
+  private async checkQuota(
+    transaction: AccountTransaction,
+    { rows, files }: Write,
+  ): Promise<void> {
+    if (rows.every(({ record, isNew }) => record.deleted && !isNew)) return;
+    const { quotaBytes } = this.environment;
+    const adds =
+      files.length > 0 ||
+      rows.some(({ record, isNew }) => isNew && !record.deleted);
+    const bytes =
+      (await transaction.storedBytes()) +
+      sum(files.map((file) => file.bytes.length));
+    if (bytes > (adds ? quotaBytes : 2 * quotaBytes))
+      throw new Refusal(
+        403,
+        "quota_exceeded",
+        "This account's storage on the server is full.",
+      );
   }
 
   /** Commits what `fill` adds to a write, if that is anything. */
@@ -241,7 +273,10 @@ export class SyncWrites {
       const write: Write = { kind, rows: [], files: [], commit };
       const reply = await fill(transaction, write);
       const changed = write.rows.length > 0;
-      if (changed) await transaction.write(write);
+      if (changed) {
+        await this.checkQuota(transaction, write);
+        await transaction.write(write);
+      }
       return {
         ...historyOf(changed ? { ...log, latest: commit } : log, checkpoint),
         ...reply,

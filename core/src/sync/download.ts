@@ -9,24 +9,11 @@ import {
   type RideFileType,
   type Store,
 } from "../store";
-import {
-  decodeTrack,
-  sameTrack,
-  summarizeTrack,
-  type TrackPoint,
-} from "../track";
+import { decodeTrack, isTrackOf, type TrackPoint } from "../track";
 import type { JobList } from "./jobs";
 import { Link } from "./link";
 import { downloadInParts } from "./parts";
 import type { PassContext } from "./passContext";
-
-function isTrackOf(ride: Ride, bytes: Uint8Array): boolean {
-  try {
-    return sameTrack(summarizeTrack(bytes), ride);
-  } catch {
-    return false;
-  }
-}
 
 const FIT_SIGNATURE_AT = 8;
 

@@ -77,6 +77,14 @@ export function sameTrack(a: TrackSummary | null, b: TrackSummary): boolean {
   return a?.pointCount === b.pointCount && a.trackChecksum === b.trackChecksum;
 }
 
+export function isTrackOf(ride: TrackSummary, bytes: Uint8Array): boolean {
+  try {
+    return sameTrack(summarizeTrack(bytes), ride);
+  } catch {
+    return false;
+  }
+}
+
 /** Checks every point of an untrusted track without building any. */
 export function validateTrack(
   track: Uint8Array,

@@ -8,6 +8,7 @@ import {
   type Stored,
 } from "../store";
 import { foldForSearch } from "../text";
+import { toShown, toStored as toStoredUnit, type Units } from "../units";
 
 export const TRIPS_PAGE_SIZE = 20;
 
@@ -20,6 +21,8 @@ export interface TripFilter {
   favoritesOnly?: boolean;
   minKm?: number | null;
   maxKm?: number | null;
+  /** Distances are compared as they are shown, in tenths of these. */
+  units?: Units;
 }
 
 /** The last ride of the page before. */
@@ -32,8 +35,21 @@ export interface TripsPage {
 
 type Condition = [clause: string, ...params: SqlValue[]];
 
+/** The distance at which a ride's shown figure passes `km`. */
+function edgeM(
+  km: number,
+  units: Units,
+  toTenths: (tenths: number) => number,
+  half: number,
+): number {
+  const tenths = toTenths(Number((toShown(km, "km", units) * 10).toFixed(6)));
+  return Number(
+    (toStoredUnit((tenths + half) / 10, "km", units) * 1000).toFixed(6),
+  );
+}
+
 function conditionsOf(filter: TripFilter, after?: TripCursor): Condition[] {
-  const { firstDay, lastDay, bikeId, minKm, maxKm } = filter;
+  const { firstDay, lastDay, bikeId, minKm, maxKm, units = "metric" } = filter;
   const words = foldForSearch(filter.search ?? "").match(/\S+/g) ?? [];
   const conditions: Condition[] = [["1"]];
   if (after)
@@ -51,8 +67,10 @@ function conditionsOf(filter: TripFilter, after?: TripCursor): Condition[] {
     ]);
   if (bikeId) conditions.push(["bike_id = ?", bikeId]);
   if (filter.favoritesOnly) conditions.push(["favorite"]);
-  if (minKm != null) conditions.push(["distance_m / 1000 >= ?", minKm]);
-  if (maxKm != null) conditions.push(["distance_m / 1000 <= ?", maxKm]);
+  if (minKm != null)
+    conditions.push(["distance_m >= ?", edgeM(minKm, units, Math.ceil, -0.5)]);
+  if (maxKm != null)
+    conditions.push(["distance_m < ?", edgeM(maxKm, units, Math.floor, 0.5)]);
   for (const word of words) conditions.push(["instr(search_text, ?)", word]);
   return conditions;
 }

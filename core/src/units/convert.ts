@@ -31,3 +31,18 @@ export function toStored(
 ): number {
   return units === "imperial" ? value * IMPERIAL[unit].size : value;
 }
+
+/** What has been ridden of a threshold, as it is shown: rounded down, but for the last meter lost in converting. */
+export function shownSoFar(km: number, units: Units, decimals = 0): number {
+  return (
+    Math.floor(
+      Math.round(toShown(km, "km", units) * 1000) / 10 ** (3 - decimals),
+    ) /
+    10 ** decimals
+  );
+}
+
+/** A distance as a ride's card shows it. */
+export function shownInTenths(km: number, units: Units): number {
+  return Math.round(toShown(km, "km", units) * 10) / 10;
+}

@@ -1,23 +1,45 @@
 import { ApiFailure } from "@ride-tracker/core/api";
-import { deleteAccount } from "../api/account";
-import { wipeAccount, type Account } from "./session";
+import { deleteAccount, wasAccountDeleted } from "../api/account";
+import {
+  changeDeviceState,
+  readDeviceState,
+  type KnownAccount,
+} from "./deviceDatabase";
+import { noteAccountDeleted, wipeAccount, type Account } from "./session";
 
-const failedAs = (kind: ApiFailure["kind"], error: unknown): boolean =>
-  error instanceof ApiFailure && error.kind === kind;
-
-/** The phone is cleared only once the server has let the account go. */
+/** The phone is cleared only once the server has said that the account is deleted. */
 export async function deleteAccountEverywhere({
   api,
   user,
 }: Account): Promise<void> {
+  const mark = (deletion: KnownAccount["deletion"]): Promise<void> =>
+    changeDeviceState(({ accounts }) => {
+      if (accounts[user.id]) accounts[user.id].deletion = deletion;
+    });
+  // If the reply is lost, whichever request next meets the ended session finishes the job.
+  await mark("asked");
   try {
     await deleteAccount(api);
   } catch (error) {
-    if (!failedAs("outage", error)) throw error;
-    // Perhaps only the reply was lost. Then the session is gone, and a second try shows it.
-    await deleteAccount(api).catch((again) => {
-      if (!failedAs("signedOut", again)) throw again;
-    });
+    const isKnown = (await readDeviceState()).accounts[user.id] !== undefined;
+    if (isKnown && !(await wasAccountDeleted(user.id).catch(() => false))) {
+      if (!(error instanceof ApiFailure && error.kind === "outage"))
+        await mark(undefined);
+      throw error;
+    }
   }
   await wipeAccount(user.id);
+}
+
+/** The deleted accounts of which this phone still has a copy. It asks the server about those that are signed out. */
+export async function findDeletedAccounts(): Promise<KnownAccount[]> {
+  const { accounts, signedInId } = await readDeviceState();
+  for (const { user, deletion } of Object.values(accounts)) {
+    if (user.id === signedInId || deletion === "done") continue;
+    if (await wasAccountDeleted(user.id).catch(() => false))
+      await noteAccountDeleted(user.id);
+  }
+  return Object.values((await readDeviceState()).accounts).filter(
+    ({ deletion }) => deletion === "done",
+  );
 }

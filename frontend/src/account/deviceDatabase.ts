@@ -6,6 +6,8 @@ import { onceSuccessful } from "../utils/onceSuccessful";
 
 export interface KnownAccount {
   user: User;
+  /** `asked`: the rider has confirmed its deletion on this phone. `done`: the server says that it was deleted. */
+  deletion?: "asked" | "done";
 }
 
 /** What the phone knows before any account's store is open. */
@@ -24,6 +26,8 @@ const NEW_DEVICE: DeviceState = {
   expired: false,
   recordingId: null,
 };
+
+export const AWAITED_CODE = "awaitedCode";
 
 // Stores are named after their accounts, so after losing this file a sign-in finds them again.
 const deviceDatabase = onceSuccessful(() =>
@@ -60,4 +64,11 @@ export async function changeDeviceState(
     change(state);
     await writeSetting(sql, "state", state);
   });
+}
+
+/** Leaves nothing of earlier values in the file or its log. */
+export async function scrubDeviceDatabase(): Promise<void> {
+  return (await deviceDatabase()).read((sql) =>
+    sql.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)"),
+  );
 }

@@ -1,12 +1,24 @@
 import { ApiClient, type TokenVault } from "@ride-tracker/core/api";
 import type { Session } from "@ride-tracker/core/contract";
 import { oneAtATime } from "@ride-tracker/core/async";
+import { wasAccountDeleted } from "../api/account";
 import { transport } from "../api/client";
 import { accountWiped } from "../state/actions";
 import { reduxStore, whenRehydrated } from "../state/store";
-import { changeDeviceState, readDeviceState } from "./deviceDatabase";
+import {
+  AWAITED_CODE,
+  changeDeviceState,
+  readDeviceState,
+  scrubDeviceDatabase,
+  writeDeviceSetting,
+} from "./deviceDatabase";
 import { storageFaultOf, type StorageFault } from "./storageFault";
-import { deleteStores, openLocalAccount, type LocalAccount } from "./stores";
+import {
+  deleteStores,
+  namesakesOf,
+  openLocalAccount,
+  type LocalAccount,
+} from "./stores";
 import { deleteTokens, readTokens, revokeTokens, writeTokens } from "./tokens";
 
 export interface Account extends LocalAccount {
@@ -77,8 +89,13 @@ function connect(local: LocalAccount): Account {
       }),
     write: async (tokens) =>
       void (await whileSignedIn(() => writeTokens(userId, tokens))),
-    expire: async () =>
-      void (await whileSignedIn(() => endSession(userId, true))),
+    async expire() {
+      // Asked first, so that a deleted account is never called expired. With no answer the session lasts, to ask again.
+      const isDeleted = await wasAccountDeleted(userId);
+      await whileSignedIn(() =>
+        isDeleted ? endDeletedAccount(userId) : endSession(userId, true),
+      );
+    },
   };
   const account: Account = { ...local, api: new ApiClient(transport, vault) };
   return account;
@@ -108,6 +125,7 @@ export function currentAccount(): Promise<Account | null> {
 export function signIn({ user, ...tokens }: Session): Promise<void> {
   return inTurn(async () => {
     await writeTokens(user.id, tokens);
+    await writeDeviceSetting(AWAITED_CODE, undefined);
     await changeDeviceState((device) => {
       device.accounts[user.id] = { user };
       device.signedInId = user.id;
@@ -128,18 +146,44 @@ export function signOut(): Promise<void> {
   });
 }
 
-/** Removes every trace of an account that the server has deleted. */
-export function wipeAccount(userId: string): Promise<void> {
-  return inTurn(async () => {
-    const { accounts, signedInId } = await readDeviceState();
-    if (!accounts[userId]) return;
-    if (signedInId === userId) await endSession(userId, false);
+/** Removes every trace of an account, and of the others with its email unless one is signed in. */
+async function erase(userId: string): Promise<void> {
+  const { accounts, signedInId } = await readDeviceState();
+  if (!accounts[userId]) return;
+  if (signedInId === userId) await endSession(userId, false);
+  const namesakes = (await namesakesOf(accounts[userId].user)).filter(
+    ({ user }) => user.id !== signedInId,
+  );
+  // Each is listed until its files are gone, and this one last, so that after a kill it can be done again.
+  for (const account of [...namesakes, accounts[userId]]) {
+    const { id } = account.user;
+    await deleteStores(account);
+    await deleteTokens(id).catch(console.warn);
     await changeDeviceState((device) => {
-      delete device.accounts[userId];
-      if (device.recordingId === userId) device.recordingId = null;
+      delete device.accounts[id];
+      if (device.recordingId === id) device.recordingId = null;
     });
-    await deleteStores(accounts[userId]);
     await whenRehydrated();
-    reduxStore.dispatch(accountWiped(userId));
+    reduxStore.dispatch(accountWiped(id));
+  }
+  await scrubDeviceDatabase();
+}
+
+export function wipeAccount(userId: string): Promise<void> {
+  return inTurn(() => erase(userId));
+}
+
+/** The phone on which the rider deleted it is wiped. Any other keeps its copy, for the rider to decide. */
+async function endDeletedAccount(userId: string): Promise<void> {
+  const { accounts, signedInId } = await readDeviceState();
+  if (accounts[userId]?.deletion === "asked") return erase(userId);
+  await changeDeviceState((device) => {
+    if (device.accounts[userId]) device.accounts[userId].deletion = "done";
   });
+  if (signedInId === userId || (state.status === "open" && state.expired))
+    await endSession(userId, false);
+}
+
+export function noteAccountDeleted(userId: string): Promise<void> {
+  return inTurn(() => endDeletedAccount(userId));
 }

@@ -1,6 +1,7 @@
 import type { User } from "@ride-tracker/core/contract";
 import { deleteStore, openStore } from "@ride-tracker/core/repair";
 import type { Store } from "@ride-tracker/core/store";
+import { countTrips } from "@ride-tracker/core/trips";
 import { disk } from "../device/disk";
 import { deviceEnvironment } from "../device/environment";
 import { onceSuccessful } from "../utils/onceSuccessful";
@@ -36,11 +37,28 @@ export async function deleteStores({ user }: KnownAccount): Promise<void> {
   await deleteStore(disk, firstFileOf(user));
 }
 
-/** Accounts that had this email before the server was replaced. */
-export async function earlierAccounts(user: User): Promise<LocalAccount[]> {
+/** The others that this phone has known under the same email. */
+export async function namesakesOf(user: User): Promise<KnownAccount[]> {
   const { accounts } = await readDeviceState();
-  const earlier = Object.values(accounts).filter(
+  return Object.values(accounts).filter(
     (known) => known.user.email === user.email && known.user.id !== user.id,
   );
-  return Promise.all(earlier.map(openLocalAccount));
+}
+
+/** Accounts that had this email before the server was replaced. */
+export async function earlierAccounts(user: User): Promise<LocalAccount[]> {
+  return Promise.all(
+    (await namesakesOf(user))
+      .filter(({ deletion }) => deletion !== "done")
+      .map(openLocalAccount),
+  );
+}
+
+export async function countRidesOf(accounts: KnownAccount[]): Promise<number> {
+  let count = 0;
+  for (const account of accounts)
+    count += await (
+      await openLocalAccount(account)
+    ).store.query(countTrips, {});
+  return count;
 }

@@ -38,7 +38,7 @@ export function Button({
   variant = "filled",
   size = variant.endsWith("ink") || variant === "dashed" ? "medium" : "large",
   icon,
-  busy = false,
+  busy,
   onPress,
   style,
   ...props
@@ -48,7 +48,8 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={busy}
+      aria-busy={busy ?? false}
+      commits={busy !== undefined}
       onPress={busy ? undefined : onPress}
       {...props}
       style={[

@@ -10,6 +10,7 @@ import {
 } from "../constants/theme";
 import { RoundButton } from "./Button";
 import { Icon } from "./Icon";
+import { dismissToast } from "./Toast";
 
 export interface InputProps extends TextInputProps {
   /** `bare` is large text on a hairline; `compact` is a search field's height. */
@@ -58,6 +59,7 @@ export function Input({
         {...props}
         onFocus={(event) => {
           setFocused(true);
+          dismissToast();
           onFocus?.(event);
         }}
         onBlur={(event) => {

@@ -127,5 +127,10 @@ const styles = StyleSheet.create({
   center: { alignItems: "center" },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 18 },
   stats: { flexDirection: "row", flexWrap: "wrap", columnGap: 32, rowGap: 16 },
-  cell: { justifyContent: "flex-end", paddingRight: 4 },
+  cell: {
+    justifyContent: "flex-end",
+    paddingRight: 8,
+    // With big text a figure takes a wider cell, and the next one wraps.
+    ...(!FITS_ITSELF && { minWidth: "min-content" as "auto" }),
+  },
 });

@@ -4,7 +4,7 @@ import { Snackbar } from "react-native-paper";
 import { COLUMN_WIDTH, radius } from "../constants/theme";
 import { Text } from "./Text";
 
-let toast: { id: number; message: string } | null = null;
+let toast: { id: number; message: string; at: number } | null = null;
 let shownCount = 0;
 const listeners = new Set<() => void>();
 
@@ -20,7 +20,15 @@ function subscribe(listener: () => void): () => void {
 
 /** A short confirmation that outlives the screen that showed it. */
 export function showToast(message: string): void {
-  setToast({ id: ++shownCount, message });
+  setToast({ id: ++shownCount, message, at: performance.now() });
+}
+
+/** One that has only just come is about the very change that brought the rider here. */
+const FRESH_MS = 700;
+
+/** For when the rider moves on, to another screen or into a field. */
+export function dismissToast(): void {
+  if (toast && performance.now() - toast.at > FRESH_MS) setToast(null);
 }
 
 /** By default the toast clears a footer's button. */

@@ -33,3 +33,4 @@ export * from "./form/SaveButton";
 export * from "./form/TextField";
 export * from "./form/useDiscardGuard";
 export * from "./form/useSchemaForm";
+export * from "./form/PastDayField";

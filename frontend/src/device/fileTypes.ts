@@ -1,17 +1,21 @@
-export interface PickedFile {
-  name: string;
-  /** In bytes. */
-  size: number;
-  read(): Promise<Uint8Array>;
+import type { FileSource } from "@ride-tracker/core/archive";
+
+export interface PickedFile extends FileSource {
   /** Deletes the copy that picking made. */
   release(): void;
 }
 
-export interface FileToShare {
-  /** Must be safe as a file name; see `rideFileName`. */
+export interface SharedAs {
+  /** Must be safe as a file name; see `fileNameOf`. */
   name: string;
   mimeType: string;
   /** The type as iOS names it. */
   uti: string;
+}
+
+export interface FileToShare extends SharedAs {
   content: string | Uint8Array;
 }
+
+/** Makes a file that is too large for memory, piece by piece. */
+export type FileMaker<T> = (write: (bytes: Uint8Array) => void) => Promise<T>;

@@ -1,29 +1,48 @@
 import { getDocumentAsync } from "expo-document-picker";
-import type { FileToShare, PickedFile } from "./fileTypes";
+import type { FileMaker, FileToShare, PickedFile, SharedAs } from "./fileTypes";
 
 const DOWNLOAD_GRACE_MS = 60_000;
 
-export async function pickRideFile(): Promise<PickedFile | null> {
+export async function pickRideFiles(): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({
-    type: [".gpx", ".fit"],
+    type: [".gpx", ".fit", ".gz", ".zip"],
+    multiple: true,
     base64: false,
   });
-  if (!assets?.[0]?.file) return null;
-  const { file, uri } = assets[0];
-  return {
-    name: file.name,
-    size: file.size,
-    read: async () => new Uint8Array(await file.arrayBuffer()),
-    release: () => URL.revokeObjectURL(uri),
-  };
+  return (assets ?? []).flatMap(({ file, uri }) =>
+    file
+      ? {
+          name: file.name,
+          size: file.size,
+          read: async (offset, length) =>
+            new Uint8Array(
+              await file.slice(offset, offset + length).arrayBuffer(),
+            ),
+          release: () => URL.revokeObjectURL(uri),
+        }
+      : [],
+  );
+}
+
+function download({ name, mimeType }: SharedAs, parts: BlobPart[]): void {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
 }
 
 /** A browser downloads the file instead. */
 export async function shareFile(file: FileToShare): Promise<void> {
-  const blob = new Blob([file.content as BlobPart], { type: file.mimeType });
-  const link = document.createElement("a");
-  link.href = URL.createObjectURL(blob);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
+  download(file, [file.content as BlobPart]);
+}
+
+export async function shareLargeFile<T>(
+  file: SharedAs,
+  make: FileMaker<T>,
+): Promise<T> {
+  const parts: BlobPart[] = [];
+  const result = await make((bytes) => parts.push(bytes.slice()));
+  download(file, parts);
+  return result;
 }

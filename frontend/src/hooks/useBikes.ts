@@ -29,7 +29,7 @@ export function useDefaultBikeId(): string | null | undefined {
 export function useGarage(): UseQueryResult<GarageBike[]> {
   return useStoreQuery({
     key: ["garage"],
-    kinds: ["bike", "component", "maintenance", "ride"],
+    kinds: ["bike", "component", "maintenance", "ride", "profile"],
     read: (store) => store.query(loadGarage),
   });
 }

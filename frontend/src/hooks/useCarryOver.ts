@@ -2,6 +2,7 @@ import type { Store } from "@ride-tracker/core/store";
 import { carryOver, ridesToCarryOver } from "@ride-tracker/core/sync";
 import { earlierAccounts } from "../account";
 import { useAccount } from "../context/AccountContext";
+import { useDeletedAccounts } from "./useDeletedAccounts";
 import { useStoreMutation } from "./useStoreMutation";
 import { useStoreQuery } from "./useStoreQuery";
 
@@ -22,8 +23,11 @@ export function useCarryOver(): CarryOver {
   const { user } = useAccount();
   const earlierStores = async (): Promise<Store[]> =>
     (await earlierAccounts(user)).map(({ store }) => store);
+  const deleted = useDeletedAccounts().data;
   const offer = useStoreQuery({
-    key: ["carryOver"],
+    key: ["carryOver", deleted?.length],
+    // The rides of a deleted account are not offered.
+    enabled: deleted !== undefined,
     kinds: ["ride"],
     async read(store) {
       const ids = await Promise.all(

@@ -1,33 +1,24 @@
+import { isZip } from "@ride-tracker/core/archive";
 import {
   checkFileSize,
   prepareImport,
-  type OnProgress,
   type PreparedImport,
 } from "@ride-tracker/core/files";
 import { useEffect, useRef, useState } from "react";
-import { pickRideFile } from "../device/files";
+import { pickRideFiles } from "../device/files";
+import type { PickedFile } from "../device/fileTypes";
+import { defaultRideName } from "../i18n/names";
+import { pacedProgress } from "../utils/pacedProgress";
 import { useProfile } from "./useProfile";
-
-/** The screen gets a turn after this much work. */
-const WORK_MS = 50;
 
 export type FileReading =
   | { status: "none" }
   | { status: "reading"; fileName: string; done: number }
   | { status: "failed"; fileName?: string; error: unknown }
-  | { status: "read"; prepared: PreparedImport };
+  | { status: "read"; prepared: PreparedImport }
+  | { status: "batch"; files: PickedFile[] };
 
-function pacedProgress(show: (done: number) => void): OnProgress {
-  let lastTurn = -Infinity;
-  return async (done) => {
-    if (performance.now() - lastTurn < WORK_MS) return;
-    show(done);
-    await new Promise((resolve) => setTimeout(resolve));
-    lastTurn = performance.now();
-  };
-}
-
-/** Lets the rider pick a file, and reads it. Leaving the screen abandons the work. */
+/** Lets the rider pick files, and reads one that comes alone. Leaving the screen abandons the work. */
 export function useFileReading(): {
   reading: FileReading;
   chooseFile(): Promise<void>;
@@ -42,8 +33,11 @@ export function useFileReading(): {
   }, []);
 
   async function read(): Promise<void> {
-    const file = await pickRideFile();
+    const files = await pickRideFiles();
+    const [file] = files;
     if (!file) return;
+    if (files.length > 1 || (await isZip(file)))
+      return setReading({ status: "batch", files });
     const fileName = file.name;
     const onProgress = pacedProgress((done) => {
       if (!open.current) throw new Error("The import was abandoned.");
@@ -52,8 +46,16 @@ export function useFileReading(): {
     try {
       checkFileSize(file.size);
       await onProgress(0);
-      const options = { fileName, weightKg, onProgress };
-      const prepared = await prepareImport(await file.read(), options);
+      const options = {
+        fileName,
+        weightKg,
+        nameFor: defaultRideName,
+        onProgress,
+      };
+      const prepared = await prepareImport(
+        await file.read(0, file.size),
+        options,
+      );
       setReading({ status: "read", prepared });
     } catch (error) {
       setReading({ status: "failed", fileName, error });

@@ -55,7 +55,7 @@ export function usePosterSharing(ride: PosterRide): PosterSharing {
     async mutationFn(jpeg: Uint8Array) {
       // A full phone is one more reason to get the poster to the server.
       await keepPoster(store, ride.id, jpeg).catch(console.warn);
-      await uploadImage(api, jpeg);
+      await uploadImage(api, ride.id, jpeg);
       await releasePoster(store, ride.id, jpeg);
     },
     onSuccess: () => showToast(t("share.uploaded")),

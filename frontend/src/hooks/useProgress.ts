@@ -24,7 +24,7 @@ export function useProgress(): UseQueryResult<Progress> {
 export function useBadges(totalKm: number): UseQueryResult<Badge[]> {
   return useStoreQuery({
     key: ["badges", totalKm],
-    kinds: ["ride", "achievement"],
+    kinds: ["ride"],
     read: (store) => store.query(loadBadges, totalKm),
   });
 }

@@ -1,4 +1,6 @@
 import {
+  shownInTenths,
+  shownSoFar,
   shownUnit,
   toShown,
   type MetricUnit,
@@ -47,6 +49,8 @@ export interface Format {
   kilometersDone(km: number, decimals?: number): Figure;
   /** Rounded up, so that something left never shows as nothing. */
   kilometersLeft(km: number, decimals?: number): Figure;
+  /** A bound or a goal: with its tenths, if it has any. */
+  kilometersInTenths(km: number): Figure;
   /** Meters or feet when near, as for the next turn. */
   shortDistance(meters: Amount): Figure;
   speed(kmh: Amount): Figure;
@@ -127,14 +131,12 @@ export function createFormat(
     );
   const distance = (meters: Amount, decimals = 1): Figure =>
     converted(meters && meters / 1000, "km", decimals);
-  const rounded =
-    (round: (value: number) => number) =>
-    (km: number, decimals = 0): Figure => {
-      const scale = 10 ** decimals;
-      // Twelve digits drop the noise of binary fractions before it is rounded away from.
-      const scaled = Number((toShown(km, "km", units) * scale).toPrecision(12));
-      return figure(round(scaled) / scale, unitName("km"), decimals);
-    };
+  const kilometersLeft = (km: number, decimals = 0): Figure => {
+    const scale = 10 ** decimals;
+    // Twelve digits drop the noise of binary fractions before it is rounded away from.
+    const scaled = Number((toShown(km, "km", units) * scale).toPrecision(12));
+    return figure(Math.ceil(scaled) / scale, unitName("km"), decimals);
+  };
 
   return {
     locale,
@@ -144,8 +146,11 @@ export function createFormat(
     plainNumber: (value, maxDecimals = 0) => plain(maxDecimals).format(value),
     distance,
     kilometers: (km, decimals = 0) => converted(km, "km", decimals),
-    kilometersDone: rounded(Math.floor),
-    kilometersLeft: rounded(Math.ceil),
+    kilometersDone: (km, decimals = 0) =>
+      figure(shownSoFar(km, units, decimals), unitName("km"), decimals),
+    kilometersLeft,
+    kilometersInTenths: (km) =>
+      converted(km, "km", Number.isInteger(shownInTenths(km, units)) ? 0 : 1),
     shortDistance(meters) {
       const near = Math.round(toShown(meters ?? NaN, "m", units) / 10) * 10;
       return near < 1000 ? figure(near, unitName("m")) : distance(meters);

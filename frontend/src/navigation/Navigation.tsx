@@ -13,7 +13,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { ConfirmHost, ToastHost } from "../components";
+import { ConfirmHost, dismissToast, ToastHost } from "../components";
 import { useTheme } from "../constants/theme";
 import { useProfilePreferences } from "../hooks/useProfilePreferences";
 import { useProgressRecords } from "../hooks/useProgress";
@@ -105,6 +105,7 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
       ref={navigationRef}
       theme={navigation}
       linking={linking}
+      onStateChange={dismissToast}
       documentTitle={{
         enabled: Platform.OS === "web",
         formatter: () => t("common.appName"),

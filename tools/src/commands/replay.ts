@@ -4,6 +4,7 @@ import {
   nameOfImport,
   parseRideFile,
   RideFileError,
+  unpacked,
 } from "@ride-tracker/core/files";
 import { Recorder } from "@ride-tracker/core/recorder";
 import { Command } from "commander";
@@ -23,7 +24,7 @@ interface ReplayOptions {
 
 async function readRecording(path: string): Promise<Recording> {
   const bytes = await readRideFileAt(path);
-  const file = await parseRideFile(bytes);
+  const file = await parseRideFile(unpacked(bytes));
   if (!(await measureFile(file))) throw new RideFileError("noTimes");
   warnIfCutOff(file);
   return {

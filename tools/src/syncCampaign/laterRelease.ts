@@ -26,7 +26,7 @@ export function writeAsLaterRelease(
     const seq = ((await transaction.log(null)).latest?.seq ?? 0) + 1;
     await transaction.write({
       kind: "bike",
-      rows: [{ ...held, record, seq }],
+      rows: [{ ...held, record, seq, isNew: false }],
       files: [],
       commit: { seq, token },
     });

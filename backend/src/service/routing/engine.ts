@@ -1,5 +1,6 @@
 import { Refusal } from "@ride-tracker/core/contract";
 import { fork, type ChildProcess } from "node:child_process";
+import { constants, setPriority } from "node:os";
 import { VALHALLA_HOST } from "../../paths";
 import { valhallaConfig } from "../../valhalla";
 
@@ -77,6 +78,8 @@ export class ValhallaEngine implements Engine {
       serialization: "advanced",
       stdio: ["ignore", "ignore", "inherit", "ipc"],
     });
+    // Planning gets only the processor time that sync leaves.
+    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
     const host: Host = { child, waiting: new Map() };
     const abandon = (): void => {
       if (this.host === host) this.host = null;

@@ -18,6 +18,9 @@ CREATE TABLE partial_downloads (
   PRIMARY KEY (record_id, path)
 );
 
+-- An import looks for the rides that it overlaps.
+CREATE INDEX ride_index_by_end ON ride_index (ended_at, started_at);
+
 -- What a later release wrote, kept until an update can read it.
 CREATE TABLE unreadable_records (
   kind TEXT NOT NULL,

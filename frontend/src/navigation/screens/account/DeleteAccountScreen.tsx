@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { deleteAccountEverywhere } from "../../../account/deletion";
+import { countRidesOf, namesakesOf } from "../../../account/stores";
 import {
   Button,
   ErrorNotice,
@@ -13,6 +14,7 @@ import {
 } from "../../../components";
 import { useAccount } from "../../../context/AccountContext";
 import { useAppSelector } from "../../../state/store";
+import { ExportEverything } from "./ExportEverything";
 
 const LOSSES = [
   { name: "rides", icon: "bike" },
@@ -32,9 +34,15 @@ export function DeleteAccountScreen(): ReactNode {
   });
 
   const askFirst = async (): Promise<void> => {
+    const count = await countRidesOf(await namesakesOf(account.user));
     const confirmed = await confirm({
       title: t("account.deleteQuestion"),
-      message: t("account.deleteWarning", { email: account.user.email }),
+      message: [
+        t("account.deleteWarning", { email: account.user.email }),
+        count > 0 && t("account.deleteEarlier", { count }),
+      ]
+        .filter(Boolean)
+        .join("\n\n"),
       confirmLabel: t("account.deleteForGood"),
     });
     if (confirmed) deletion.mutate();
@@ -68,6 +76,7 @@ export function DeleteAccountScreen(): ReactNode {
           />
         ))}
       </RowGroup>
+      <ExportEverything />
     </Screen>
   );
 }

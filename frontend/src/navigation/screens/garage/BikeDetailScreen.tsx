@@ -1,15 +1,11 @@
-import type { HistoryEntry } from "@ride-tracker/core/garage";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  EmptyBox,
   ErrorNotice,
   Metric,
   Notice,
   RoundButton,
-  Row,
-  RowGroup,
   Screen,
   Section,
   Text,
@@ -17,6 +13,7 @@ import {
 import { useStoreMutation } from "../../../hooks/useStoreMutation";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
+import { History } from "./History";
 import { PartCard } from "./PartCard";
 import { WithBike } from "./WithBike";
 
@@ -78,29 +75,5 @@ export function BikeDetailScreen({
         </Screen>
       )}
     </WithBike>
-  );
-}
-
-function History({ entries }: { entries: HistoryEntry[] }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Section title={t("garage.history")}>
-      {entries.length === 0 ? (
-        <EmptyBox message={t("garage.historyEmpty")} />
-      ) : (
-        <RowGroup>
-          {entries.map(({ id, type, part, date, note, bikeKm }) => (
-            <Row
-              key={id}
-              icon={type === "service" ? "wrench" : "autorenew"}
-              label={t(`garage.work.${type}.entry`, { part: part.label })}
-              detail={[format.date(date), note].filter(Boolean).join("\n")}
-              value={format.kilometers(bikeKm).text}
-            />
-          ))}
-        </RowGroup>
-      )}
-    </Section>
   );
 }

@@ -17,10 +17,12 @@ import {
   ChipChoice,
   Field,
   NumberField,
+  PastDayField,
   TextField,
   useSchemaForm,
 } from "../../../components";
 import { requestNotificationPermission } from "../../../device/notifications";
+import { partName } from "../../../i18n/names";
 import type { RouteProps } from "../../routes";
 import { FormPage } from "./FormPage";
 import { WithBike } from "./WithBike";
@@ -62,7 +64,8 @@ function ComponentFields({
   });
   const form = useSchemaForm(
     componentFormSchema,
-    componentFormSchema.safeParse(part).data ?? {
+    componentFormSchema.safeParse(part && { ...part, label: partName(part) })
+      .data ?? {
       kind: firstKind,
       kmAtInstall: 0,
       ...suggestionsFor(firstKind),
@@ -118,6 +121,11 @@ function ComponentFields({
         />
       </Field>
       <TextField form={form} name="label" label={t("garage.name")} />
+      <PastDayField
+        form={form}
+        name="installedAt"
+        label={t("garage.fittedOn")}
+      />
       <NumberField
         form={form}
         name="kmAtInstall"

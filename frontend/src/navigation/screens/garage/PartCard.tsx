@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Bar, Card, FigureText, Text } from "../../../components";
 import { WEAR_COLORS } from "../../../components/ServiceReminders";
 import { useFormat } from "../../../i18n";
+import { partName } from "../../../i18n/names";
 import { PartSheet } from "./PartSheet";
 
 export function PartCard({ part }: { part: Part }): ReactNode {
@@ -13,7 +14,7 @@ export function PartCard({ part }: { part: Part }): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const ink = part.wear === "overdue" ? "danger" : "text";
   const used = {
-    ...format.kilometers(part.kmSinceService),
+    ...format.kilometersDone(part.kmSinceService),
     unit: t("garage.usedOfInterval", {
       interval: format.kilometers(part.serviceIntervalKm).text,
     }),
@@ -23,7 +24,7 @@ export function PartCard({ part }: { part: Part }): ReactNode {
       <Card onPress={() => setOpen(true)} style={styles.card}>
         <View style={styles.line}>
           <Text variant="button" style={styles.grow}>
-            {part.label}
+            {partName(part)}
           </Text>
           {part.wear !== "ok" && (
             <Text variant="overline" color={ink}>
@@ -35,12 +36,12 @@ export function PartCard({ part }: { part: Part }): ReactNode {
         <Bar
           progress={usedShare(part)}
           color={WEAR_COLORS[part.wear]}
-          label={t("garage.wearOf", { part: part.label })}
+          label={t("garage.wearOf", { part: partName(part) })}
         />
         <View style={styles.line}>
           <Text variant="caption" style={styles.grow}>
             {t("garage.sinceInstall", {
-              distance: format.kilometers(part.totalKm).text,
+              distance: format.kilometersDone(part.totalKm).text,
             })}
           </Text>
           <Text variant="caption">

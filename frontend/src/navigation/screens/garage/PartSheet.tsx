@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import {
   ActionTiles,
   BottomSheet,
+  PastDayField,
   SaveButton,
   Text,
   TextField,
@@ -18,6 +19,7 @@ import {
 } from "../../../components";
 import { haptics } from "../../../device/haptics";
 import { useStoreMutation } from "../../../hooks/useStoreMutation";
+import { partName } from "../../../i18n/names";
 
 const WORK = { service: logService, replace: replaceComponent };
 type Work = keyof typeof WORK;
@@ -43,8 +45,11 @@ export function PartSheet({
     setWork(undefined);
   };
   const log = useStoreMutation(
-    async (store, { type, note }: { type: Work; note: string }) => {
-      await WORK[type](store, part.id, note.trim());
+    async (
+      store,
+      { type, note, date }: { type: Work; note: string; date?: string },
+    ) => {
+      await WORK[type](store, part.id, note.trim(), date);
       form.reset();
       close();
       haptics.success();
@@ -59,10 +64,16 @@ export function PartSheet({
     });
   };
   return (
-    <BottomSheet visible={visible} title={part.label} onClose={close}>
+    <BottomSheet visible={visible} title={partName(part)} onClose={close}>
       {work ? (
         <>
           <Text color="secondary">{t(`garage.work.${work}.message`)}</Text>
+          <PastDayField
+            form={form}
+            name="date"
+            label={t("garage.doneOn")}
+            notBefore={part.installedAt}
+          />
           <TextField
             form={form}
             name="note"
@@ -72,8 +83,8 @@ export function PartSheet({
           <SaveButton
             label={t(`garage.work.${work}.confirm`)}
             saving={log}
-            onPress={form.handleSubmit(({ note }) =>
-              log.mutate({ type: work, note }),
+            onPress={form.handleSubmit((values) =>
+              log.mutate({ type: work, ...values }),
             )}
           />
         </>

@@ -1,4 +1,5 @@
 import type { Progress } from "@ride-tracker/core/progress";
+import { shownInTenths, toStored } from "@ride-tracker/core/units";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,13 +15,19 @@ export function WeeklyGoal({
   const { t } = useTranslation();
   const format = useFormat();
   const today = format.date(now, "weekday");
-  const leftKm = goal.targetKm - goal.doneKm;
-  const done = format.kilometersDone(goal.doneKm, goal.doneKm < 1000 ? 1 : 0);
-  const target = format.kilometers(goal.targetKm).text;
+  // On the figures that are shown, which are rounded as a ride's card rounds them.
+  const { units } = format;
+  const leftKm = toStored(
+    shownInTenths(goal.targetKm, units) - shownInTenths(goal.doneKm, units),
+    "km",
+    units,
+  );
+  const done = format.kilometers(goal.doneKm, goal.doneKm < 1000 ? 1 : 0);
+  const target = format.kilometersInTenths(goal.targetKm).text;
   const standing =
     leftKm > 0
       ? t("progress.goalLeft", {
-          distance: format.kilometersLeft(leftKm, 1).text,
+          distance: format.kilometers(leftKm, 1).text,
         })
       : t("progress.goalReached");
   const firstPull = useFirstPull();

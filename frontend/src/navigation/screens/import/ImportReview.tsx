@@ -1,4 +1,5 @@
 import {
+  isInFuture,
   RideFileError,
   saveImportAsRide,
   saveImportAsRoute,
@@ -43,6 +44,7 @@ export function ImportReview({
   const hasBikes = useBikes().data?.some((bike) => !bike.archived);
   const hasTimes = prepared.figures !== null;
   const [kind, setKind] = useState<Kind>(hasTimes ? preferred : "route");
+  const [openedAt] = useState(Date.now);
   const [bikeId, setBikeId] = useState<string | null>(null);
 
   const save = useStoreMutation(async (store) => {
@@ -99,6 +101,9 @@ export function ImportReview({
           title={t("files.cutOffTitle")}
           message={t("files.cutOff")}
         />
+      )}
+      {prepared.figures && isInFuture(prepared.figures, openedAt) && (
+        <Notice tone="warning" message={t("files.batch.warnings.inFuture")} />
       )}
       {!hasTimes && <Notice message={t("files.errors.noTimes")} />}
       <Section title={t("files.saveAs")}>

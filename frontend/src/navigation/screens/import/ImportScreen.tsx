@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { AddCard, Bar, Card, Notice, Screen, Text } from "../../../components";
 import { useFileReading } from "../../../hooks/useFileReading";
 import type { RouteProps } from "../../routes";
+import { BatchImport } from "./BatchImport";
 import { fileErrorText } from "./fileErrorText";
 import { ImportReview } from "./ImportReview";
 
@@ -13,6 +14,8 @@ export function ImportScreen({
 }: RouteProps<"Import">): ReactNode {
   const { t } = useTranslation();
   const { reading, chooseFile } = useFileReading();
+  if (reading.status === "batch")
+    return <BatchImport files={reading.files} onDone={navigation.goBack} />;
   if (reading.status === "read") {
     return (
       <ImportReview

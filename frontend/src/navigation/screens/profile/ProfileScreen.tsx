@@ -14,6 +14,7 @@ import { useProfile } from "../../../hooks/useProfile";
 import { useProgress } from "../../../hooks/useProgress";
 import { useFormat } from "../../../i18n";
 import type { RouteProps } from "../../routes";
+import { ExportEverything } from "../account/ExportEverything";
 import { PublicProfileGroup } from "../account/PublicProfileGroup";
 import { SettingGroups } from "./SettingGroups";
 import { SignOut } from "./SignOut";
@@ -60,6 +61,7 @@ export function ProfileScreen({
           )
         }
       </Loaded>
+      <ExportEverything />
       <SignOut />
       <Button
         variant="dangerLink"

@@ -1,8 +1,16 @@
 import { countStillPublic, countUnsent } from "@ride-tracker/core/sync";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorNotice, Row, RowGroup, useConfirm } from "../../../components";
-import { useSession } from "../../../context/AccountContext";
+import { signOutOtherPhones } from "../../../api/account";
+import {
+  ErrorNotice,
+  Row,
+  RowGroup,
+  showToast,
+  useConfirm,
+} from "../../../components";
+import { useAccount, useSession } from "../../../context/AccountContext";
 import { useStoreMutation } from "../../../hooks/useStoreMutation";
 import { useAppSelector } from "../../../state/store";
 
@@ -37,16 +45,34 @@ export function SignOut(): ReactNode {
     });
     if (confirmed) await session.signOut();
   });
+  const { api } = useAccount();
+  const signOutOthers = useMutation({
+    async mutationFn() {
+      const confirmed = await confirm({
+        title: t("profile.signOutOthers"),
+        message: t("profile.signOutOthersMessage"),
+        confirmLabel: t("profile.signOut"),
+      });
+      if (confirmed)
+        await signOutOtherPhones(api).then(() =>
+          showToast(t("profile.othersSignedOut")),
+        );
+    },
+  });
   return (
     <>
       <RowGroup>
+        <Row
+          label={t("profile.signOutOthers")}
+          onPress={() => signOutOthers.mutate()}
+        />
         <Row
           danger
           label={t("profile.signOut")}
           onPress={() => signOut.mutate()}
         />
       </RowGroup>
-      <ErrorNotice error={signOut.error} />
+      <ErrorNotice error={signOut.error ?? signOutOthers.error} />
     </>
   );
 }

@@ -6,14 +6,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { haptics } from "../../../device/haptics";
 import { useDraft, type Draft } from "../../../hooks/useDraft";
+import { defaultRideName } from "../../../i18n/names";
 import { rideControls } from "../../../recorder";
-
-function partOfDay(at: number): "morning" | "afternoon" | "evening" | "night" {
-  const hour = new Date(at).getHours();
-  if (hour < 5 || hour >= 22) return "night";
-  if (hour < 12) return "morning";
-  return hour < 17 ? "afternoon" : "evening";
-}
 
 /** What the rider decides about a ride before it is saved. */
 export interface RideSaving {
@@ -34,9 +28,7 @@ export function useSaveRide(ride: LiveRide): RideSaving {
   // Not a draft: a cut that was chosen before the rider rode on must not stand.
   const [endingAt, endAt] = useState<number | null>(null);
   const ending = ride.stops.find((stop) => stop.t === endingAt);
-  const defaultName = t(
-    `recording.finish.defaultName.${partOfDay(ride.startedAt)}`,
-  );
+  const defaultName = defaultRideName(ride.startedAt);
 
   const save = useMutation({
     async mutationFn(then: "list" | "share") {

@@ -39,6 +39,7 @@ import { useRideFigure } from "../../../i18n/rideFigures";
 import type { RouteProps } from "../../routes";
 import { BackdropPicker } from "./BackdropPicker";
 import { KeptPoster } from "./KeptPoster";
+import { OfflineMapNotice } from "./OfflineMapNotice";
 import { Poster, type Backdrop } from "./Poster";
 import { POSTER_SIZE } from "./PosterArt";
 
@@ -109,6 +110,7 @@ function PosterEditor({ ride }: { ride: Stored<"ride"> }): ReactNode {
       contentStyle={styles.content}
       footer={
         <>
+          {backdrop.kind === "map" && <OfflineMapNotice />}
           <KeptPoster sharing={sharing} />
           <ErrorNotice title={t("share.editor.failed")} error={output.error} />
           {output.data === "denied" && (

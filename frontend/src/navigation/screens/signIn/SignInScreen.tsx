@@ -1,5 +1,5 @@
 import { codeRequestSchema } from "@ride-tracker/core/contract";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
@@ -12,6 +12,7 @@ import {
   useSchemaForm,
 } from "../../../components";
 import { space } from "../../../constants/theme";
+import { useAwaitedCode } from "../../../hooks/useAwaitedCode";
 import { useRequestCode } from "../../../hooks/useEmailSignIn";
 import { ProviderButtons } from "../account/ProviderButtons";
 import { CodeStep } from "./CodeStep";
@@ -22,14 +23,13 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(emailSchema, { email: "" });
   const request = useRequestCode();
-  const [sentTo, setSentTo] = useState<string>();
+  const [sentTo, setSentTo] = useAwaitedCode();
   const send = form.handleSubmit(({ email }) => {
     if (!request.isPending)
       request.mutate(email, { onSuccess: () => setSentTo(email) });
   });
 
-  if (sentTo)
-    return <CodeStep email={sentTo} onBack={() => setSentTo(undefined)} />;
+  if (sentTo) return <CodeStep email={sentTo} onBack={() => setSentTo(null)} />;
   return (
     <Screen contentStyle={{ gap: space.card }}>
       <Mark size={88} />

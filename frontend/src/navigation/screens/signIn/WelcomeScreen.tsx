@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Mark, Notice, Screen, Text } from "../../../components";
+import { DeletedAccountNotice } from "../../../components/DeletedAccountNotice";
 import { useSession } from "../../../context/AccountContext";
+import { useAwaitedCode } from "../../../hooks/useAwaitedCode";
 import { useAppSelector } from "../../../state/store";
 import type { RouteProps } from "../../routes";
 
@@ -12,6 +14,10 @@ export function WelcomeScreen({
   const { t } = useTranslation();
   const { expired } = useSession();
   const ride = useAppSelector((state) => state.recording.signedOutRide);
+  const [awaited] = useAwaitedCode();
+  useEffect(() => {
+    if (awaited) navigation.navigate("SignIn");
+  }, [awaited, navigation]);
   return (
     <Screen
       back={false}
@@ -36,6 +42,7 @@ export function WelcomeScreen({
           {t("signIn.promise")}
         </Text>
       </View>
+      <DeletedAccountNotice />
       {expired && <Notice message={t("signIn.expired")} />}
       {ride && (
         <Notice

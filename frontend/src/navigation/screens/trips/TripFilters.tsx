@@ -18,8 +18,7 @@ function useSummaries(filter: TripFilter): Record<Sheet, string | undefined> {
   const bikes = useBikes().data;
   const { firstDay, lastDay, minKm, maxKm } = filter;
   const day = (text: string): string => format.date(parseISO(text));
-  const km = (value: number): string =>
-    format.kilometers(value, value < 10 ? 1 : 0).text;
+  const km = (value: number): string => format.kilometersInTenths(value).text;
 
   function dates(): string | undefined {
     if (!firstDay || !lastDay) return undefined;

@@ -16,6 +16,7 @@ import {
   Text,
   useContentStyle,
 } from "../../../components";
+import { DeletedAccountNotice } from "../../../components/DeletedAccountNotice";
 import { RepairNotice } from "../../../components/RepairNotice";
 import { CarryOverOffer } from "../../../components/sync/CarryOverOffer";
 import { StaleNotice } from "../../../components/sync/StaleNotice";
@@ -49,10 +50,11 @@ const Trip = memo(function Trip({ ride }: { ride: Stored<"ride"> }) {
 export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
-  const [filter, setFilter] = useState<TripFilter>({});
+  const format = useFormat();
+  const [chosen, setFilter] = useState<TripFilter>({});
+  const filter = { ...chosen, units: format.units };
   const trips = useTrips(filter);
   const count = useTripCount(filter);
-  const format = useFormat();
   const firstPull = useFirstPull();
   const refreshControl = useRefreshControl();
   const change = (part: TripFilter): void =>
@@ -83,6 +85,7 @@ export function TripsScreen({ navigation }: RouteProps<"Trips">): ReactNode {
       <SyncNotices />
       <TracksToCome />
       <CarryOverOffer />
+      <DeletedAccountNotice />
       <ErrorNotice error={trips.error} onRetry={trips.refetch} />
       {count ? (
         <Section title={t("profile.rides")} note={format.number(count)} />
