@@ -232,8 +232,20 @@ describe("badges and records", () => {
     expect(await records()).toEqual(first);
   });
 
-  test("deleting a ride lowers the level and goal, and keeps the badges", async () => {
-    const { store, ids, progress, earned } = await riderOn(WEDNESDAY, [
+  test("are dated by the ride that reached them, in whatever order rides arrive", async () => {
+    const { store, ride, earned } = await riderOn(WEDNESDAY, [
+      ["2026-06-10T08:00", 40],
+    ]);
+    await recordProgress(store);
+    await ride([["2011-06-10T08:00", 20]]);
+    expect((await earned()).map(({ earnedAt }) => earnedAt)).toEqual([
+      "2011-06-10T07:00:00.000Z",
+      "2026-06-10T07:00:00.000Z",
+    ]);
+  });
+
+  test("go with a deleted ride, as the level and goal do, and can be earned again", async () => {
+    const { store, ids, ride, progress, earned } = await riderOn(WEDNESDAY, [
       ["2026-06-10T08:00", 100],
     ]);
     await recordProgress(store);
@@ -241,7 +253,11 @@ describe("badges and records", () => {
     await recordProgress(store);
     expect((await progress()).level.level).toBe(1);
     expect(await store.list("goal")).toMatchObject([{ targetKm: 30 }]);
-    expect(await earned()).toHaveLength(3);
+    expect(await earned()).toEqual([]);
+    await ride([["2026-06-11T08:00", 1]]);
+    expect(await earned()).toMatchObject([
+      { earnedAt: "2026-06-11T07:00:00.000Z" },
+    ]);
   });
 
   test("are written after the rider's changes, and not after a pull", async () => {

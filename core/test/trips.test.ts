@@ -120,6 +120,18 @@ describe("the list", () => {
     ]);
   });
 
+  test.each([
+    ["metric", 1],
+    ["imperial", 1.609344],
+  ])("a distance filter goes by the %s figure shown", async (units, size) => {
+    const trips = [4.649, 4.651, 4.749, 4.751].map((shown) => ({
+      name: String(shown),
+      distanceM: shown * size * 1000,
+    }));
+    const filter = { minKm: 4.7 * size, maxKm: 4.7 * size, units };
+    expect(await namesFound(trips, filter)).toEqual(["4.651", "4.749"]);
+  });
+
   test("no filter or search reads a track", async () => {
     const store = await openTestStore();
     await saveTrips(store, [{ favorite: true }]);

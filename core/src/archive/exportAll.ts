@@ -1,4 +1,3 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
 import { ApiFailure, type ApiClient } from "../api";
 import { KINDS, type KindName } from "../contract";
 import {
@@ -12,6 +11,7 @@ import { readRideFile, type Store, type Stored } from "../store";
 import { loadRideOriginal } from "../sync";
 import { decodeTrack } from "../track";
 import { LISTED_KINDS, MANIFEST_NAME, type Manifest } from "./manifest";
+import { ZipWriter } from "./zipWriter";
 
 export interface ExportOptions {
   /** Takes the zip, piece by piece. */
@@ -27,44 +27,6 @@ export interface ExportReport {
   /** Rides whose track, or whose FIT original, is not on this phone and so not in the zip. */
   withoutTrack: number;
   withoutOriginal: number;
-}
-
-class ZipWriter {
-  private readonly zip: Zip;
-  private readonly paths = new Set<string>();
-
-  constructor(write: ExportOptions["write"]) {
-    this.zip = new Zip((error, bytes) => {
-      if (error) throw error;
-      write(bytes);
-    });
-  }
-
-  /** Returns its path, which is numbered if that name is taken. */
-  add(
-    wanted: string,
-    pieces: Iterable<string | Uint8Array>,
-    isPacked = false,
-  ): string {
-    let path = wanted;
-    for (let count = 2; this.paths.has(path.toLowerCase()); count++)
-      path = wanted.replace(/\.\w+$/, `-${count}$&`);
-    this.paths.add(path.toLowerCase());
-    const file = isPacked
-      ? new ZipPassThrough(path)
-      : new ZipDeflate(path, { level: 1 });
-    this.zip.add(file);
-    for (const piece of pieces)
-      file.push(typeof piece === "string" ? strToU8(piece) : piece);
-    file.push(new Uint8Array(), true);
-    // The zip keeps each file until its end, and with it the compressor's buffers.
-    Object.assign(file, { d: undefined });
-    return path;
-  }
-
-  end(): void {
-    this.zip.end();
-  }
 }
 
 const fieldsOf = <K extends KindName>(

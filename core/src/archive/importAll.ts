@@ -76,6 +76,7 @@ class Import {
     if (!(await isZip(source))) return this.takeRide(source, file, progress);
     if (depth === MAX_NESTING) throw new RideFileError("bomb");
     const entries = await listZip(source);
+    if (entries.length === 0) throw new RideFileError("empty");
     const manifest = entries.find(
       ({ path }) => path.split("/").pop() === MANIFEST_NAME,
     );

@@ -59,12 +59,15 @@ function withoutStrayTimes(points: TrackPoint[]): TrackPoint[] {
   const strays = new Set(
     runs.filter((run) => run.length <= MAX_STRAY_POINTS).flat(),
   );
-  return strays.size < points.length / 2
+  return strays.size > 0 && strays.size < points.length / 2
     ? keepPoints(points, (point) => (strays.has(point) ? null : point))
     : points;
 }
 
 function withSegmentsInOrder(points: TrackPoint[]): TrackPoint[] {
+  const goesBack = ({ t, afterPause }: TrackPoint, index: number): boolean =>
+    afterPause && t < points[index - 1]?.t;
+  if (!points.some(goesBack)) return points;
   return splitBefore(points, (point) => point.afterPause)
     .sort((a, b) => a[0].t - b[0].t)
     .flatMap(([first, ...rest]) => [{ ...first, afterPause: true }, ...rest]);

@@ -10,6 +10,8 @@ export interface FitOptions {
   /** A developer field that is named like a standard one. */
   developerField?: boolean;
   compressedTimes?: boolean;
+  /** FIT's number for it, where 2 is cycling. */
+  sport?: number;
 }
 
 const ENUM = { type: 0x00, size: 1 };
@@ -20,6 +22,7 @@ const SINT32 = { type: 0x85, size: 4 };
 const UINT32 = { type: 0x86, size: 4 };
 type Field = [number, typeof ENUM, number | null];
 
+const SESSION = 18;
 const RECORD = 20;
 const EVENT = 21;
 const FIELD_DESCRIPTION = 206;
@@ -101,6 +104,8 @@ export function fitFile(
       message(1, RECORD, fields, 0x80 | (1 << 5) | (time & 31));
     else message(0, RECORD, [[253, UINT32, time], ...fields]);
   });
+
+  if (options.sport) message(4, SESSION, [[5, ENUM, options.sport]]);
 
   const header = Uint8Array.from([
     14, 32, 0, 8, 0, 0, 0, 0, 46, 70, 73, 84, 0, 0,

@@ -13,11 +13,22 @@ const DATABASES = `file://${phone.folder}`;
 
 /** Contents by address. */
 export const disk = new Map();
-export const readBytes = jest.fn(async (uri) => new Uint8Array(disk.get(uri)));
+export const readBytes = jest.fn((bytes, offset, length) =>
+  Uint8Array.from(bytes.subarray(offset, offset + length)),
+);
 
 export const Paths = { cache: "file:///cache" };
 
-export const FileMode = { ReadOnly: "r" };
+export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
+
+const handleOf = (bytes, writeBytes?) => ({
+  offset: 0,
+  readBytes(length) {
+    return readBytes(bytes, (this.offset += length) - length, length);
+  },
+  writeBytes,
+  close() {},
+});
 
 function databaseFile(name) {
   const path = phoneFile(name);
@@ -26,16 +37,7 @@ function databaseFile(name) {
     exists: existsSync(path),
     size: statSync(path, { throwIfNoEntry: false })?.size ?? 0,
     delete: () => rmSync(path),
-    open() {
-      const bytes = new Uint8Array(readFileSync(path));
-      return {
-        offset: 0,
-        readBytes(length) {
-          return bytes.slice(this.offset, (this.offset += length));
-        },
-        close() {},
-      };
-    },
+    open: () => handleOf(readFileSync(path)),
   };
 }
 
@@ -53,8 +55,11 @@ export function File(...parts) {
     uri,
     exists: disk.has(uri),
     size: disk.get(uri)?.length,
-    bytes: () => readBytes(uri),
-    create: () => disk.set(uri, ""),
+    open: () =>
+      handleOf(disk.get(uri), (bytes) =>
+        disk.set(uri, Buffer.concat([disk.get(uri), bytes])),
+      ),
+    create: () => disk.set(uri, Buffer.alloc(0)),
     write: (content) => disk.set(uri, content),
     delete: () => disk.delete(uri),
   };
