@@ -8,6 +8,7 @@ import { CHAIN, ROAD_BIKE } from "@ride-tracker/core/testing/garage";
 import { expect, test } from "./support/fixtures";
 import { fixesThrough, saveRide, startRide } from "./support/recording";
 import { field, openTab, press, RIDER, signUp } from "./support/rider";
+import { doubleTap } from "./support/thumb";
 
 const button = (page, name) => page.getByRole("button", { name });
 const chainBar = (page) =>
@@ -120,6 +121,31 @@ test("check 9: a chain replacement is in the history, and the bar is back at 0",
   await expect
     .poll(chainElsewhere, { timeout: 60_000 })
     .toMatchObject([{ kmSinceService: 0 }]);
+});
+
+test("a double tap logs one dated entry, and a replacement can be undone", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  await openSeededBike(phone, backend);
+  await button(page, /^Chain Overdue/).click();
+  await press(page, "Replace");
+  await button(page, /^Date: /).click();
+  await phone.screenshot("part-work-date");
+  await button(page, /^Date: /).click();
+  await doubleTap(button(page, "Save replacement"));
+  await expect(chainBar(page)).toHaveAttribute("aria-valuenow", "0");
+  await button(page, /^Replaced: Chain/).click();
+  await press(page, "Remove");
+  await expect(chainBar(page)).toHaveAttribute("aria-valuenow", "100");
+  await expect(page.getByText("Replaced: Chain")).toBeHidden();
+
+  await button(page, /^Chain Overdue/).click();
+  await press(page, "Log service");
+  await doubleTap(button(page, "Save service"));
+  await expect(page.getByText("Serviced: Chain")).toHaveCount(1);
+  await expect(page.getByRole("dialog")).toBeHidden();
 });
 
 test("garage forms name what is wrong and keep what was typed", async ({

@@ -67,7 +67,16 @@ test("check 7: leaving a planned route by 100 m raises the alert within 15 s", a
 
   await phone.ride(through("520,-100 520,0 800,0 800,800"));
   await expect(overlay).toContainText("You have arrived");
-  expect(await page.evaluate(() => globalThis.vibrations)).toBe(1);
+  // The turn, the end ahead, and the arrival.
+  expect(await page.evaluate(() => globalThis.vibrations)).toBe(4);
+
+  await button(phone, "Minimize").click();
+  await expect(
+    page.getByRole("button", { name: /You have arrived/ }),
+  ).toBeVisible();
+  await button(phone, "Navigate").click();
+  await phone.ride(through("800,805 800,900"));
+  await expect(overlay).toContainText("Off course");
 });
 
 test("a route made from a track is chosen in mid-ride, and followed again after a kill", async ({

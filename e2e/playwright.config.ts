@@ -7,8 +7,6 @@ export default defineConfig({
   outputDir: "test-results",
   fullyParallel: true,
   workers: Math.min(4, Math.max(2, availableParallelism() >> 1)),
-  // A test that needed a retry is still reported, as flaky.
-  retries: process.env.CI ? 2 : 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },

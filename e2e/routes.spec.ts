@@ -47,6 +47,18 @@ test("check 6: a 20 km round trip for a road bike is 18 to 22 km, with its surfa
   await press(page, "Back");
   await page.getByRole("button", { name: "Sunday loop" }).click();
   await expect(surfaces).toContainText("Paved");
+  await press(page, "More");
+  await press(page, "Rename");
+  await page.getByRole("textbox", { name: "Name" }).fill("Monday loop");
+  await press(page, "Save");
+  await expect(
+    page.getByRole("heading", { name: "Monday loop" }).first(),
+  ).toBeVisible();
+  await press(page, "More");
+  const download = page.waitForEvent("download");
+  await press(page, "Export GPX");
+  expect((await download).suggestedFilename()).toBe("Monday-loop.gpx");
+  await page.keyboard.press("Escape");
   await press(page, "Delete route");
   await press(page, "Delete");
   await expect(page.getByText("Plan a route, import one")).toBeVisible();
@@ -86,6 +98,33 @@ test("a route follows its stops as they are tapped, dragged and removed", async 
   await expect(map.getByLabel("Point 3")).toBeVisible();
 });
 
+test("a plan's start is changed, its ends swapped, and all of it cleared", async ({
+  phone,
+  backend,
+}) => {
+  const { page } = phone;
+  needRegion(backend);
+  await openPlanner(phone, backend);
+  await page.getByRole("searchbox").fill("Mühlenstraße 17, Höhenried");
+  await expect(page.getByText("No match with “Höhenried”")).toBeVisible();
+  await phone.screenshot("planner-unmatched");
+  await search(page, "Gitterdorf", /^Gitterdorf/);
+  await search(page, "Südring", "Südring");
+  await press(page, "Change point 1");
+  await phone.screenshot("planner-change");
+  await search(page, "Höhenried", /^Höhenried/);
+  await press(page, "Swap start and end");
+  await expect(page.getByText(/^Point 1Südring/).last()).toBeVisible();
+  await expect(page.getByText(/^Point 2Höhenried/).last()).toBeVisible();
+  await page
+    .getByRole("button", { name: "Clear the plan" })
+    .scrollIntoViewIfNeeded();
+  await phone.screenshot("planner-stops");
+  await press(page, "Clear the plan");
+  await press(page, "Clear");
+  await expect(page.getByText(/to set the start/)).toBeVisible();
+});
+
 test("the planner says when it has no region or no connection", async ({
   phone,
   backend,
@@ -105,6 +144,5 @@ test("the planner says when it has no region or no connection", async ({
   await page.getByRole("searchbox").fill("Südring");
   await expect(offline).toBeVisible();
   await phone.setOffline(false);
-  await press(page, "Retry");
   await expect(page.getByRole("button", { name: "Südring" })).toBeVisible();
 });

@@ -9,13 +9,7 @@ import {
   startRide,
   stopRide,
 } from "./support/recording";
-import { openTab, press, RIDER, signUp } from "./support/rider";
-
-async function signOut(page) {
-  await openTab(page, "Profile");
-  await press(page, "Sign out");
-  await press(page.getByRole("alertdialog"), "Sign out");
-}
+import { openTab, press, RIDER, signOut, signUp } from "./support/rider";
 
 test("a stored session survives a kill and opens offline", async ({
   phone,

@@ -11,6 +11,7 @@ const SOURCES = [
   "frontend/assets",
   "frontend/index.ts",
   "frontend/metro.config.js",
+  "frontend/patches",
   "frontend/public",
   "frontend/src",
   "package-lock.json",

@@ -54,3 +54,11 @@ for (const [name, picture] of Object.entries(PICTURES)) {
   if (name === "icon") image.removeAlpha();
   await image.toFile(fileURLToPath(new URL(`${name}.png`, assets)));
 }
+
+// It points east, as a map's symbols along a line do.
+const ARROW = `<svg xmlns="http://www.w3.org/2000/svg" width="54" height="54">
+  <path d="M10 6 L48 27 L10 48 L19 27 Z" fill="#0B2A5C" stroke="white" stroke-width="5" stroke-linejoin="round"/>
+</svg>`;
+await sharp(Buffer.from(ARROW)).toFile(
+  fileURLToPath(new URL("route-arrow.png", assets)),
+);

@@ -5,6 +5,6 @@ import { bundleProgram } from "./bundle.js";
 // `npm ci` only sets up a checkout, whose commands build what they need.
 if (process.env.npm_command !== "ci") {
   await buildWebIfStale();
-  for (const program of ["serve", "region", "ride"])
+  for (const program of ["serve", "region", "move-database", "ride"])
     await bundleProgram(program);
 }

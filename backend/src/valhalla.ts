@@ -3,10 +3,6 @@ import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import defaults from "../valhalla/config.json";
 
-const zoomOfRoadClass = defaults.loki.service_defaults.mvt_min_zoom_road_class;
-export const MIN_ZOOM = Math.min(...zoomOfRoadClass);
-export const MAX_ZOOM = Math.max(...zoomOfRoadClass);
-
 export const NO_VALHALLA =
   "Valhalla is not installed. It is an optional package for Linux (x64, arm64) and macOS (arm64).";
 

@@ -48,6 +48,20 @@ describe.skipIf(!hasSharedData || !hasValhalla).each(REGIONS)(
       expect(first).toMatchObject(found);
     });
 
+    it.runIf(file === "andorra")(
+      "keeps out of the Dos Valires tunnel",
+      async () => {
+        const ends = [
+          [42.5345, 1.58],
+          [42.5449, 1.5148],
+        ];
+        const route = await plan(await backend.signIn(), "p2p", ends, {
+          profile: "road",
+        });
+        expect(route.distanceM).toBeGreaterThan(9000);
+      },
+    );
+
     it.each(starts)("rounds 20 km from %s on every bike", async (name) => {
       const rider = await backend.signIn();
       const [{ lat, lon }] = await geocode(rider, name);

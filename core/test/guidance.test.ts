@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { degreesBetween } from "../src/geo";
 import {
   cueBetween,
   guide,
@@ -86,14 +87,19 @@ describe("progress", () => {
   test.each([
     ["joins mid-route", LOOP, "1400,500 1000,500 1000,700", 2300],
     ["joins the way out", OUT_AND_BACK, "900,300 900,0 1200,0", 2800],
-    ["joins the way home", OUT_AND_BACK, "900,300 900,0 600,0", 600],
+    [
+      "comes to the start by the way home",
+      OUT_AND_BACK,
+      "900,300 900,0 600,0",
+      4600,
+    ],
     ["comes to a loop's start by its last leg", LOOP, "0,300 0,0 50,0", 3950],
     ["rejoins", STRAIGHT, "0,0 500,0 500,400 1500,400 1500,0 1600,0", 1400],
-    ["takes a short cut", LOOP, "0,0 200,0 200,1000 0,1000 0,900", 900],
+    ["takes a short cut", LOOP, "0,0 400,0 400,1000 0,1000 0,900", 900],
     ["turns for home early", OUT_AND_BACK, "0,0 1000,0 700,0", 700],
     ["turns back, then on", OUT_AND_BACK, "0,0 1000,0 700,0 1200,0", 2800],
     ["rides backwards", STRAIGHT, "0,0 1000,0 400,0", 2600],
-    ["crosses a later leg", LOOP, "0,0 200,0 200,1300", 3800],
+    ["crosses a later leg", LOOP, "0,0 200,0 200,1060", 3800],
     ["detours on lap two", THREE_LAPS, "0,0 1000,0 1000,1000 0,1000 0,0 300,0 300,300 1000,300 1000,500", 6500], // prettier-ignore
     ["fetches a bottle", OUT_AND_BACK, "0,0 500,0 0,0 400,0", 3600],
   ])("is right when the rider %s", (_, corners, way, remainingM) => {
@@ -121,6 +127,46 @@ describe("progress", () => {
     const last = ride(courseOf(LOOP), at5("0,0 0,600 0,0 300,0")).at(-1);
     expect(last).toMatchObject({ status: "onCourse" });
     expect(last.remainingM).toBeCloseTo(3700, -1);
+  });
+
+  test.each([300, 600, 1500])(
+    "%i m the wrong way round a 20 km loop leaves all of it to ride",
+    (meters) => {
+      const course = courseOf(path("0,0 5000,0 5000,5000 0,5000 0,0"));
+      const readings = ride(course, at5(`0,0 0,${meters} 0,0 100,0`));
+      for (const { remainingM } of readings) {
+        expect(remainingM).toBeGreaterThan(19_850);
+        expect(remainingM).toBeLessThan(20_050 + meters);
+      }
+      expect(statuses(readings)).not.toContain("arrived");
+    },
+  );
+
+  test.each([
+    [
+      "an out-and-back approached along its own road",
+      OUT_AND_BACK,
+      "1500,0 0,0",
+      "2000,0 0,0",
+    ],
+    [
+      "a loop approached along its last leg",
+      LOOP,
+      "0,900 0,0",
+      "1000,0 1000,1000 0,1000 0,0",
+    ],
+    [
+      "a line whose end is visited first",
+      STRAIGHT,
+      "2400,0 3000,0 0,0",
+      "3000,0",
+    ],
+  ])("%s is arrived at only once it is ridden", (_, corners, approach, lap) => {
+    const course = courseOf(corners);
+    expect(statuses(ride(course, at5(approach)))).not.toContain("arrived");
+    const readings = ride(course, at5(`${approach} ${lap}`));
+    expect(readings.at(-1).status).toBe("arrived");
+    expect(readings.at(-10).status).toBe("onCourse");
   });
 
   test.each([
@@ -181,6 +227,23 @@ describe("off course", () => {
     ]);
   });
 
+  test.each([
+    ["880 m off course", "0,0 500,0 900,880", 880, 180, 2100],
+    ["2 km from the start", "-2100,0 -2000,0", 2000, 90, 3000],
+    ["beside a later part", "2000,-400 2000,-300", 300, 0, 1000],
+  ])(
+    "%s, the way back is given and counted",
+    (_, way, awayM, bearing, restM) => {
+      const last = ride(courseOf(STRAIGHT), at5(way)).at(-1);
+      expect(Math.abs(last.wayBack.distanceM / awayM - 1)).toBeLessThan(0.02);
+      expect(
+        Math.abs(degreesBetween(last.wayBack.bearing, bearing)),
+      ).toBeLessThan(6);
+      expect(Math.abs(last.remainingM - awayM - restM)).toBeLessThan(90);
+      expect(last.remainingSec).toBeCloseTo(last.remainingM / 5, -1);
+    },
+  );
+
   test("is not raised on the way home after arriving", () => {
     const readings = ride(courseOf(STRAIGHT), at5("0,0 3000,0 3000,900"));
     expect(statuses(readings)).toEqual(["onCourse", "arrived"]);
@@ -222,6 +285,21 @@ describe("turns", () => {
     expect(next("0,0 700,0").inM).toBeCloseTo(300, 0);
     expect(next("0,0 1000,0 1000,50")).toMatchObject({ exit: 2 });
     expect(next("0,0 1000,0 1000,1000 900,1000").type).toBe("arrive");
+  });
+
+  test("that are close together are told together, before the first", () => {
+    const corners = path("0,0 300,0 300,7 600,7 600,300");
+    const turns = ["left", "right", "left"].map((type, at) => ({
+      index: at + 1,
+      type,
+      street: null,
+    }));
+    const after = (way) => ride(courseOf(corners, { turns }), at5(way)).at(-1);
+    expect(after("0,0 200,0")).toMatchObject({
+      nextTurn: { type: "left" },
+      thenTurns: ["right"],
+    });
+    expect(after("0,0 300,0 300,7 400,7").thenTurns).toEqual([]);
   });
 
   test("are otherwise read from its shape, one for each corner", () => {

@@ -6,7 +6,12 @@ import {
   addStop,
   heightProfileOf,
   listRoutes,
-  moveStop,
+  changeMode,
+  clearStops,
+  replaceStop,
+  reverseStops,
+  shortfallOf,
+  startHere,
   NEW_PLAN,
   removeStop,
   requestFor,
@@ -75,6 +80,7 @@ it("lists routes newest first, without geometry or deleted ones", async () => {
   expect(await store.database.read(listRoutes)).toEqual(
     [2, 0].map((index) => ({
       id: ids[index],
+      surfaceCount: 0,
       name: `${index}`,
       mode: "p2p",
       profile: "city",
@@ -95,8 +101,51 @@ describe("a plan", () => {
     expect(latsOf(planOf("p2p", 1))).toBeUndefined();
     expect(latsOf(planOf("p2p", 1, 2, 3))).toEqual([1, 3]);
     expect(latsOf(planOf("loop", 1, 2))).toEqual([2]);
-    const many = lineOf(30, (index) => index);
-    expect(latsOf(planOf("waypoints", ...many))).toHaveLength(20);
+    const full = planOf("waypoints", ...lineOf(20, (index) => index));
+    expect(latsOf(full)).toHaveLength(20);
+    expect([addStop(full, stop(21)), startHere(full, stop(21))]).toEqual([
+      null,
+      null,
+    ]);
+  });
+
+  it.each(["p2p", "loop"])(
+    "keeps its waypoints through a pick in %s",
+    (mode) => {
+      const other = addStop(
+        changeMode(planOf("waypoints", 1, 2, 3), mode),
+        stop(9),
+      );
+      const back = changeMode(other, "waypoints");
+      expect(latsOf(back)).toEqual([1, 2, 3]);
+      expect(latsOf(changeMode(back, mode))).toEqual(latsOf(other));
+      expect(changeMode(clearStops(back), mode).stops).toEqual([]);
+    },
+  );
+
+  it("starts where the rider is, and swaps its ends", () => {
+    expect(latsOf(startHere(planOf("p2p", 1), stop(9)))).toEqual([9, 1]);
+    expect(latsOf(startHere(planOf("p2p", 1, 2), stop(9)))).toEqual([9, 2]);
+    const here = startHere(planOf("waypoints", 1, 2), stop(8));
+    expect(latsOf(startHere(here, stop(9)))).toEqual([9, 1, 2]);
+    expect(latsOf(reverseStops(here))).toEqual([2, 1, 8]);
+  });
+
+  it("knows how far short of its destination a route ends", () => {
+    const endingAt = (lat) =>
+      shortfallOf({
+        mode: "p2p",
+        waypoints: [
+          [0, 0],
+          [1, 0],
+        ],
+        geometry: [
+          [0, 0],
+          [lat, 0],
+        ],
+      });
+    expect(endingAt(0.9995)).toBeNull();
+    expect(endingAt(0.995)).toBeCloseTo(556, 0);
   });
 
   it("keeps its stops through a look at another mode", () => {
@@ -108,7 +157,7 @@ describe("a plan", () => {
 
   it("moves the stop that is shown, and forgets its name", () => {
     const plan = { ...planOf("waypoints", 1, 2, 3), mode: "p2p" };
-    expect(moveStop(plan, 1, { lat: 9, lon: 9 }).stops).toEqual([
+    expect(replaceStop(plan, 1, { lat: 9, lon: 9 }).stops).toEqual([
       stop(1),
       { lat: 9, lon: 9 },
     ]);

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { CHROMIUM_HINT, findChromium } from "../../scripts/chromium.js";
 import { installFakeGps } from "./fakeGps";
+import { installThumb } from "./thumb";
 
 export const SCREENSHOTS = fileURLToPath(
   new URL("../screenshots", import.meta.url),
@@ -55,6 +56,7 @@ export class Phone {
         this.problems.push(`Request to ${request.url()}`);
     });
     await context.addInitScript(installFakeGps);
+    await context.addInitScript(installThumb);
     await this.#keepClockOffset(this.#clockOffset);
     this.page = context.pages()[0];
     await this.open(path);
@@ -130,7 +132,7 @@ export class Phone {
     if (process.env.CI) return;
     for (const colorScheme of ["dark", "light"]) {
       await this.page.emulateMedia({ colorScheme });
-      await this.page.waitForTimeout(400);
+      await this.page.waitForTimeout(900);
       await this.page.screenshot({
         path: join(SCREENSHOTS, `${name}-${colorScheme}.png`),
       });

@@ -21,6 +21,23 @@ export async function chooseFile(page, button, name, content) {
   await (await chooser).setFiles({ name, mimeType: "", buffer });
 }
 
+export async function openImport(page) {
+  await openTab(page, "Trips");
+  await page
+    .getByRole("button", { name: /^Import/ })
+    .first()
+    .click();
+}
+
+export const chooseRideFile = (page, name, content) =>
+  chooseFile(page, /^Choose .* files?$/, name, content);
+
+export async function signOut(page) {
+  await openTab(page, "Profile");
+  await press(page, "Sign out");
+  await press(page.getByRole("alertdialog"), "Sign out");
+}
+
 /** From Welcome to whatever follows the code. */
 export async function signIn({ page }, backend, email = RIDER) {
   await press(page, "Get started");

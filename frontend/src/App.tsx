@@ -14,6 +14,7 @@ import { Navigation } from "./navigation/Navigation";
 import { RiderNavigation } from "./navigation/RiderNavigation";
 import { useRecorder } from "./recorder";
 import { reduxStore } from "./state/store";
+import { keepRouteMaps } from "./sync/routeMaps";
 import { attachSyncTriggers } from "./sync/triggers";
 
 const isSignInWindow = handOffToOpener();
@@ -45,6 +46,7 @@ function RiderApp(): ReactElement {
   useEffect(attachSyncTriggers, []);
   useEffect(prepareOfflineStart, []);
   useEffect(preloadMap, []);
+  useEffect(keepRouteMaps, []);
   return (
     <CrashBoundary>
       <AccountProvider>

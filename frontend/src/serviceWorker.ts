@@ -15,4 +15,12 @@ registerRoute(
     { allowlist: [/^\/($|\?|app\/)/] },
   ),
 );
+// The map along saved routes is kept by the app, which asks past the cache when it renews it.
+registerRoute(
+  ({ url, request }) =>
+    /^\/(tiles|map\/glyphs)\//.test(url.pathname) &&
+    request.cache !== "no-cache",
+  async ({ request }) =>
+    (await caches.match(request, { ignoreVary: true })) ?? fetch(request),
+);
 precacheAndRoute(APP_FILES);

@@ -60,14 +60,14 @@ async function show(props, replies = { "/map": REGION }) {
 }
 
 test.each([
-  ["no connection", {}, "land"],
-  ["no region", { "/map": { ...REGION, bounds: null } }, "land"],
-  ["a region", { "/map": REGION }, "main-roads"],
-  ["an unreachable style", { "/map": OPERATOR }, "main-roads"],
+  ["no connection", {}, "place-names"],
+  ["no region", { "/map": { ...REGION, bounds: null } }, "place-names"],
+  ["a region", { "/map": REGION }, "place-names"],
+  ["an unreachable style", { "/map": OPERATOR }, "place-names"],
   [
     "a style that is none",
     { "/map": OPERATOR, [STYLE_URL]: { error: 1 } },
-    "main-roads",
+    "place-names",
   ],
   [
     "the operator's style",
@@ -80,7 +80,7 @@ test.each([
   expect(mapStyle.layers.at(-1).id).toBe(topLayer);
   expect([drawn("ridden").length, drawn("planned").length]).toEqual([1, 1]);
   expect(screen.queryAllByText(t("map.credit"))).toHaveLength(
-    topLayer === "land" ? 0 : 1,
+    replies["/map"]?.bounds === null ? 0 : 1,
   );
 
   const sources = propsOf("GeoJSONSource").map(({ id, data }) => [
@@ -88,7 +88,7 @@ test.each([
     { type: "geojson", data },
   ]);
   const layers = propsOf("Layer").map(
-    ({ id, type, source, paint, layout = {} }) => ({
+    ({ id, type, source, paint = {}, layout = {} }) => ({
       id,
       type,
       source,
@@ -167,4 +167,18 @@ test("a poster is ready only with no live map that Android would paint over its 
       Platform.OS === "android" ? 0 : 1,
     );
   }
+});
+
+test("a followed map stays where the rider pans it, until it is recentered", async () => {
+  await show({ follow: true, position: points[0] });
+  const move = (userInteraction) =>
+    fireEvent(screen.getByTestId("map:Map"), "regionWillChange", {
+      nativeEvent: { userInteraction },
+    });
+  move(false);
+  expect(propsOf("Camera")[0].center).toEqual([11.5, 49.5]);
+  move(true);
+  expect(propsOf("Camera")[0].center).toBeUndefined();
+  fireEvent.press(screen.getByLabelText(t("map.recenter")));
+  expect(propsOf("Camera")[0].center).toEqual([11.5, 49.5]);
 });

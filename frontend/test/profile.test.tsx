@@ -81,7 +81,7 @@ test("onboarding outlasts a failed save, then asks for each permission in turn",
   expect(system.inBackground).toBe(true);
   await press(onboarding.notNow);
 
-  await screen.findByText(progress.empty);
+  await screen.findByText(progress.weeklyGoal);
   expect(await store.get("profile", PROFILE_ID)).toMatchObject({
     displayName: "Test Rider",
     birthYear: 1990,

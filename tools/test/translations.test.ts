@@ -57,7 +57,9 @@ describe.each(["frontend", "backend"])("the %s's texts", (workspace) => {
   test("are all used", () => {
     const asked = keysAskedFor(join(ROOT, workspace));
     const unused = english
-      .map(([key]) => key.replace(PLURAL_SUFFIX, ""))
+      .map(([key]) =>
+        key.replace(/_[a-z]+$/, (suffix) => (asked.has(key) ? suffix : "")),
+      )
       .filter((key) => !asked.has(key) && !USED_BY_THE_BUILD.test(key));
     expect(unused).toEqual([]);
   });

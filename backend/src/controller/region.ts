@@ -3,23 +3,19 @@ import {
   geocodeReplySchema,
   LOOP_MAX_KM,
   LOOP_MIN_KM,
-  mapInfoSchema,
   plannedRouteSchema,
   Refusal,
   ROUTE_MAX_WAYPOINTS,
   routeRequestSchema,
 } from "@ride-tracker/core/contract";
-import { z } from "zod";
 import type { Context } from "../context";
 import { suggestPlaces } from "../service/geocoding/search";
 import { InstalledRegion } from "../service/installedRegion";
 import { planRoute } from "../service/routing/planner";
-import { drawTile } from "../service/tiles";
-import { MAX_ZOOM, MIN_ZOOM } from "../valhalla";
+import { addBaseMap } from "./baseMap";
 import type { App } from "./types";
 
 const MAX_PLANS_AT_ONCE = 8;
-const TILE_MAX_AGE_SEC = 24 * 3600;
 
 function addPlanning(
   app: App,
@@ -69,56 +65,9 @@ function addSearch(
     async ({ query, userId }) => {
       const [west, south, east, north] = (await installed.forSearch()).bounds;
       const { q, lat = (south + north) / 2, lon = (west + east) / 2 } = query;
-      return {
-        results: await fairShare.serve(userId, "search", () =>
-          suggestPlaces(db, q, { lat, lon }),
-        ),
-      };
-    },
-  );
-}
-
-function addBaseMap(
-  app: App,
-  { config }: Context,
-  installed: InstalledRegion,
-): void {
-  const rate = { name: "map", max: 1200, windowSec: 60 };
-  const whole = z.coerce.number().int().min(0);
-  app.get(
-    "/map",
-    {
-      config: { public: true, rate },
-      schema: {
-        summary: "Says what the base map is drawn from.",
-        response: { 200: mapInfoSchema },
-      },
-    },
-    async () => ({
-      styleUrl: config.mapStyleUrl ?? null,
-      bounds: (await installed.current())?.bounds ?? null,
-      minZoom: MIN_ZOOM,
-      maxZoom: MAX_ZOOM,
-    }),
-  );
-  app.get(
-    "/tiles/:z/:x/:y",
-    {
-      config: { public: true, rate },
-      schema: {
-        summary: "A tile of the base map.",
-        description:
-          "A Mapbox vector tile whose layer `edges` holds roads and paths, each with a `road_class` from 0 (motorway) to 7 (track or path); 204 where there are none. Map data © OpenStreetMap contributors.",
-        params: z.object({ z: whole, x: whole, y: whole }),
-      },
-    },
-    async ({ params }, reply) => {
-      const tile = await drawTile(installed, params);
-      if (!tile) return reply.code(204).send();
-      return reply
-        .type("application/vnd.mapbox-vector-tile")
-        .header("cache-control", `public, max-age=${TILE_MAX_AGE_SEC}`)
-        .send(tile);
+      return fairShare.serve(userId, "search", () =>
+        suggestPlaces(db, q, { lat, lon }),
+      );
     },
   );
 }

@@ -33,11 +33,11 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, retryAfterSec } = asRefusal(error);
+  const { status, code, message, retryAfterSec, waypoint } = asRefusal(error);
   if (status === 500 || (error instanceof Refusal && error.cause))
     request.log.error({ err: error, route: request.routeOptions.url });
   if (retryAfterSec) reply.header("retry-after", retryAfterSec);
-  const body: ErrorReply = { error: { code, message } };
+  const body: ErrorReply = { error: { code, message, waypoint } };
   reply
     .status(status)
     .header("cache-control", "no-store")

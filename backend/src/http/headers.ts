@@ -48,6 +48,7 @@ export async function setUpHeaders(
   // Replies only: a compressed request could unpack to any size.
   await app.register(compress, {
     encodings: ["gzip"],
+    customTypes: /protobuf|octet-stream/,
     globalDecompression: false,
   });
 }

@@ -6,6 +6,7 @@ import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { lockFile } from "../system";
 import { findGraphBuilder, NO_VALHALLA } from "../valhalla";
+import { buildBaseMap } from "./baseMap";
 import { prepareElevation } from "./elevation";
 import { readExtract } from "./extract";
 import {
@@ -58,19 +59,22 @@ async function buildAndInstall(
   const { dataDir, extract, elevationDir, report } = build;
   const detail = (line: string): void => report(`    ${line}`);
 
-  report("1/3 Reading streets, addresses and places");
+  report("1/4 Reading streets, addresses and places");
   const region = await buildAddressIndex({ ...build, report: detail });
 
-  report("2/3 Preparing elevation");
+  report("2/4 Preparing elevation");
   const elevation = join(region.directory, "elevation");
   if (elevationDir)
     await prepareElevation(elevationDir, region.bounds, elevation, detail);
   else detail("no --elevation folder, so ascent will be unknown");
 
-  report("3/3 Building the routing graph");
+  report("3/4 Building the routing graph");
   await buildGraph({ builder, extract, elevation }, region.directory, detail);
   // The graph holds the heights of its roads.
   await rm(elevation, { recursive: true, force: true });
+
+  report("4/4 Drawing the map");
+  detail(`${await buildBaseMap(extract, region)} tiles`);
   await makeCurrent(dataDir, region);
 }
 

@@ -1,9 +1,6 @@
 import type { Bounds } from "@ride-tracker/core/contract";
 import type { Position } from "@ride-tracker/core/geo";
-import { createReadStream } from "node:fs";
-import type { TransformCallback } from "node:stream";
-import { pipeline } from "node:stream/promises";
-import { OSMTransform, type OSMOptions } from "osm-pbf-parser-node";
+import { eachElement, type Tags } from "./osm";
 
 const LANDMARK_KEYS = ["place", "amenity", "tourism", "leisure", "natural"];
 const KEYS = [
@@ -11,13 +8,6 @@ const KEYS = [
   ...["name", "highway", "railway"],
   ...["addr:housenumber", "addr:street", "addr:place", "addr:city"],
 ];
-
-type Tags = Partial<Record<string, string>>;
-
-type Element =
-  | ({ type: "node"; id: number; tags?: Tags } & Position)
-  | { type: "way"; refs: number[]; tags?: Tags }
-  | { type?: "relation" };
 
 /** A street, an address, or a named place, reduced to one point. */
 export interface Feature extends Position {
@@ -37,35 +27,6 @@ export function isLandmark(tags: Tags): boolean {
 function isSearchable(tags: Tags): boolean {
   if (tags["addr:housenumber"]) return true;
   return Boolean(tags.name && (tags.highway || isLandmark(tags)));
-}
-
-/** The library throws at a damaged block, which in a stream callback would end the process. */
-class Parser extends OSMTransform {
-  override _transform(
-    chunk: Buffer,
-    encoding: BufferEncoding,
-    next: TransformCallback,
-  ): void {
-    try {
-      super._transform(chunk, encoding, next);
-    } catch (error) {
-      next(error as Error);
-    }
-  }
-}
-
-async function eachElement(
-  file: string,
-  withTags: OSMOptions["withTags"],
-  visit: (element: Element) => void,
-): Promise<void> {
-  await pipeline(
-    createReadStream(file),
-    new Parser({ withTags }, { readableHighWaterMark: 1 }),
-    async (blocks: AsyncIterable<Element[]>) => {
-      for await (const block of blocks) block.forEach(visit);
-    },
-  );
 }
 
 /** Reads ways first and nodes second, so that only the nodes that matter are kept. */

@@ -14,13 +14,20 @@ export interface Region extends Pointer {
   directory: string;
   /** The address index, one JSON entry a line. */
   placesFile: string;
+  /** The base map: an SQLite table of gzipped vector tiles. */
+  tilesFile: string;
 }
 
 export const regionsDir = (dataDir: string): string => join(dataDir, "regions");
 
 export function regionAt(dataDir: string, pointer: Pointer): Region {
   const directory = join(regionsDir(dataDir), pointer.id);
-  return { ...pointer, directory, placesFile: join(directory, "places.jsonl") };
+  return {
+    ...pointer,
+    directory,
+    placesFile: join(directory, "places.jsonl"),
+    tilesFile: join(directory, "tiles.db"),
+  };
 }
 
 export async function readCurrentRegion(

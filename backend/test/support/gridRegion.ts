@@ -53,8 +53,40 @@ export function gridExtract() {
   }
   way([node(30, 10), node(31, 10)], street("Inselweg"));
 
+  // Two short cuts for motors.
+  way([rows[17][1], rows[19][3]], { highway: "trunk", tunnel: "yes" });
+  way([rows[17][5], rows[19][7]], { highway: "primary", motorroad: "yes" });
+  way([node(9.1, 9.2), node(9.9, 9.2)], { highway: "cycleway" });
+  way([node(9.1, 9.4), node(9.9, 9.4)], { waterway: "river", name: "Őrség" });
+  way([node(9.1, 9.6), node(9.9, 9.6)], { railway: "rail" });
+  const square = (east, north, side) => {
+    const first = node(east, north);
+    return [
+      first,
+      node(east + side, north),
+      node(east + side, north + side),
+      node(east, north + side),
+      first,
+    ];
+  };
+  way(square(11.2, 10.2, 0.6), { natural: "water" });
+  const edge = square(10.1, 10.3, 0.6);
+  const member = (role, refs) => ({ role, ref: way(refs, {}) });
+  const wood = {
+    id: 1,
+    tags: { type: "multipolygon", landuse: "forest" },
+    members: [
+      member("outer", edge.slice(0, 3)),
+      member("outer", edge.slice(2).reverse()),
+      member("inner", square(10.3, 10.5, 0.2)),
+      { role: "outer", ref: 9999 },
+    ],
+  };
+
   node(10, 10, { place: "village", name: "Gitterdorf" });
   node(10.2, 10.2, { tourism: "attraction", name: "Schloss Höhenried" });
+  for (const east of [4, 13])
+    node(east, 6, { amenity: "cafe", name: "Bäckerei" });
   node(19, 19, { place: "village", name: "Höhenried" });
   const address = (number) => ({
     "addr:street": "Mühlenstraße",
@@ -66,7 +98,7 @@ export function gridExtract() {
     building: "yes",
     ...address("21a"),
   });
-  return encodeOsmPbf({ nodes, ways });
+  return encodeOsmPbf({ nodes, ways, relations: [wood] });
 }
 
 /** An SRTM tile with `side` cells a side, of a slope that rises 1 m in 100 to the north. */

@@ -3,6 +3,9 @@ import { deflateSync } from "node:zlib";
 
 // The few parts of https://wiki.openstreetmap.org/wiki/PBF_Format that a small extract needs.
 
+const WAY = 1;
+const deltasOf = (ids) => ids.map((id, index) => id - (ids[index - 1] ?? 0));
+
 function message(write) {
   const writer = new PbfWriter();
   write(writer);
@@ -33,7 +36,7 @@ function dataBlock(field, elements, writeRest) {
       const bytes = message((inner) => {
         inner.writePackedVarint(2, Object.keys(tags).map(indexOf));
         inner.writePackedVarint(3, Object.values(tags).map(indexOf));
-        writeRest(inner, element);
+        writeRest(inner, element, indexOf);
       });
       writer.writeBytesField(field, bytes);
     }
@@ -48,8 +51,8 @@ function dataBlock(field, elements, writeRest) {
   return fileBlock("OSMData", block);
 }
 
-/** `nodes`: `{id, lat, lon, tags?}`; `ways`: `{id, refs, tags}`; both in order of id. */
-export function encodeOsmPbf({ nodes, ways }) {
+/** `nodes`: `{id, lat, lon, tags?}`; `ways`: `{id, refs, tags}`; `relations` of ways: `{id, members, tags}`; each in order of id. */
+export function encodeOsmPbf({ nodes, ways, relations }) {
   return Buffer.concat([
     fileBlock(
       "OSMHeader",
@@ -62,9 +65,18 @@ export function encodeOsmPbf({ nodes, ways }) {
     }),
     dataBlock(3, ways, (writer, { id, refs }) => {
       writer.writeVarintField(1, id);
-      writer.writePackedSVarint(
+      writer.writePackedSVarint(8, deltasOf(refs));
+    }),
+    dataBlock(4, relations, (writer, { id, members }, indexOf) => {
+      writer.writeVarintField(1, id);
+      writer.writePackedVarint(
         8,
-        refs.map((ref, index) => ref - (refs[index - 1] ?? 0)),
+        members.map(({ role }) => indexOf(role)),
+      );
+      writer.writePackedSVarint(9, deltasOf(members.map(({ ref }) => ref)));
+      writer.writePackedVarint(
+        10,
+        members.map(() => WAY),
       );
     }),
   ]);

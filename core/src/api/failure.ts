@@ -18,6 +18,7 @@ export class ApiFailure extends Error {
     message: string,
     readonly status?: number,
     readonly retryAfterMs?: number,
+    readonly waypoint?: number,
   ) {
     super(message);
   }
@@ -71,5 +72,6 @@ export function failureOf(response: ApiResponse, now: number): ApiFailure {
     message,
     status,
     retryAfterMs(response.retryAfter, now),
+    own?.waypoint,
   );
 }

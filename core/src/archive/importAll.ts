@@ -163,7 +163,15 @@ class Import {
 }
 
 /** Imports files, gzips and zips as rides, each in a transaction of its own and one in memory at a time. */
-export async function importAll(
+export function importAll(
+  store: Store,
+  sources: FileSource[],
+  options: BatchOptions,
+): Promise<void> {
+  return store.inBulk(() => importEach(store, sources, options));
+}
+
+async function importEach(
   store: Store,
   sources: FileSource[],
   options: BatchOptions,

@@ -138,7 +138,12 @@ const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const geocodeReplySchema = z.object({ results: z.array(placeSchema) });
+export const geocodeReplySchema = z.object({
+  results: z.array(placeSchema),
+  /** The words of the query that the results do not match, such as a town. */
+  unmatched: z.array(z.string()).default([]),
+});
+export type GeocodeReply = z.infer<typeof geocodeReplySchema>;
 
 /** West, south, east, north. */
 export const boundsSchema = z.tuple([longitude, latitude, longitude, latitude]);
@@ -150,6 +155,8 @@ export const mapInfoSchema = z.object({
   styleUrl: z.string().nullable(),
   /** `null` when no region is installed, and so there are no tiles. */
   bounds: boundsSchema.nullable(),
+  /** It changes whenever the map does. */
+  version: z.string().optional(),
   minZoom: z.number(),
   maxZoom: z.number(),
 });

@@ -145,6 +145,7 @@ export async function readFit(
     sports.size > 0 && !MAY_BE_A_RIDE.some((sport) => sports.has(sport));
   return {
     name: null,
+    lineCount: 1,
     isOtherSport,
     points: applyPauses(points, timerEvents),
     cutOff,

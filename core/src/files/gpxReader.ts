@@ -88,6 +88,8 @@ export async function readGpx(
   let cutOff = false;
   let afterPause = false;
   let elements = 0;
+  let startsLine = false;
+  const lineCounts = { trkpt: 0, rtept: 0 };
   for (const event of walkXml(decodeXml(bytes), CONTAINERS)) {
     if (event.type === "cutOff") {
       cutOff = true;
@@ -95,12 +97,14 @@ export async function readGpx(
       isGpx ||= event.name === "gpx";
       if (!isGpx) break;
       afterPause = true;
+      startsLine ||= event.name === "trk" || event.name === "rte";
     } else {
       const { name, node, parent, done } = event;
       if (name === "trkpt" || name === "rtept") {
         const points = name === "trkpt" ? trackPoints : routePoints;
         points.push(readPoint(node, afterPause));
-        afterPause = false;
+        if (startsLine) lineCounts[name]++;
+        afterPause = startsLine = false;
       } else if (name === "type" && parent === "trk") {
         isOtherSport ||= OTHER_SPORT.test(textOf(node).trim());
       } else if (name === "name") {
@@ -115,6 +119,7 @@ export async function readGpx(
     name:
       (hasTrack ? names.trk : names.rte) || names.metadata || names.gpx || null,
     points: joinTinySegments(hasTrack ? trackPoints : routePoints),
+    lineCount: lineCounts[hasTrack ? "trkpt" : "rtept"],
     isOtherSport,
     cutOff,
   };

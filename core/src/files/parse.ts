@@ -3,19 +3,15 @@ import { checkFileSize, MAX_FILE_BYTES, RideFileError } from "./errors";
 import { readFit } from "./fitReader";
 import { startsFit } from "./fitSlices";
 import { readGpx } from "./gpxReader";
-import { keepPoints, type OnProgress } from "./reading";
+import { keepPoints, type FileContents, type OnProgress } from "./reading";
 import { withTimes } from "./timeline";
 
-export interface RideFile {
+export interface RideFile extends Omit<FileContents, "points"> {
   format: "gpx" | "fit";
-  name: string | null;
-  isOtherSport: boolean;
   /** The points whose time is known, in the file's order and unfiltered. */
   points: TrackPoint[];
   /** Every point, with `t` as `NO_TIME` where the file gives no time. */
   path: TrackPoint[];
-  /** The file ends early or turns unreadable; the points are those before that. */
-  cutOff: boolean;
 }
 
 /** A receiver without a fix writes 0, 0. */
@@ -44,12 +40,13 @@ export async function parseRideFile(
   if (bytes.length === 0) throw new RideFileError("empty");
   const format = startsFit(bytes) ? "fit" : "gpx";
   const read = format === "fit" ? readFit : readGpx;
-  const { name, points, isOtherSport, cutOff } = await read(bytes, onProgress);
+  const { points, ...facts } = await read(bytes, onProgress);
   const path = keepPoints(points, (point) => {
     // In place, since two copies of a million points would not fit a phone's memory.
     const rounded = withPosition(point);
     return rounded && Object.assign(point, rounded);
   });
-  if (path.length < 2) throw new RideFileError(cutOff ? "damaged" : "noTrack");
-  return { format, name, isOtherSport, points: withTimes(path), path, cutOff };
+  if (path.length < 2)
+    throw new RideFileError(facts.cutOff ? "damaged" : "noTrack");
+  return { ...facts, format, points: withTimes(path), path };
 }

@@ -36,7 +36,7 @@ const LEAST_RIDDEN_SHARE = 0.1;
 /** A file that was read and measured, and is not stored yet. */
 export interface PreparedImport extends Pick<
   RideFile,
-  "format" | "isOtherSport" | "cutOff"
+  "format" | "lineCount" | "isOtherSport" | "cutOff"
 > {
   name: string;
   /** `null` if the file has no usable times, and so can only be a route. */
@@ -152,13 +152,14 @@ export async function prepareImport(
   const file = await parseRideFile(bytes, (done) =>
     onProgress?.(done * PARSING),
   );
-  const { format, points, path, isOtherSport, cutOff } = file;
+  const { format, points, path, lineCount, isOtherSport, cutOff } = file;
   const ride = await measureFile(file, weightKg, (done) =>
     onProgress?.(PARSING + done * (1 - PARSING)),
   );
   return {
     format,
     cutOff,
+    lineCount,
     isOtherSport,
     name: nameOfImport(file, fileName, nameFor),
     original: format === "fit" ? bytes : undefined,

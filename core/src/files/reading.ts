@@ -9,6 +9,8 @@ export interface FileContents {
   name: string | null;
   /** The file says that it is a run, a swim or the like. */
   isOtherSport: boolean;
+  /** How many separate tracks or routes it holds. */
+  lineCount: number;
   /** As the file states them: not rounded, and any number may be impossible. */
   points: TrackPoint[];
   /** The file ends early or turns unreadable; `points` are those before that. */

@@ -1,5 +1,12 @@
 import type { Route, Turn } from "../contract";
-import { lengthOf, metersBetween, partWay, toPosition } from "../geo";
+import {
+  lengthOf,
+  metersBetween,
+  partWay,
+  toPosition,
+  type Position,
+} from "../geo";
+import { firstIndexWhere } from "./search";
 import { SegmentGrid, type Segment } from "./segmentGrid";
 import { turnsFromShape } from "./turnsFromShape";
 
@@ -18,9 +25,22 @@ export interface CourseTurn extends Omit<Turn, "index"> {
 export interface Course {
   lengthM: number;
   isLoop: boolean;
+  segments: Segment[];
+  /** Where it begins, since a route that goes nowhere has no segment. */
+  start: Position;
   grid: SegmentGrid;
   /** In order, ending with the arrival. */
   turns: CourseTurn[];
+}
+
+export function positionAt(
+  { segments, start }: Course,
+  alongM: number,
+): Position {
+  const next = firstIndexWhere(segments, ({ startM }) => startM > alongM);
+  if (next === 0) return start;
+  const { from, to, startM, lengthM } = segments[next - 1];
+  return partWay(from, to, Math.min(1, (alongM - startM) / lengthM));
 }
 
 export function prepareCourse(
@@ -59,6 +79,8 @@ export function prepareCourse(
     lengthM,
     isLoop:
       metersBetween(points[0], points[points.length - 1]) < LOOP_ENDS_WITHIN_M,
+    segments,
+    start: points[0],
     grid: new SegmentGrid(segments, longestM, OFF_COURSE_M),
     turns: [...turns, { type: "arrive", street: null, alongM: lengthM }],
   };

@@ -1,19 +1,26 @@
+import type { TurnType } from "../contract";
 import { bearingBetween, metersBetween, type Position } from "../geo";
 import type { Course, CourseTurn } from "./course";
 import { rollingSpeed, samplePace, type Odometer } from "./pace";
 import {
   advance,
   isGoingBackwards,
-  type Progress,
+  startProgress,
+  type RouteProgress,
   type Standing,
 } from "./progress";
 import { firstIndexWhere } from "./search";
+import { findWayBack, type WayBack } from "./wayBack";
 
 const OFF_COURSE_MS = 10_000;
 const HEADING_BASE_M = 15;
 const ARRIVED_WITHIN_M = 25;
-/** Merely passing the end, without having ridden up to it, is no arrival. */
-const RIDDEN_BEFORE_ARRIVAL_M = 300;
+/** Reaching the end with less of the route ridden is no arrival. */
+const RIDDEN_SHARE = 0.5;
+const SET_OUT_AFTER_M = 300;
+/** Turns this close together are told together. */
+const CLOSE_TURNS_M = 40;
+const MOST_TURNS_AT_ONCE = 3;
 /** A turn stays on show this far past its point, since GPS may run ahead of the rider. */
 const TURN_LINGERS_M = 10;
 
@@ -23,11 +30,14 @@ export interface GuidedFix extends Position, Odometer {
 }
 
 /** Plain JSON of bounded size. */
-export interface GuidanceState extends Progress {
+export interface GuidanceState extends RouteProgress {
   standing: Standing;
   /** When the rider was first seen away from the route, this time. */
   awaySince: number | null;
   offCourse: boolean;
+  wayBack: WayBack | null;
+  /** The rider has followed the route's first half for a while. */
+  hasSetOut: boolean;
   arrived: boolean;
   heading: number | null;
   headingFrom: (Position & { distanceM: number }) | null;
@@ -38,6 +48,10 @@ export interface Guidance {
   status: "finding" | "onCourse" | "wrongWay" | "offCourse" | "arrived";
   /** `null` unless on course. */
   nextTurn: (CourseTurn & { inM: number }) | null;
+  /** The turns that come right after it. */
+  thenTurns?: TurnType[];
+  /** While off course, or not yet on the route. */
+  wayBack?: WayBack;
   remainingM: number;
   /** `null` until there is a pace to go by. */
   remainingSec: number | null;
@@ -45,13 +59,12 @@ export interface Guidance {
 
 export function startGuidance(): GuidanceState {
   return {
-    match: null,
-    rival: null,
-    followedM: 0,
-    backedM: 0,
+    ...startProgress(),
     standing: "away",
     awaySince: null,
     offCourse: false,
+    wayBack: null,
+    hasSetOut: false,
     arrived: false,
     heading: null,
     headingFrom: null,
@@ -70,33 +83,80 @@ function updateHeading(state: GuidanceState, fix: GuidedFix): void {
   state.headingFrom = { lat: fix.lat, lon: fix.lon, distanceM: fix.distanceM };
 }
 
+const restOf = (course: Course, state: GuidanceState): number =>
+  course.lengthM - (state.match?.alongM ?? 0);
+
+function noteProgress(course: Course, state: GuidanceState): void {
+  const restM = restOf(course, state);
+  const neededM = RIDDEN_SHARE * course.lengthM;
+  state.hasSetOut ||= state.followedM >= SET_OUT_AFTER_M && restM >= neededM;
+  if (restM > ARRIVED_WITHIN_M) return;
+  state.arrived = state.followedM + restM >= neededM;
+  // Back at a loop's start without having ridden it, the rider has it all ahead.
+  if (!state.arrived && course.isLoop)
+    Object.assign(state, startProgress(), { hasSetOut: false });
+}
+
 /** The state after one more fix, in a time that does not depend on the route's length. */
 export function guide(
   course: Course,
   before: GuidanceState,
   fix: GuidedFix,
 ): GuidanceState {
-  // A rider who only came back for something may set out again; one who rode the route is done.
-  if (before.arrived && before.followedM > course.lengthM / 2) return before;
+  if (before.arrived) return before;
   const state = { ...before, pace: samplePace(before.pace, fix) };
   updateHeading(state, fix);
   state.standing = advance(course, state, fix, state.heading);
-  state.arrived =
-    remainingMeters(course, state) <= ARRIVED_WITHIN_M &&
-    state.followedM >= Math.min(RIDDEN_BEFORE_ARRIVAL_M, course.lengthM / 2);
+  noteProgress(course, state);
 
-  if (state.standing === "away" && !state.arrived) {
-    state.awaySince = Math.min(state.awaySince ?? fix.t, fix.t);
-    state.offCourse ||= fix.t - state.awaySince >= OFF_COURSE_MS;
-  } else {
-    state.awaySince = null;
-    state.offCourse = false;
-  }
+  const isAway = state.standing === "away" && !state.arrived;
+  state.awaySince = isAway ? Math.min(state.awaySince ?? fix.t, fix.t) : null;
+  state.offCourse =
+    state.awaySince !== null &&
+    (state.offCourse || fix.t - state.awaySince >= OFF_COURSE_MS);
+  state.wayBack =
+    state.offCourse || (isAway && !state.match)
+      ? findWayBack(course, state.match?.alongM ?? 0, fix)
+      : null;
   return state;
 }
 
 function remainingMeters(course: Course, state: GuidanceState): number {
-  return Math.max(0, course.lengthM - (state.match?.alongM ?? 0));
+  const { wayBack, followedM, hasSetOut } = state;
+  const restM = wayBack
+    ? course.lengthM - wayBack.alongM
+    : restOf(course, state);
+  // A loop's last part is also the way to its start.
+  const isApproaching =
+    course.isLoop &&
+    !hasSetOut &&
+    followedM + restM < RIDDEN_SHARE * course.lengthM;
+  return (
+    Math.max(0, restM) +
+    (wayBack?.distanceM ?? 0) +
+    (isApproaching ? course.lengthM : 0)
+  );
+}
+
+function turnsAhead(
+  { turns }: Course,
+  alongM: number,
+): Pick<Guidance, "nextTurn" | "thenTurns"> {
+  const first = firstIndexWhere(
+    turns,
+    (turn) => turn.alongM + TURN_LINGERS_M > alongM,
+  );
+  let end = first + 1;
+  while (
+    end < first + MOST_TURNS_AT_ONCE &&
+    turns[end]?.alongM - turns[end - 1].alongM <= CLOSE_TURNS_M
+  )
+    end++;
+  const turn = turns[first];
+  return {
+    nextTurn: { ...turn, inM: Math.max(0, turn.alongM - alongM) },
+    thenTurns: turns.slice(first + 1, end).map(({ type }) => type),
+  };
 }
 
 export function readGuidance(course: Course, state: GuidanceState): Guidance {
@@ -109,21 +169,17 @@ export function readGuidance(course: Course, state: GuidanceState): Guidance {
     };
   const remainingM = remainingMeters(course, state);
   const speed = rollingSpeed(state.pace);
-  const remainingSec = speed && remainingM / speed;
+  const left = { remainingM, remainingSec: speed && remainingM / speed };
   if (state.offCourse || state.standing !== "on" || !state.match) {
     const status = state.offCourse ? "offCourse" : "finding";
-    return { status, nextTurn: null, remainingM, remainingSec };
+    const wayBack = state.wayBack ?? undefined;
+    return { status, nextTurn: null, wayBack, ...left };
   }
   if (isGoingBackwards(state))
-    return { status: "wrongWay", nextTurn: null, remainingM, remainingSec };
-  const { alongM } = state.match;
-  const turn =
-    course.turns[
-      firstIndexWhere(
-        course.turns,
-        (next) => next.alongM + TURN_LINGERS_M > alongM,
-      )
-    ];
-  const nextTurn = { ...turn, inM: Math.max(0, turn.alongM - alongM) };
-  return { status: "onCourse", nextTurn, remainingM, remainingSec };
+    return { status: "wrongWay", nextTurn: null, ...left };
+  return {
+    status: "onCourse",
+    ...turnsAhead(course, state.match.alongM),
+    ...left,
+  };
 }

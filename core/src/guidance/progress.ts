@@ -12,7 +12,7 @@ interface Match extends Position {
   alongM: number;
 }
 
-export interface Progress {
+export interface RouteProgress {
   /** `null` until the rider first reaches the route. */
   match: Match | null;
   /** Another part of the route that the rider seems to be following instead. */
@@ -22,6 +22,13 @@ export interface Progress {
   /** Meters just ridden backwards, up to a limit, less those made good since. */
   backedM: number;
 }
+
+export const startProgress = (): RouteProgress => ({
+  match: null,
+  rival: null,
+  followedM: 0,
+  backedM: 0,
+});
 
 /** `near`: beside some part of the route, but not yet known to be following it. */
 export type Standing = "on" | "near" | "away";
@@ -109,7 +116,7 @@ function matchOf({ alongM }: Pass, { lat, lon }: Position): Match {
 
 function join(
   course: Course,
-  progress: Progress,
+  progress: RouteProgress,
   position: Position,
   heading: number | null,
 ): Standing {
@@ -124,14 +131,14 @@ function join(
   return "on";
 }
 
-export function isGoingBackwards(progress: Progress): boolean {
+export function isGoingBackwards(progress: RouteProgress): boolean {
   return progress.backedM >= WRONG_WAY_AFTER_M;
 }
 
 /** Moves `progress` on to a new position. `heading` is the way the rider is going. */
 export function advance(
   course: Course,
-  progress: Progress,
+  progress: RouteProgress,
   position: Position,
   heading: number | null,
 ): Standing {

@@ -17,9 +17,11 @@ export type RideStatus = "recording" | "paused" | "finished";
 export interface RideChoice {
   bikeId?: string | null;
   routeId?: string | null;
+  /** Follows the route from its start, even if it is the one that was followed. */
+  isNewLap?: boolean;
 }
 
-interface RideFacts extends Required<RideChoice> {
+interface RideFacts extends Required<Omit<RideChoice, "isNewLap">> {
   id: string;
   status: RideStatus;
   /** These three are on the phone's clock. */
@@ -117,10 +119,10 @@ export function changeStatus(
 
 export function changeChoice(
   ride: RideState,
-  { bikeId, routeId }: RideChoice,
+  { bikeId, routeId, isNewLap }: RideChoice,
 ): void {
   if (bikeId !== undefined) ride.bikeId = bikeId;
-  if (routeId === undefined || routeId === ride.routeId) return;
+  if (routeId === undefined || (routeId === ride.routeId && !isNewLap)) return;
   ride.routeId = routeId;
   ride.observed = undefined;
 }

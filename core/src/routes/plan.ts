@@ -15,6 +15,8 @@ const TARGET_STEP = 5;
 export interface PlanStop extends Position {
   /** What it was found as; a point picked on the map has no name. */
   name?: string;
+  /** It is where the rider was. */
+  isHere?: boolean;
 }
 
 /** What a rider has set in the planner. */
@@ -22,8 +24,10 @@ export interface Plan {
   mode: RouteMode;
   profile: RouteProfile;
   targetKm: number;
-  /** More than the mode uses, if the rider has only looked at another mode. */
+  /** More than the mode uses, if they were taken over from another mode. */
   stops: PlanStop[];
+  /** What each mode had when the rider left it. */
+  stopsByMode?: Partial<Record<RouteMode, PlanStop[]>>;
 }
 
 export const NEW_PLAN: Plan = {
@@ -39,15 +43,42 @@ export function stopsOf({ mode, stops }: Plan): PlanStop[] {
   return mode === "loop" ? [stops[0]] : [stops[0], stops[stops.length - 1]];
 }
 
-/** When the mode has no room for another, it takes the last one's place. */
-export function addStop(plan: Plan, stop: PlanStop): Plan {
-  const kept = stopsOf(plan).slice(0, WAYPOINT_COUNTS[plan.mode].max - 1);
-  return { ...plan, stops: [...kept, stop] };
+/** A mode that has no stops of its own starts with the present ones. */
+export function changeMode(plan: Plan, mode: RouteMode): Plan {
+  const stopsByMode = { ...plan.stopsByMode, [plan.mode]: plan.stops };
+  const own = stopsByMode[mode];
+  return { ...plan, mode, stopsByMode, stops: own?.length ? own : plan.stops };
 }
 
-export function moveStop(plan: Plan, index: number, to: Position): Plan {
-  const stops = stopsOf(plan).map((stop, at) => (at === index ? to : stop));
+const isFull = (plan: Plan): boolean =>
+  plan.stops.length >= WAYPOINT_COUNTS[plan.mode].max;
+
+/** It becomes the destination, or a round trip's start. `null` if a list of waypoints is full. */
+export function addStop(plan: Plan, stop: PlanStop): Plan | null {
+  if (!isFull(plan)) return { ...plan, stops: [...plan.stops, stop] };
+  if (plan.mode === "waypoints") return null;
+  return replaceStop(plan, stopsOf(plan).length - 1, stop);
+}
+
+/** It goes before the others where there is room. `null` if a list of waypoints is full. */
+export function startHere(plan: Plan, { lat, lon }: Position): Plan | null {
+  const here = { lat, lon, isHere: true };
+  if (plan.stops[0]?.isHere) return replaceStop(plan, 0, here);
+  if (!isFull(plan)) return { ...plan, stops: [here, ...plan.stops] };
+  return plan.mode === "waypoints" ? null : replaceStop(plan, 0, here);
+}
+
+export function replaceStop(plan: Plan, index: number, by: PlanStop): Plan {
+  const stops = stopsOf(plan).map((stop, at) => (at === index ? by : stop));
   return { ...plan, stops };
+}
+
+export function reverseStops(plan: Plan): Plan {
+  return { ...plan, stops: [...stopsOf(plan)].reverse() };
+}
+
+export function clearStops(plan: Plan): Plan {
+  return { ...plan, stops: [], stopsByMode: {} };
 }
 
 export function removeStop(plan: Plan, index: number): Plan {

@@ -51,6 +51,7 @@ export async function listRecords<K extends KindName>(
 export class Store {
   /** How often it has been repaired since it was opened. */
   repairs = 0;
+  private heldKinds?: Set<Topic>;
   private readonly listeners = new Set<(change: StoreChange) => void>();
 
   constructor(
@@ -139,8 +140,21 @@ export class Store {
     return () => this.listeners.delete(listener);
   }
 
+  /** Announces the rider's changes once, after `work`, since listeners would read again after each of a thousand. */
+  async inBulk<T>(work: () => Promise<T>): Promise<T> {
+    const kinds = (this.heldKinds = new Set<Topic>());
+    try {
+      return await work();
+    } finally {
+      this.heldKinds = undefined;
+      this.announce({ kinds: [...kinds], origin: "rider" });
+    }
+  }
+
   announce(change: StoreChange): void {
     if (change.kinds.length === 0) return;
+    if (this.heldKinds && change.origin === "rider")
+      return change.kinds.forEach((kind) => this.heldKinds?.add(kind));
     // Later, so that a listener's error cannot make a committed write look failed.
     for (const listener of this.listeners)
       void Promise.resolve(change).then(listener);

@@ -90,7 +90,10 @@ describe("a batch", () => {
     const onProgress = (done) => {
       if (done > 0.41) throw new Error("Cancelled");
     };
+    const changes = [];
+    store.subscribe((change) => changes.push(change));
     await expect(importInto(store, files, { onProgress })).rejects.toThrow();
+    expect(changes).toEqual([{ kinds: ["ride"], origin: "rider" }]);
     expect(await store.list("ride")).toHaveLength(4);
     expect(Object.values(await importInto(store, files))).toEqual([
       ...Array(4).fill("duplicate"),
@@ -100,7 +103,10 @@ describe("a batch", () => {
 
   test("names a numbered file by its time, and warns of a ride in the future", async () => {
     const store = await openTestStore({ now: () => dailyTrack(5)[0].t });
-    const files = { "8812345.fit.gz": gzipSync(fitOf(1)), "To work.fit": fitOf(9) };
+    const files = {
+      "8812345.fit.gz": gzipSync(fitOf(1)),
+      "To work.fit": fitOf(9),
+    };
     expect(
       await importInto(store, files, { nameFor: () => "Morning ride" }),
     ).toEqual({

@@ -195,3 +195,16 @@ test("a large file reports its progress, and waits for the listener", async () =
   expect(reports).toEqual(reports.toSorted((a, b) => a - b));
   expect(reports.at(-1)).toBe(1);
 });
+
+test("separate routes in one file are counted, and a track's segments are not", async () => {
+  const route = (lat) =>
+    `<rte><rtept lat="${lat}" lon="1"/><rtept lat="${lat}" lon="1.1"/></rte>`;
+  const countOf = async (body) => (await importOf(gpx(body))).lineCount;
+  expect(await countOf(`${route(1)}<rte/>${route(2)}`)).toBe(2);
+  const points = sensorRide(20);
+  expect(
+    await countOf(
+      `<trk>${trkseg(points.slice(0, 9))}${trkseg(points.slice(9))}</trk>`,
+    ),
+  ).toBe(1);
+});

@@ -37,7 +37,12 @@ export async function wasAccountDeleted(id: string): Promise<boolean> {
       )
     ).deleted;
   } catch (error) {
-    if (error instanceof ApiFailure && error.kind === "refused") return false;
+    // A server of an earlier release refuses the question.
+    if (
+      error instanceof ApiFailure &&
+      (error.kind === "refused" || error.status === 401)
+    )
+      return false;
     throw error;
   }
 }

@@ -1,12 +1,9 @@
 import type { StyleSpecification } from "@maplibre/maplibre-react-native";
 import { mapInfoSchema, type MapInfo } from "@ride-tracker/core/contract";
 import { z } from "zod";
-import { API_URL } from "../constants/config";
 import { publicApi } from "./client";
 
 const TIMEOUT_MS = 5000;
-
-export const TILE_URL = `${API_URL}/tiles/{z}/{x}/{y}`;
 
 export function fetchMapInfo(): Promise<MapInfo> {
   return publicApi.json(

@@ -3,7 +3,7 @@ import {
   geocodeReplySchema,
   plannedRouteSchema,
   type GeocodeQuery,
-  type Place,
+  type GeocodeReply,
   type PlannedRoute,
   type RouteRequest,
 } from "@ride-tracker/core/contract";
@@ -20,13 +20,12 @@ export function planRoute(
   );
 }
 
-export async function searchPlaces(
+export function searchPlaces(
   api: ApiClient,
   query: GeocodeQuery,
-): Promise<Place[]> {
-  const { results } = await api.json(
+): Promise<GeocodeReply> {
+  return api.json(
     { method: "GET", path: "/geocode", query },
     geocodeReplySchema,
   );
-  return results;
 }

@@ -3,6 +3,7 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from "@react-navigation/native";
+import { MAP_COLORS } from "@ride-tracker/core/map";
 import { useColorScheme, type TextStyle } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
@@ -40,9 +41,7 @@ const light = {
   outline: "rgba(0, 0, 0, 0.22)",
   track: "rgba(0, 0, 0, 0.12)",
   danger: "#C93838",
-  mapLand: "#F0F0F0",
-  mapRoad: "#D2D2D2",
-  mapMainRoad: "#B4B4B4",
+  mapLand: MAP_COLORS.light.land,
   /** The line to follow. */
   route: "#1F6FEB",
 };
@@ -67,9 +66,7 @@ const dark: Colors = {
   outline: "rgba(255, 255, 255, 0.28)",
   track: "rgba(255, 255, 255, 0.15)",
   danger: "#FF5A50",
-  mapLand: "#161616",
-  mapRoad: "#343434",
-  mapMainRoad: "#4C4C4C",
+  mapLand: MAP_COLORS.dark.land,
   route: "#4C9AFF",
 };
 

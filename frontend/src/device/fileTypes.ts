@@ -19,3 +19,8 @@ export interface FileToShare extends SharedAs {
 
 /** Makes a file that is too large for memory, piece by piece. */
 export type FileMaker<T> = (write: (bytes: Uint8Array) => void) => Promise<T>;
+
+export const FILE_TYPES = {
+  gpx: { mimeType: "application/gpx+xml", uti: "com.topografix.gpx" },
+  fit: { mimeType: "application/vnd.ant.fit", uti: "public.data" },
+};

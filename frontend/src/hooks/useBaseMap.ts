@@ -1,13 +1,13 @@
 import type { StyleSpecification } from "@maplibre/maplibre-react-native";
 import type { Bounds, MapInfo } from "@ride-tracker/core/contract";
+import { baseMapStyle, type MapTheme } from "@ride-tracker/core/map";
 import {
   skipToken,
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
-import { fetchMapInfo, fetchMapStyle, TILE_URL } from "../api/map";
-import { plainStyle, type BaseMapColors } from "../components/map/plainStyle";
+import { fetchMapInfo, fetchMapStyle } from "../api/map";
+import { API_URL } from "../constants/config";
 
 const FRESH_MS = 10 * 60_000;
 const RETRY_MS = 30_000;
@@ -19,7 +19,7 @@ const keptAndRetried = {
     state.data ? false : RETRY_MS,
 } as const;
 
-export function useMapInfo(): UseQueryResult<MapInfo> {
+function useMapInfo(): UseQueryResult<MapInfo> {
   return useQuery({
     queryKey: ["map"],
     queryFn: fetchMapInfo,
@@ -27,8 +27,16 @@ export function useMapInfo(): UseQueryResult<MapInfo> {
   });
 }
 
+// Made here and not fetched, so that kept tiles show after a restart with no connection.
+const STYLES = {
+  light: baseMapStyle(API_URL, "light") as StyleSpecification,
+  dark: baseMapStyle(API_URL, "dark") as StyleSpecification,
+};
+
 export interface BaseMap {
-  kind: "land" | "roads" | "operator";
+  kind: "region" | "operator";
+  /** False on a server that is known to have no map. */
+  hasData: boolean;
   style: StyleSpecification;
   region: Bounds | null;
   /** False while a better base map may still be on its way. */
@@ -36,7 +44,7 @@ export interface BaseMap {
 }
 
 /** The best base map within reach. There is always one, so nothing waits for the network. */
-export function useBaseMap(colors: BaseMapColors): BaseMap {
+export function useBaseMap(theme: MapTheme): BaseMap {
   const { data: info, isFetched } = useMapInfo();
   const styleUrl = info?.styleUrl;
   const operator = useQuery({
@@ -44,25 +52,15 @@ export function useBaseMap(colors: BaseMapColors): BaseMap {
     queryFn: styleUrl ? () => fetchMapStyle(styleUrl) : skipToken,
     ...keptAndRetried,
   });
-  const plain = useMemo(
-    () =>
-      plainStyle(
-        colors,
-        info?.bounds
-          ? {
-              type: "vector",
-              tiles: [TILE_URL],
-              bounds: info.bounds,
-              minzoom: info.minZoom,
-              maxzoom: info.maxZoom,
-            }
-          : null,
-      ),
-    [colors, info],
-  );
   const region = info?.bounds ?? null;
   const settled = isFetched && (!styleUrl || operator.isFetched);
   return operator.data
-    ? { kind: "operator", style: operator.data, region, settled }
-    : { kind: region ? "roads" : "land", style: plain, region, settled };
+    ? { kind: "operator", style: operator.data, hasData: true, region, settled }
+    : {
+        kind: "region",
+        style: STYLES[theme],
+        hasData: info?.bounds !== null,
+        region,
+        settled,
+      };
 }

@@ -1,4 +1,4 @@
-import type { Place, PlannedRoute } from "@ride-tracker/core/contract";
+import type { GeocodeReply, PlannedRoute } from "@ride-tracker/core/contract";
 import type { Position } from "@ride-tracker/core/geo";
 import { requestFor, type Plan } from "@ride-tracker/core/routes";
 import {
@@ -16,6 +16,13 @@ import { useSettled } from "./useSettled";
 
 const PAUSE_MS = 250;
 const ASK_AGAIN_MS = 5000;
+
+/** A server can come back without the phone's connection changing. */
+const whileUnreachable = ({
+  state,
+}: {
+  state: { error: Error | null };
+}): number | false => isUnreachable(state.error) && ASK_AGAIN_MS;
 
 type Readiness = "ready" | "offline" | "noRegion";
 
@@ -57,6 +64,7 @@ export function usePlanning(plan: Plan): Planning {
     queryFn: request ? () => planRoute(api, request) : skipToken,
     // Asking again could bring another round trip than the one on screen.
     staleTime: Infinity,
+    refetchInterval: whileUnreachable,
     placeholderData: keepPreviousData,
   });
   const busy = wanted !== null && (wanted !== request || query.isFetching);
@@ -71,7 +79,7 @@ export function usePlanning(plan: Plan): Planning {
 export function usePlaceSearch(
   typed: string,
   near: Position | undefined,
-): UseQueryResult<Place[]> {
+): UseQueryResult<GeocodeReply> {
   const { api } = useAccount();
   const query = {
     q: useSettled(typed, PAUSE_MS),
@@ -81,6 +89,7 @@ export function usePlaceSearch(
   return useQuery({
     queryKey: ["places", query],
     queryFn: () => searchPlaces(api, query),
+    refetchInterval: whileUnreachable,
     placeholderData: keepPreviousData,
   });
 }

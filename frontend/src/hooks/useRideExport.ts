@@ -10,11 +10,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../context/AccountContext";
 import { shareFile } from "../device/files";
-
-const FILE_TYPES = {
-  gpx: { mimeType: "application/gpx+xml", uti: "com.topografix.gpx" },
-  fit: { mimeType: "application/vnd.ant.fit", uti: "public.data" },
-};
+import { FILE_TYPES } from "../device/fileTypes";
 
 type ExportedRide = Pick<Ride, "name" | "startedAt"> & { id: string };
 

@@ -6,8 +6,10 @@ const isKnownCode = (code: string): code is keyof typeof errors =>
   Object.hasOwn(errors, code);
 
 /** The rider's text for an API error code, such as a refused record's. */
-export function refusalText(code: string): string {
-  return t(`errors.${isKnownCode(code) ? code : "refused"}`);
+export function refusalText(code: string, waypoint?: number): string {
+  return t(`errors.${isKnownCode(code) ? code : "refused"}`, {
+    number: waypoint,
+  });
 }
 
 /** What to say if the app and the server are of versions that cannot sync. */
@@ -29,5 +31,5 @@ export function errorText(error: unknown): string {
   if (isUnreachable(error)) return t("errors.unreachable");
   if (error.kind === "outage" && !isKnownCode(error.code))
     return t("errors.server");
-  return refusalText(error.code);
+  return refusalText(error.code, error.waypoint);
 }

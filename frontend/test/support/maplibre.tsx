@@ -13,8 +13,11 @@ export function Map({ ref, ...props }) {
 }
 export const Camera = part("Camera");
 export const GeoJSONSource = part("GeoJSONSource");
+export const Images = part("Images");
 export const Layer = part("Layer");
 export const ViewAnnotation = part("ViewAnnotation");
+
+export { OfflineManager } from "./maplibreOffline";
 
 const transforms = [];
 export const TransformRequestManager = {

@@ -1,4 +1,4 @@
-import type { Place } from "@ride-tracker/core/contract";
+import type { GeocodeReply, Place } from "@ride-tracker/core/contract";
 import type { Position } from "@ride-tracker/core/geo";
 import { setImmediate } from "node:timers/promises";
 import type { Db } from "../../database/tables";
@@ -8,7 +8,13 @@ import {
   type FoundPlace,
   type PlaceSearch,
 } from "../../repository/places";
-import { addressWordsOf, isHouseNumber, isTelling, spellingsOf } from "./words";
+import {
+  addressWordsOf,
+  isHouseNumber,
+  isTelling,
+  spellingsOf,
+  wordsOf,
+} from "./words";
 
 const MAX_RESULTS = 8;
 const MAX_WORDS = 8;
@@ -65,22 +71,38 @@ function toPlace({ kind, name, locality, house, lat, lon }: FoundPlace): Place {
   return { kind: kind === "street" ? kind : "place", name, locality, lat, lon };
 }
 
+/** Rows that would read the same cannot be chosen between, so the best stands for all. */
+function distinct(places: Place[]): Place[] {
+  const rows = places.map(({ name, locality }) => `${name}\n${locality}`);
+  return places.filter((_, index) => rows.indexOf(rows[index]) === index);
+}
+
+const asWritten = (query: string, words: string[]): string[] =>
+  query
+    .split(/[\s,]+/)
+    .filter((typed) => wordsOf(typed).some((word) => words.includes(word)));
+
 /** Suggestions for what a rider has typed so far, whatever its case and accents, with a typo or not. */
 export async function suggestPlaces(
   db: Db,
   query: string,
   near: Position,
-): Promise<Place[]> {
+): Promise<GeocodeReply> {
   const typed = searchWordsOf(query);
   const houseNumbers = typed.filter(isHouseNumber);
+  const names = typed.filter((word) => !isHouseNumber(word));
   for await (const words of readingsOf(db, typed)) {
     if (words.length === 0 || words.some((word) => word.spellings.length === 0))
       continue;
-    const search = { words, houseNumbers, near, limit: MAX_RESULTS };
+    const search = { words, houseNumbers, near, limit: 2 * MAX_RESULTS };
     const found = await searchPlaces(db, search);
-    if (found.length > 0) return found.map(toPlace);
+    if (found.length > 0)
+      return {
+        results: distinct(found.map(toPlace)).slice(0, MAX_RESULTS),
+        unmatched: asWritten(query, names.slice(words.length)),
+      };
     // The embedded database answers on this thread; other requests get their turn.
     await setImmediate();
   }
-  return [];
+  return { results: [], unmatched: [] };
 }

@@ -52,6 +52,14 @@ export interface Stop extends Position {
   search_filter?: object;
 }
 
+/** What one plan's searches share. */
+export interface Router {
+  engine: Engine;
+  profile: RouteProfile;
+  /** A point on each road that has turned out to be no place for a bike. */
+  barred: Position[];
+}
+
 interface RouteReply {
   trip: {
     legs: { shape: string; maneuvers: Maneuver[]; elevation?: number[] }[];
@@ -82,14 +90,14 @@ export function totalLength(legs: Leg[]): number {
 
 /** The best way between two stops that keeps off the `ridden` legs where it can; `null` if they are one spot. */
 export async function findLeg(
-  engine: Engine,
-  profile: RouteProfile,
+  { engine, profile, barred }: Router,
   stops: [Stop, Stop],
   ridden: Leg[] = [],
 ): Promise<Leg | null> {
   const { trip } = await engine.call<RouteReply>("route", {
     ...costingFor(profile),
     locations: stops,
+    exclude_locations: barred,
     directions_type: "maneuvers",
     elevation_interval: HEIGHT_INTERVAL_M,
     linear_cost_factors: ridden

@@ -1,7 +1,6 @@
 import type {
   Bounds,
   PlannedRoute,
-  RouteProfile,
   RouteRequest,
 } from "@ride-tracker/core/contract";
 import { toPosition } from "@ride-tracker/core/geo";
@@ -9,10 +8,11 @@ import { analyse } from "./analysis";
 import { drawCourse } from "./course";
 import { EngineError, type Engine } from "./engine";
 import { HeightProfile } from "./heights";
-import { findLeg, totalLength, type Leg, type Stop } from "./leg";
+import { findLeg, totalLength, type Leg, type Router, type Stop } from "./leg";
 import { findLoop } from "./loop";
 import { cannotPlan, checkRequest } from "./request";
 import { traceLegs } from "./roads";
+import { findSafeLeg } from "./safeLeg";
 
 /** Without a limit, Valhalla silently moves a point up to 35 km to reach a road. */
 const ROAD_WITHIN_M = 1000;
@@ -22,29 +22,32 @@ const NO_PATH_CODES = [170, 442];
 /** A round trip that misses its target by more than this share of it is no answer. */
 const USELESS_MISS = 0.5;
 
+const hasCode = (error: unknown, codes: number[]): boolean =>
+  error instanceof EngineError && codes.includes(error.code ?? 0);
+
+/** One by one, since the engine would not say which stop has no road. */
+async function checkStops(router: Router, stops: Stop[]): Promise<void> {
+  for (const [index, stop] of stops.entries())
+    await findLeg(router, [stop, stop]).catch((error) => {
+      if (!hasCode(error, NO_ROAD_CODES)) throw error;
+      throw cannotPlan(
+        "no_road_nearby",
+        `Waypoint ${index + 1} is more than ${ROAD_WITHIN_M} m from any road or path in the region.`,
+        index + 1,
+      );
+    });
+}
+
 function explain(error: unknown): never {
-  const code = (error instanceof EngineError && error.code) || 0;
-  if (NO_ROAD_CODES.includes(code))
-    throw cannotPlan(
-      "no_road_nearby",
-      `A waypoint is more than ${ROAD_WITHIN_M} m from any road or path in the region.`,
-    );
-  if (NO_PATH_CODES.includes(code))
+  if (hasCode(error, [...NO_PATH_CODES, ...NO_ROAD_CODES]))
     throw cannotPlan("no_way", "No road or path joins these waypoints.");
   throw error;
 }
 
-async function legsThrough(
-  engine: Engine,
-  profile: RouteProfile,
-  stops: Stop[],
-): Promise<Leg[]> {
+async function legsThrough(router: Router, stops: Stop[]): Promise<Leg[]> {
   const legs: Leg[] = [];
   for (let index = 1; index < stops.length; index++) {
-    const leg = await findLeg(engine, profile, [
-      stops[index - 1],
-      stops[index],
-    ]);
+    const leg = await findSafeLeg(router, [stops[index - 1], stops[index]]);
     if (leg) legs.push(leg);
   }
   if (legs.length > 0) return legs;
@@ -52,14 +55,11 @@ async function legsThrough(
 }
 
 async function legsRound(
-  engine: Engine,
-  profile: RouteProfile,
+  router: Router,
   start: Stop,
   targetM: number,
 ): Promise<Leg[]> {
-  // The search passes over corners that have no road; a start that has none is an error.
-  await findLeg(engine, profile, [start, start]);
-  const legs = await findLoop({ engine, profile, start }, targetM);
+  const legs = await findLoop({ ...router, start }, targetM);
   if (Math.abs(totalLength(legs) / targetM - 1) <= USELESS_MISS) return legs;
   throw cannotPlan(
     "no_round_trip",
@@ -77,12 +77,13 @@ export async function planRoute(
   const stops = waypoints.map((waypoint) => ({
     ...toPosition(waypoint),
     search_cutoff: ROAD_WITHIN_M,
+    search_filter: { exclude_tunnel: true },
   }));
   const targetM = mode === "loop" && targetKm ? targetKm * 1000 : null;
+  const router = { engine, profile, barred: [] };
+  await checkStops(router, stops).catch(explain);
   const legs = await (
-    targetM
-      ? legsRound(engine, profile, stops[0], targetM)
-      : legsThrough(engine, profile, stops)
+    targetM ? legsRound(router, stops[0], targetM) : legsThrough(router, stops)
   ).catch(explain);
   const roads = await traceLegs(engine, profile, legs);
   const heights = HeightProfile.of(legs);

@@ -14,8 +14,12 @@ const MARGIN_DEGREES = 0.02;
 /** No round trip is found that is this many times the region's diagonal. */
 const MAX_DIAGONALS = 10;
 
-export function cannotPlan(code: string, message: string): Refusal {
-  return new Refusal(422, code, message);
+export function cannotPlan(
+  code: string,
+  message: string,
+  waypoint?: number,
+): Refusal {
+  return Object.assign(new Refusal(422, code, message), { waypoint });
 }
 
 /** Refuses, before any search, what cannot be planned. */
@@ -58,6 +62,7 @@ export function checkRequest(
     throw cannotPlan(
       "outside_region",
       `Waypoint ${outside + 1} lies outside the region installed on this server.`,
+      outside + 1,
     );
   if (lengthOf(waypoints.map(toPosition)) > ROUTE_MAX_KM * 1000)
     throw cannotPlan(

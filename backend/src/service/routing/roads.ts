@@ -17,6 +17,8 @@ export interface Stretch {
   /** Valhalla's word for what it is: `road`, `track`, `steps`, `ferry` and so on. */
   use: string;
   tunnel: boolean;
+  /** A motorway, or a trunk road's tunnel. */
+  isForMotors: boolean;
 }
 
 interface Edge {
@@ -68,6 +70,9 @@ function toStretch(edge: Edge): Stretch {
       : (TRAFFIC_OF_CLASS[edge.road_class] ?? "low"),
     use: edge.use,
     tunnel: edge.tunnel ?? false,
+    isForMotors:
+      edge.road_class === "motorway" ||
+      (edge.road_class === "trunk" && edge.tunnel === true),
   };
 }
 

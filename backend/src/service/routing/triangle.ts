@@ -5,9 +5,10 @@ import {
   type Position,
 } from "@ride-tracker/core/geo";
 import { repeatedMeters, withoutSpurs } from "./circuit";
-import { EngineError, type Engine } from "./engine";
-import { findLeg, totalLength, type Leg, type Stop } from "./leg";
+import { EngineError } from "./engine";
+import { totalLength, type Leg, type Router, type Stop } from "./leg";
 import { isUnpaved, metersWhere, traceLegs } from "./roads";
+import { findSafeLeg } from "./safeLeg";
 
 const HALF_ANGLE_DEGREES = 30;
 /** How many repeated meters are as bad as an unpaved one. */
@@ -17,9 +18,7 @@ const DISLIKE_OF_UNPAVED: Record<RouteProfile, number> = {
   gravel: 0,
 };
 
-export interface Rider {
-  engine: Engine;
-  profile: RouteProfile;
+export interface Rider extends Router {
   start: Stop;
   /** Earlier legs of the same round trip. */
   ridden: Leg[];
@@ -75,21 +74,17 @@ async function measure(
 
 /** Start, two corners, start, each side avoiding those before it. */
 async function rideTriangle(
-  { engine, profile, start, ridden }: Rider,
+  rider: Rider,
   { bearing, sideM }: Triangle,
 ): Promise<Leg[]> {
+  const { profile, start, ridden } = rider;
   const corners = [-HALF_ANGLE_DEGREES, HALF_ANGLE_DEGREES].map((side) =>
     corner(start, bearing + side, sideM, profile),
   );
   const legs: Leg[] = [];
   let from = start;
   for (const to of [...corners, start]) {
-    const leg = await findLeg(
-      engine,
-      profile,
-      [from, to],
-      [...ridden, ...legs],
-    );
+    const leg = await findSafeLeg(rider, [from, to], [...ridden, ...legs]);
     // Both corners can fall on the same end of a road.
     if (!leg) continue;
     legs.push(leg);

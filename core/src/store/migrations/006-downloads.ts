@@ -21,6 +21,13 @@ CREATE TABLE partial_downloads (
 -- An import looks for the rides that it overlaps.
 CREATE INDEX ride_index_by_end ON ride_index (ended_at, started_at);
 
+DROP INDEX route_list;
+CREATE INDEX route_list ON records (
+  kind, body ->> 'updatedAt' DESC, id, sync_state,
+  body ->> 'name', body ->> 'mode', body ->> 'profile',
+  body ->> 'distanceM', body ->> 'ascentM', json_array_length(body, '$.surfaces')
+) WHERE kind = 'route' AND NOT deleted;
+
 -- What a later release wrote, kept until an update can read it.
 CREATE TABLE unreadable_records (
   kind TEXT NOT NULL,

@@ -1,6 +1,7 @@
 import {
   Camera,
   GeoJSONSource,
+  Images,
   Layer,
   Map as NativeMap,
   ViewAnnotation,
@@ -17,9 +18,11 @@ import {
 } from "react";
 import type { NativeSyntheticEvent } from "react-native";
 import { MarkerPin } from "./MarkerPin";
-import { OVERLAY_TOLERANCE } from "./overlays";
+import { ARROW, OVERLAY_TOLERANCE } from "./overlays";
 import type { MapCanvasProps, Overlay } from "./types";
 import { FOLLOW_GLIDE_MS, FOLLOW_ZOOM, toLngLat } from "./viewpoint";
+
+const IMAGES = { [ARROW.name]: ARROW.asset };
 
 function positionOf(event: NativeSyntheticEvent<PressEvent>): Position {
   const [lon, lat] = event.nativeEvent.lngLat;
@@ -71,15 +74,19 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       touchRotate={false}
       touchPitch={false}
       onPress={(event) => onPress?.(positionOf(event))}
+      onRegionWillChange={({ nativeEvent }) =>
+        nativeEvent.userInteraction && props.onPan()
+      }
       onDidFinishRenderingMapFully={props.onSettled}
     >
       <Camera
-        {...viewpoint}
+        {...(props.isHeld ? {} : viewpoint)}
         initialViewState={firstView}
         padding={padding}
         duration={follows ? FOLLOW_GLIDE_MS : 0}
         easing={follows ? "linear" : undefined}
       />
+      <Images images={IMAGES} />
       {props.overlays.map((overlay) => (
         <OverlaySource key={overlay.id} {...overlay} />
       ))}

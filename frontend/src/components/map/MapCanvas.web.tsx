@@ -12,8 +12,8 @@ import {
   useState,
   type ReactElement,
 } from "react";
-import { loadMapLibrary, type MapLibrary } from "./mapLibrary.web";
-import { OVERLAY_TOLERANCE } from "./overlays";
+import { arrowImage, loadMapLibrary, type MapLibrary } from "./mapLibrary.web";
+import { ARROW, OVERLAY_TOLERANCE } from "./overlays";
 import type { MapCanvasProps, Overlay } from "./types";
 import { FOLLOW_GLIDE_MS, FOLLOW_ZOOM } from "./viewpoint";
 import { WebMarker } from "./WebMarker.web";
@@ -44,6 +44,7 @@ function createMap(
     map.addControl(new library.AttributionControl(), "bottom-left");
   // A tile that cannot be fetched leaves bare land, which needs no report.
   map.on("error", (event) => "tile" in event || console.warn(event.error));
+  map.once("style.load", () => map.addImage(ARROW.name, arrowImage));
   return map;
 }
 
@@ -63,7 +64,7 @@ function WebOverlay({ map, overlay }: { map: WebMap; overlay: Overlay }): null {
 
 /** Keeps the style and gestures that it was mounted with. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { viewpoint, padding } = props;
+  const { viewpoint, padding, isHeld } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap | null>(null);
   const { data: library } = useQuery({
@@ -79,6 +80,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     props.onPress?.({ lat, lon }),
   );
   const settle = useEffectEvent(() => props.onSettled());
+  const pan = useEffectEvent(() => props.onPan());
   const open = useEffectEvent((): WebMap | null => {
     if (!library || !container.current) return null;
     try {
@@ -94,21 +96,20 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     if (!opened) return;
     opened.once("style.load", () => setMap(opened));
     opened.on("click", ({ lngLat }) => press(lngLat.lat, lngLat.wrap().lng));
+    opened.on("movestart", ({ originalEvent }) => originalEvent && pan());
     return () => opened.remove();
   }, [library]);
 
   useEffect(() => {
-    if (!map) return;
+    if (!map || isHeld) return;
     const look = (): void => {
       if ("bounds" in viewpoint)
         map.fitBounds(viewpoint.bounds, { padding, animate: false });
-      // Gliding would cut short the rider's own pinch.
-      else if (!map.isZooming())
-        map.easeTo({ ...viewpoint, padding, duration: FOLLOW_GLIDE_MS });
+      else map.easeTo({ ...viewpoint, padding, duration: FOLLOW_GLIDE_MS });
     };
     look();
     return map.on("resize", look).unsubscribe;
-  }, [map, viewpoint, padding]);
+  }, [map, viewpoint, padding, isHeld]);
 
   useEffect(() => map?.on("idle", () => settle()).unsubscribe, [map]);
 

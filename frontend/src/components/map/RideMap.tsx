@@ -18,9 +18,10 @@ import {
 } from "react-native";
 import { useTheme } from "../../constants/theme";
 import { useBaseMap } from "../../hooks/useBaseMap";
+import { RoundButton } from "../Button";
 import { Text } from "../Text";
 import { MapCanvas } from "./MapCanvas";
-import { dotOverlay, lineOverlay } from "./overlays";
+import { arrowOverlay, dotOverlay, lineOverlay } from "./overlays";
 import type {
   MapCanvasHandle,
   MapCanvasProps,
@@ -29,6 +30,7 @@ import type {
   MapPadding,
   Viewpoint,
 } from "./types";
+import { useFollowing } from "./useFollowing";
 import { boundsAround, toLngLat, WHOLE_WORLD } from "./viewpoint";
 
 const NOTHING: readonly never[] = [];
@@ -48,6 +50,8 @@ interface RideMapProps extends Pick<
   markers?: readonly MapMarker[];
   /** Keeps `position` in the middle, instead of fitting everything in. */
   follow?: boolean;
+  /** While following, shows this place as well. */
+  keepInView?: Position;
   /** When given, the view is fitted again only when this changes. */
   fitKey?: string | number;
   /** Room for whatever covers the map's edges. */
@@ -89,14 +93,19 @@ export function RideMap({
 }: RideMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
-  const base = useBaseMap(colors);
+  const base = useBaseMap(dark ? "dark" : "light");
 
   const casing = colors.card;
   const routeOverlay = useMemo(
     () =>
-      lineOverlay("planned", route, { color: colors.route, casing, width: 6 }),
+      lineOverlay("planned", route, {
+        color: colors.route,
+        casing,
+        width: 6,
+      }),
     [route, colors.route, casing],
   );
+  const arrows = useMemo(() => arrowOverlay(routeOverlay), [routeOverlay]);
   const trackOverlay = useMemo(
     () =>
       lineOverlay("ridden", track, { color: colors.accent, casing, width: 4 }),
@@ -119,15 +128,20 @@ export function RideMap({
           ]),
     [follows, track, route, markers],
   );
-  const viewpoint: Viewpoint = followed
-    ? { center: toLngLat(followed) }
-    : {
-        bounds:
-          drawnBounds ??
-          boundsAround([position ? [position] : []]) ??
-          base.region ??
-          WHOLE_WORLD,
-      };
+  const following = useFollowing();
+  const isPanned = follows && following.isPanned;
+  const viewpoint: Viewpoint =
+    followed && !props.keepInView
+      ? { center: toLngLat(followed) }
+      : {
+          bounds:
+            drawnBounds ??
+            boundsAround([
+              [position, props.keepInView].filter((place) => !!place),
+            ]) ??
+            base.region ??
+            WHOLE_WORLD,
+        };
   const wanted = { viewpoint, padding: { ...PADDING, ...props.padding } };
   const view = useHeld(
     JSON.stringify(
@@ -181,9 +195,11 @@ export function RideMap({
           {...view}
           baseStyle={base.style}
           styleCredits={base.kind === "operator"}
-          overlays={[routeOverlay, trackOverlay, riderOverlay]}
+          overlays={[routeOverlay, trackOverlay, arrows, riderOverlay]}
           markers={markers}
-          pan={interactive && !follows}
+          pan={interactive}
+          isHeld={isPanned}
+          onPan={following.pan}
           zoom={interactive}
           onPress={props.onPress}
           onMarkerPress={props.onMarkerPress}
@@ -191,7 +207,15 @@ export function RideMap({
           onSettled={() => setDrawnKey(canvasKey)}
         />
       )}
-      {base.kind !== "land" && (
+      {isPanned && (
+        <RoundButton
+          icon="crosshairs-gps"
+          label={t("map.recenter")}
+          onPress={following.recenter}
+          style={styles.recenter}
+        />
+      )}
+      {base.hasData && (
         <Text
           variant="caption"
           maxFontSizeMultiplier={1}
@@ -213,6 +237,7 @@ export function RideMap({
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
   inert: { pointerEvents: "none" },
+  recenter: { position: "absolute", right: 10, bottom: 26 },
   credit: {
     position: "absolute",
     right: 10,

@@ -1,11 +1,18 @@
 import "maplibre-gl/dist/maplibre-gl.css";
+import { Asset } from "expo-asset";
+import { ARROW } from "./overlays";
 
 export type MapLibrary = typeof import("maplibre-gl");
+
+/** Loaded with the library. */
+export const arrowImage = new Image();
 
 let loading: Promise<MapLibrary> | null = null;
 
 async function load(): Promise<MapLibrary> {
   const library = await import("maplibre-gl");
+  arrowImage.src = Asset.fromModule(ARROW.asset).uri;
+  await arrowImage.decode();
   // Put there by publishMapWorker.js.
   const worker = await fetch(`/map/worker-${library.getVersion()}.mjs`);
   if (!worker.ok) throw new Error("The map's worker could not be loaded.");

@@ -1,13 +1,16 @@
 import type { LineLayerSpecification } from "@maplibre/maplibre-react-native";
 import type { Position } from "@ride-tracker/core/geo";
+import arrow from "../../../assets/route-arrow.png";
 import type { MapLine, Overlay } from "./types";
 import { toLngLat } from "./viewpoint";
 
 /** The libraries' simplification would drop short coloured steps when zoomed out. */
 export const OVERLAY_TOLERANCE = 0;
 
+export const ARROW = { name: "route-arrow", asset: arrow };
+
 const CASING_WIDTH = 3;
-export const ROUND_LINE: LineLayerSpecification["layout"] = {
+const ROUND_LINE: LineLayerSpecification["layout"] = {
   "line-cap": "round",
   "line-join": "round",
 };
@@ -62,6 +65,27 @@ export function lineOverlay(
       },
     ],
   };
+}
+
+/** Shows the lines' direction. It has its own source, so that no line waits for the picture. */
+export function arrowOverlay(lines: Overlay): Overlay {
+  const id = `${lines.id}-arrows`;
+  const arrows: Overlay["layers"][number] = {
+    id,
+    type: "symbol",
+    source: id,
+    layout: {
+      "symbol-placement": "line",
+      "symbol-spacing": 70,
+      "icon-image": ARROW.name,
+      "icon-size": 1 / 3,
+      // To the right of the line, so that a road ridden both ways shows both.
+      "icon-offset": [0, 6],
+      "icon-allow-overlap": true,
+      "icon-ignore-placement": true,
+    },
+  };
+  return { id, data: lines.data, layers: [arrows] };
 }
 
 export function dotOverlay(

@@ -4,6 +4,7 @@ import type {
   LngLat,
   LngLatBounds,
   StyleSpecification,
+  SymbolLayerSpecification,
 } from "@maplibre/maplibre-react-native";
 import type { Position } from "@ride-tracker/core/geo";
 import type { Ref } from "react";
@@ -34,7 +35,9 @@ export type Viewpoint = { bounds: LngLatBounds } | { center: LngLat };
 export interface Overlay {
   id: string;
   data: GeoJSON.FeatureCollection;
-  layers: (LineLayerSpecification | CircleLayerSpecification)[];
+  layers: (
+    LineLayerSpecification | CircleLayerSpecification | SymbolLayerSpecification
+  )[];
 }
 
 export interface MapCanvasHandle {
@@ -52,6 +55,9 @@ export interface MapCanvasProps {
   overlays: readonly Overlay[];
   markers: readonly MapMarker[];
   viewpoint: Viewpoint;
+  /** The rider has moved the map, so it stays where it is. */
+  isHeld: boolean;
+  onPan: () => void;
   padding: MapPadding;
   pan: boolean;
   zoom: boolean;

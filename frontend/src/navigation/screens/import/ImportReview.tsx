@@ -105,6 +105,12 @@ export function ImportReview({
       {prepared.figures && isInFuture(prepared.figures, openedAt) && (
         <Notice tone="warning" message={t("files.batch.warnings.inFuture")} />
       )}
+      {prepared.lineCount > 1 && (
+        <Notice
+          tone="warning"
+          message={t("files.joined", { number: prepared.lineCount })}
+        />
+      )}
       {!hasTimes && <Notice message={t("files.errors.noTimes")} />}
       <Section title={t("files.saveAs")}>
         <OptionCards<Kind>

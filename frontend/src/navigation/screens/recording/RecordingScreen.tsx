@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { ErrorNotice, Screen, Skeleton } from "../../../components";
+import { guidanceOf } from "../../../guidance/routeFollower";
 import { useStartRide } from "../../../hooks/useStartRide";
 import { rideControls } from "../../../recorder";
 import { useAppSelector } from "../../../state/store";
@@ -31,7 +32,12 @@ export function RecordingScreen({
     const forget = (): void => navigation.setParams({ routeId: undefined });
     if (!ride) return start.mutate({ routeId }, { onSuccess: forget });
     if (ride.status !== "finished")
-      reportFailure(rideControls.choose({ routeId }));
+      reportFailure(
+        rideControls.choose({
+          routeId,
+          isNewLap: guidanceOf(ride)?.status === "arrived",
+        }),
+      );
     forget();
   });
   useEffect(() => {

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import {
   EmptyBox,
+  Notice,
   Row,
   RowGroup,
   Skeleton,
@@ -35,12 +36,8 @@ export function PlaceSuggestions({
 }: PlaceSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const {
-    data: places,
-    error,
-    refetch,
-    isFetching,
-  } = usePlaceSearch(typed, near);
+  const { data, error, refetch, isFetching } = usePlaceSearch(typed, near);
+  const { results: places, unmatched = [] } = data ?? {};
   const contentStyle = useContentStyle();
 
   function content(): ReactNode {
@@ -52,17 +49,27 @@ export function PlaceSuggestions({
         <EmptyBox message={t("routes.planner.noPlaces")} />
       );
     return (
-      <RowGroup footnote={t("map.credit")}>
-        {places.map((place, index) => (
-          <Row
-            key={index}
-            icon={ICONS[place.kind]}
-            label={place.name}
-            detail={place.locality ?? undefined}
-            onPress={() => onPick(place)}
+      <>
+        {unmatched.length > 0 && (
+          <Notice
+            tone="warning"
+            message={t("routes.planner.unmatched", {
+              words: unmatched.join(" "),
+            })}
           />
-        ))}
-      </RowGroup>
+        )}
+        <RowGroup footnote={t("map.credit")}>
+          {places.map((place, index) => (
+            <Row
+              key={index}
+              icon={ICONS[place.kind]}
+              label={place.name}
+              detail={place.locality ?? undefined}
+              onPress={() => onPick(place)}
+            />
+          ))}
+        </RowGroup>
+      </>
     );
   }
 
@@ -70,7 +77,7 @@ export function PlaceSuggestions({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, { gap: 12 }]}
     >
       {content()}
     </ScrollView>

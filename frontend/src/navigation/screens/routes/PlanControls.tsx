@@ -1,10 +1,5 @@
 import { ROUTE_MODES, ROUTE_PROFILES } from "@ride-tracker/core/contract";
-import {
-  removeStop,
-  stepTarget,
-  stopsOf,
-  type Plan,
-} from "@ride-tracker/core/routes";
+import { changeMode, stepTarget, type Plan } from "@ride-tracker/core/routes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,8 +7,6 @@ import {
   ChipChoice,
   FigureText,
   RoundButton,
-  Row,
-  RowGroup,
   Segments,
   Text,
 } from "../../../components";
@@ -63,7 +56,7 @@ export function PlanControls({ plan, onChange }: PlanProps): ReactNode {
           label: t(`routes.modes.${value}`),
         }))}
         value={plan.mode}
-        onChange={(mode) => onChange({ ...plan, mode })}
+        onChange={(mode) => onChange(changeMode(plan, mode))}
       />
       <ChipChoice
         label={t("routes.planner.profile")}
@@ -78,35 +71,6 @@ export function PlanControls({ plan, onChange }: PlanProps): ReactNode {
         <TargetStepper plan={plan} onChange={onChange} />
       )}
     </View>
-  );
-}
-
-export function StopList({ plan, onChange }: PlanProps): ReactNode {
-  const { t } = useTranslation();
-  const stops = stopsOf(plan);
-  if (stops.length === 0) return null;
-  return (
-    <RowGroup
-      title={t("routes.planner.stops")}
-      footnote={t("routes.planner.dragHint")}
-    >
-      {stops.map(({ name }, index) => (
-        <Row
-          key={index}
-          label={t("routes.stop", { number: index + 1 })}
-          detail={name ?? t("routes.planner.onMap")}
-          right={
-            <RoundButton
-              variant="bare"
-              icon="close"
-              color="secondary"
-              label={t("routes.planner.removeStop", { number: index + 1 })}
-              onPress={() => onChange(removeStop(plan, index))}
-            />
-          }
-        />
-      ))}
-    </RowGroup>
   );
 }
 

@@ -2,24 +2,28 @@ import { requestFor, stopsOf, type Plan } from "@ride-tracker/core/routes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Skeleton, Text, useContentStyle } from "../../../components";
+import { Notice, Skeleton, Text, useContentStyle } from "../../../components";
 import { radius, space, useTheme } from "../../../constants/theme";
 import type { Planning } from "../../../hooks/usePlanning";
-import { PlanControls, StopList } from "./PlanControls";
+import { PlanControls } from "./PlanControls";
 import { PlanningError } from "./PlanningError";
 import { RouteAnalysis } from "./RouteAnalysis";
 import { RouteFigures } from "./RouteFigures";
+import { StopList } from "./StopList";
 
 interface PlanPanelProps {
   plan: Plan;
   planning: Planning;
   onChange(plan: Plan): void;
+  /** The stop that the next pick replaces. */
+  replacing: number | null;
+  onReplace(index: number | null): void;
 }
 
 function Outcome({
   plan,
   planning,
-}: Omit<PlanPanelProps, "onChange">): ReactNode {
+}: Pick<PlanPanelProps, "plan" | "planning">): ReactNode {
   const { t } = useTranslation();
   const { route, busy, error, retry } = planning;
   if (!requestFor(plan)) {
@@ -45,7 +49,10 @@ export function PlanPanel({
   plan,
   planning,
   onChange,
+  replacing,
+  onReplace,
 }: PlanPanelProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const column = useContentStyle({ hasButtons: false, hasFooter: true });
   return (
@@ -56,9 +63,20 @@ export function PlanPanel({
       ]}
     >
       <ScrollView contentContainerStyle={[column, styles.sections]}>
-        <PlanControls plan={plan} onChange={onChange} />
-        <Outcome plan={plan} planning={planning} />
-        <StopList plan={plan} onChange={onChange} />
+        {replacing === null ? (
+          <>
+            <PlanControls plan={plan} onChange={onChange} />
+            <Outcome plan={plan} planning={planning} />
+            <StopList plan={plan} onChange={onChange} onReplace={onReplace} />
+          </>
+        ) : (
+          <Notice
+            message={t("routes.planner.pickStop", { number: replacing + 1 })}
+            actions={[
+              { label: t("common.cancel"), onPress: () => onReplace(null) },
+            ]}
+          />
+        )}
       </ScrollView>
     </View>
   );

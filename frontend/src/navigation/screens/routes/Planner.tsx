@@ -1,7 +1,11 @@
-import { GEOCODE_MAX_LENGTH } from "@ride-tracker/core/contract";
+import {
+  GEOCODE_MAX_LENGTH,
+  ROUTE_MAX_WAYPOINTS,
+} from "@ride-tracker/core/contract";
 import {
   addStop,
-  moveStop,
+  replaceStop,
+  startHere,
   stopsOf,
   type Plan,
   type PlanStop,
@@ -44,25 +48,38 @@ export function Planner({ plan, onChange, onSaved }: PlannerProps): ReactNode {
   const stops = stopsOf(plan);
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
+  const [replacing, setReplacing] = useState<number | null>(null);
   const view = usePlannerView(route);
   const searching = typed.trim() !== "";
 
-  function pick({ lat, lon, name }: PlanStop): void {
+  function apply(changed: Plan | null): void {
+    setReplacing(null);
+    if (changed) onChange(changed);
+    else showToast(t("routes.planner.full", { number: ROUTE_MAX_WAYPOINTS }));
+  }
+  const withStop = (stop: PlanStop): Plan | null =>
+    replacing === null
+      ? addStop(plan, stop)
+      : replaceStop(plan, replacing, stop);
+
+  function changeBySearch(changed: Plan | null): void {
     Keyboard.dismiss();
     setTyped("");
     view.refit();
-    onChange(addStop(plan, { lat, lon, name }));
+    apply(changed);
   }
 
-  function changeOnMap(changed: Plan): void {
+  function changeOnMap(changed: Plan | null): void {
     view.hold();
-    onChange(changed);
+    apply(changed);
   }
 
   const locating = useMutation({
     mutationFn: currentPosition,
     onSettled: (position) =>
-      position ? pick(position) : showToast(t("routes.planner.noPosition")),
+      position
+        ? changeBySearch(startHere(plan, position))
+        : showToast(t("routes.planner.noPosition")),
   });
 
   return (
@@ -105,13 +122,27 @@ export function Planner({ plan, onChange, onSaved }: PlannerProps): ReactNode {
           style={styles.fill}
           padding={MAP_PADDING}
           fitKey={view.fitKey}
-          onPress={(position) => changeOnMap(addStop(plan, position))}
-          onMarkerMove={(index, to) => changeOnMap(moveStop(plan, index, to))}
+          onPress={(position) => changeOnMap(withStop(position))}
+          onMarkerMove={(index, to) =>
+            changeOnMap(replaceStop(plan, index, to))
+          }
         />
-        <PlanPanel plan={plan} planning={planning} onChange={onChange} />
+        <PlanPanel
+          plan={plan}
+          planning={planning}
+          onChange={onChange}
+          replacing={replacing}
+          onReplace={setReplacing}
+        />
       </View>
       {searching && (
-        <PlaceSuggestions typed={typed} near={stops.at(-1)} onPick={pick} />
+        <PlaceSuggestions
+          typed={typed}
+          near={stops.at(-1)}
+          onPick={({ lat, lon, name }) =>
+            changeBySearch(withStop({ lat, lon, name }))
+          }
+        />
       )}
       <BottomSheet
         visible={naming}

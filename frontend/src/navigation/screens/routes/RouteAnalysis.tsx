@@ -3,11 +3,11 @@ import type {
   Surface,
   TrafficLevel,
 } from "@ride-tracker/core/contract";
-import { heightProfileOf } from "@ride-tracker/core/routes";
+import { heightProfileOf, shortfallOf } from "@ride-tracker/core/routes";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Dot, Icon, Section, Text } from "../../../components";
+import { Dot, Icon, Notice, Section, Text } from "../../../components";
 import { ElevationChart } from "../../../components/ElevationChart";
 import { useTheme, type ColorName } from "../../../constants/theme";
 import { useFormat } from "../../../i18n";
@@ -66,8 +66,18 @@ export function RouteAnalysis({ route }: { route: PlannedRoute }): ReactNode {
   const { t } = useTranslation();
   const { geometry, surfaces, traffic, warnings } = route;
   const profile = useMemo(() => heightProfileOf(geometry), [geometry]);
+  const format = useFormat();
+  const shortfallM = shortfallOf(route);
   return (
     <>
+      {shortfallM !== null && (
+        <Notice
+          tone="warning"
+          message={t("routes.shortfall", {
+            distance: format.shortDistance(shortfallM).text,
+          })}
+        />
+      )}
       <Breakdown
         title={t("routes.surfaces.title")}
         shares={surfaces.map(({ type, pct }) => ({

@@ -22,6 +22,7 @@ import type { RouteProps } from "../../routes";
 import { RouteAnalysis } from "./RouteAnalysis";
 import { RouteFigures } from "./RouteFigures";
 import { RouteMap } from "./RouteMap";
+import { RouteMenu } from "./RouteMenu";
 
 function RouteContent({ route }: { route: Stored<"route"> }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +32,9 @@ function RouteContent({ route }: { route: Stored<"route"> }): ReactNode {
         <TitleBlock title={route.name} />
         <ChipRow>
           <Chip label={t(`routes.modes.${route.mode}`)} />
-          <Chip label={t(`routes.profiles.${route.profile}`)} />
+          {route.surfaces.length > 0 && (
+            <Chip label={t(`routes.profiles.${route.profile}`)} />
+          )}
         </ChipRow>
       </View>
       <RouteMap
@@ -74,7 +77,10 @@ export function RouteDetailScreen({
     />
   );
   return (
-    <Screen footer={query.data && navigate}>
+    <Screen
+      footer={query.data && navigate}
+      topRight={query.data && <RouteMenu route={query.data} />}
+    >
       <Loaded query={query}>
         {(route) =>
           route ? (

@@ -61,10 +61,9 @@ function RouteCard({ route }: { route: RouteSummary }): ReactNode {
       onPress={() => navigation.navigate("RouteDetail", { routeId: route.id })}
     >
       <Text variant="overline">
-        {[
-          t(`routes.modes.${route.mode}`),
-          t(`routes.profiles.${route.profile}`),
-        ].join(" · ")}
+        {t(`routes.modes.${route.mode}`)}
+        {route.surfaceCount > 0 &&
+          ` · ${t(`routes.profiles.${route.profile}`)}`}
       </Text>
       <Text
         variant="cardTitle"
