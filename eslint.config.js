@@ -31,6 +31,28 @@ const forbidImports = (files, ...patterns) => ({
   },
 });
 
+// A folder may import only those before it.
+const CORE_LAYERS = `async numbers text time geo contract units track map api ride store guidance privacy poster
+  progress garage sensors routes trips files recorder sync repair archive sync-server in-memory-api`;
+const FRONTEND_LAYERS = `utils constants i18n device api state account sync guidance sensors recorder context
+  hooks components navigation`;
+
+const inLayers = (source, layers, ...patterns) => [
+  forbidImports([`${source}/**`], ...patterns),
+  ...layers
+    .split(/\s+/)
+    .slice(0, -1)
+    .map((layer, index) =>
+      forbidImports([`${source}/${layer}/**`], ...patterns, {
+        regex: `^(\\.\\./)+(${layers
+          .split(/\s+/)
+          .slice(index + 1)
+          .join("|")})(/|$)`,
+        message: `That folder builds on ${layer}. eslint.config.js has the order.`,
+      }),
+    ),
+];
+
 const textName = `/^(.*([Ll]abel|[Hh]int|[Tt]itle|[Mm]essage)|body|detail|footnote|headline|note|overline|placeholder)$/`;
 const shownToRider = `:matches(${[
   ":matches(JSXElement, JSXFragment) > JSXExpressionContainer",
@@ -82,14 +104,16 @@ export default defineConfig(
     files: ["*/src/**"],
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
-  forbidImports(
-    ["core/src/**"],
+  inLayers(
+    "core/src",
+    CORE_LAYERS,
     nodeModules,
     uiLibraries,
     workspaces("backend", "frontend", "tools"),
   ),
-  forbidImports(
-    ["frontend/src/**"],
+  inLayers(
+    "frontend/src",
+    FRONTEND_LAYERS,
     nodeModules,
     workspaces("backend", "tools"),
   ),

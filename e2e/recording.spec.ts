@@ -67,7 +67,8 @@ function setPageHidden(phone, hidden) {
 test.beforeEach(({ phone, backend }) => signUp(phone, backend));
 
 // A browser has no lock screen, so the app is sent to the background while the fixes go on.
-test("check 2: 2 km ridden with the screen locked is one continuous track", async ({
+// No browser gives a hidden page positions. frontend/test/recorder plays a locked phone through its location task.
+test("check 2: (stand-in) 2 km fed to a hidden page is one continuous track", async ({
   phone,
   backend,
 }) => {

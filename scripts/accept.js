@@ -11,9 +11,8 @@ if (rest.length > 0 || (number !== undefined && !everyCheck.includes(number))) {
 
 installWhatIsMissing();
 // Playwright fails when no test has such a title.
-runOrExit("npx", [
-  "playwright",
-  "test",
-  "--config=e2e",
-  `--grep=check.${number ?? "[0-9]+"}:`,
-]);
+runOrExit(
+  "npx",
+  ["playwright", "test", "--config=e2e", `--grep=check.${number ?? "[0-9]+"}:`],
+  { env: { SKIPPING_FAILS: "1" } },
+);

@@ -20,6 +20,7 @@ const SOURCES = [
 /** Builds the web app into `frontend/dist`. */
 export async function buildWebIfStale() {
   if (!isStale("frontend/dist/index.html", SOURCES)) return;
+  console.error("Building the web app. This takes a minute or two.");
   // Built aside, so that an interrupted build never passes for a finished one.
   const unfinished = join(frontend, ".expo", "unfinished");
   // Metro caches in the temporary folder, where another user's cache would be read-only.

@@ -6,4 +6,5 @@ import { installWhatIsMissing, loadSettings } from "./workspace.js";
 installWhatIsMissing();
 await buildWebIfStale();
 loadSettings();
+console.error("Starting the server.");
 await import(pathToFileURL(await bundleProgram("serve")));

@@ -1,6 +1,5 @@
 import { lengthOf, metersBetween, toPosition } from "@ride-tracker/core/geo";
 import { beforeAll, describe, expect, it } from "vitest";
-import { refusalOf } from "./support/backend";
 import {
   BLOCK_M,
   GRID_CENTER,

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@ride-tracker/core/ride";
+import { DAY_MS } from "@ride-tracker/core/time";
 import { decodeJwt, UnsecuredJWT } from "jose";
 import { expect, test } from "vitest";
 import { signToken } from "../src/security/tokens";

@@ -3,7 +3,7 @@ import {
   MAX_UPLOAD_BYTES,
   PULL_REPLY_SCHEMAS,
 } from "@ride-tracker/core/contract";
-import { DAY_MS } from "@ride-tracker/core/ride";
+import { DAY_MS } from "@ride-tracker/core/time";
 import { loadRideTrack, packUpload, syncOnce } from "@ride-tracker/core/sync";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
 import { saveRide } from "@ride-tracker/core/testing/syncing";

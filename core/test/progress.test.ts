@@ -9,7 +9,7 @@ import {
   loadProgress,
   recordProgress,
 } from "../src/progress";
-import { HOUR_MS } from "../src/ride";
+import { HOUR_MS } from "../src/time";
 import { openTestStore } from "./support/stores";
 import { saveTrips } from "./support/trips";
 

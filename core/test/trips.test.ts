@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { toInstant } from "../src/contract";
-import { DAY_MS, HOUR_MS, measureTrack } from "../src/ride";
+import { measureTrack } from "../src/ride";
+import { DAY_MS, HOUR_MS } from "../src/time";
 import {
   countTrips,
   isFiltering,

@@ -1,13 +1,17 @@
 import { test } from "@playwright/test";
 import { installGridRegion } from "@ride-tracker/backend/testing/gridRegion";
 
-/** Installs the street grid. False on a platform that Valhalla has no binaries for, which CI must not be. */
+/** Installs the street grid. False on a platform that Valhalla has no binaries for, where CI and `npm run accept` fail. */
 export function tryRegion(backend) {
   try {
     installGridRegion(backend.dataDir);
     return true;
   } catch (error) {
-    if (process.env.CI || !/Valhalla is not installed/.test(error.message))
+    if (
+      process.env.CI ||
+      process.env.SKIPPING_FAILS ||
+      !/Valhalla is not installed/.test(error.message)
+    )
       throw error;
     return false;
   }

@@ -4,8 +4,9 @@ import { Provider as ReduxProvider } from "react-redux";
 import { handOffToOpener } from "./account/browserSignIn";
 import { CrashBoundary } from "./components/CrashBoundary";
 import { preloadMap } from "./components/map";
+import { FaultPage } from "./components/FaultPage";
 import { AccountProvider } from "./context/AccountContext";
-import { LookProvider } from "./context/LookProvider";
+import { LookProvider } from "./components/LookProvider";
 import { QueryProvider } from "./context/QueryProvider";
 import { prepareOfflineStart } from "./device/offlineStart";
 import { useAccountDetails } from "./hooks/useAccountDetails";
@@ -49,7 +50,7 @@ function RiderApp(): ReactElement {
   useEffect(keepRouteMaps, []);
   return (
     <CrashBoundary>
-      <AccountProvider>
+      <AccountProvider FaultPage={FaultPage}>
         <AccountServices />
         <RiderNavigation />
       </AccountProvider>

@@ -35,10 +35,6 @@ jest.mock("../src/navigation/screens/trips/RideFigures", () => {
     },
   };
 });
-jest.mock("@ride-tracker/core/api", () => ({
-  ...jest.requireActual("@ride-tracker/core/api"),
-  httpTransport: () => () => Promise.reject(new Error("Offline")),
-}));
 
 configure({ asyncUtilTimeout: 30_000 });
 

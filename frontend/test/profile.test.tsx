@@ -23,11 +23,6 @@ import {
 import { resetLocationService, system } from "./support/locationService";
 import { phone } from "./support/phone";
 
-jest.mock("@ride-tracker/core/api", () => ({
-  ...jest.requireActual("@ride-tracker/core/api"),
-  httpTransport: () => () => Promise.reject(new Error("Offline")),
-}));
-
 configure({ asyncUtilTimeout: 30_000 });
 
 async function press(text) {

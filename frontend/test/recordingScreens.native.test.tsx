@@ -20,11 +20,6 @@ import { resetLocationService, system } from "./support/locationService";
 import { phone } from "./support/phone";
 import { ridePath } from "./support/ridePath";
 
-jest.mock("@ride-tracker/core/api", () => ({
-  ...jest.requireActual("@ride-tracker/core/api"),
-  httpTransport: () => () => Promise.reject(new Error("Offline")),
-}));
-
 configure({ asyncUtilTimeout: 20_000 });
 
 async function press(label) {

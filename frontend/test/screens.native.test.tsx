@@ -18,11 +18,6 @@ import { navigationRef } from "../src/navigation/Navigation";
 import { signInOnboarded } from "./support/accounts";
 import { requestedUrl } from "./support/maplibre";
 
-jest.mock("@ride-tracker/core/api", () => ({
-  ...jest.requireActual("@ride-tracker/core/api"),
-  httpTransport: () => () => Promise.reject(new Error("Offline")),
-}));
-
 configure({ asyncUtilTimeout: 30_000 });
 
 const ids = {};

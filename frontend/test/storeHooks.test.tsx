@@ -2,8 +2,9 @@ import { writeSetting } from "@ride-tracker/core/store";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { onlineManager } from "@tanstack/react-query";
 import { signOut } from "../src/account";
+import { useBikes } from "../src/hooks/useBikes";
 import { useDraft } from "../src/hooks/useDraft";
-import { useRecords, useStoreQuery } from "../src/hooks/useStoreQuery";
+import { useStoreQuery } from "../src/hooks/useStoreQuery";
 import { accountWiped } from "../src/state/actions";
 import { reduxStore } from "../src/state/store";
 import { Providers, signInForTest, testSession } from "./support/accounts";
@@ -35,7 +36,7 @@ describe("store queries", () => {
     const readRides = jest.fn(async () => []);
     const { result } = mount(() => {
       useStoreQuery({ key: ["rides"], kinds: ["ride"], read: readRides });
-      return useRecords("bike").data;
+      return useBikes().data;
     });
     await waitFor(() => expect(result.current).toEqual([]));
     await act(() => addBike(account));
@@ -62,7 +63,7 @@ describe("store queries", () => {
   test("never show one account's data to the next", async () => {
     await addBike(account);
     const seen = [];
-    mount(() => seen.push(useRecords("bike").data));
+    mount(() => seen.push(useBikes().data));
     await waitFor(() => expect(seen.at(-1)).toHaveLength(1));
     seen.length = 0;
     await act(signOut);
@@ -79,6 +80,19 @@ describe("a draft", () => {
     before.unmount();
     reduxStore.dispatch(accountWiped(account.user.id));
     expect((await mountDraft()).result.current.draft).toBe("Headwind");
+  });
+
+  test("is stored once after a pause in typing", async () => {
+    const { result } = await mountDraft();
+    const store = jest.spyOn(account.store, "setSetting");
+    for (const text of ["H", "He", "Head"])
+      act(() => result.current.setDraft(text));
+    await waitFor(async () =>
+      expect(await account.store.setting("draft:notes")).toMatchObject({
+        value: "Head",
+      }),
+    );
+    expect(store).toHaveBeenCalledTimes(1);
   });
 
   test("is kept when the store cannot be written", async () => {

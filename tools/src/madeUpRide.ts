@@ -1,4 +1,5 @@
-import { HOUR_MS, measureTrack } from "@ride-tracker/core/ride";
+import { measureTrack } from "@ride-tracker/core/ride";
+import { HOUR_MS } from "@ride-tracker/core/time";
 import { newRide, type NewRide } from "@ride-tracker/core/store";
 import { seededNoise } from "@ride-tracker/core/testing/rides";
 import { rollingTrack } from "@ride-tracker/core/testing/trips";

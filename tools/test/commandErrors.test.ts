@@ -17,7 +17,7 @@ test.each([
   ["inspec", "Unknown command 'inspec'."],
   ["inspect", "Missing required argument 'file'."],
   ["inspect missing.gpx", "There is no file at missing.gpx."],
-  ["inspect package.json/a", "package.json/a cannot be used: not a directory."],
+  ["inspect package.json/a", "There is no file at package.json/a."],
   ["replay a --data b --rate 0", /invalid: it must be a number above 0/],
   ["list --data package.json", /it must be a folder/],
   ["list --data=", /it must be a folder/],

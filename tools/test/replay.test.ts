@@ -1,5 +1,5 @@
 import { writeGpx } from "@ride-tracker/core/files";
-import { HOUR_MS } from "@ride-tracker/core/ride";
+import { HOUR_MS } from "@ride-tracker/core/time";
 import {
   temporaryDir,
   temporaryFile,

@@ -4,7 +4,7 @@ import { join, resolve } from "node:path";
 import { z } from "zod";
 import { WEB_BUILD_DIR } from "../paths";
 import { readProviders, type ProviderConfig } from "./providers";
-import { parseSettings, type Environment } from "./settings";
+import { parseSettings, type Variables } from "./settings";
 
 export interface Config {
   host: string;
@@ -114,7 +114,7 @@ function mustEncrypt({ hostname, searchParams }: URL): boolean {
 }
 
 /** Throws one plain sentence about the first setting that is wrong. */
-export function readConfig(env: Environment): Config {
+export function readConfig(env: Variables): Config {
   const settings = parseSettings(settingsSchema, env);
   const { HOST, SMTP_URL, MAIL_FROM, PUBLIC_URL } = settings;
   if (SMTP_URL && !MAIL_FROM)

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { parseSettings, type Environment } from "./settings";
+import { parseSettings, type Variables } from "./settings";
 
 /** An OpenID Connect provider. */
 export interface ProviderConfig {
@@ -24,7 +24,7 @@ const providerSchema = z.object({
 });
 
 /** One provider for each `OIDC_<ID>_ISSUER`. */
-export function readProviders(env: Environment): ProviderConfig[] {
+export function readProviders(env: Variables): ProviderConfig[] {
   return Object.keys(env)
     .sort()
     .flatMap((variable) => {

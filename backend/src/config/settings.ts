@@ -1,11 +1,11 @@
 import type { z } from "zod";
 
-export type Environment = Record<string, string | undefined>;
+export type Variables = Record<string, string | undefined>;
 
 /** Reads the variables named `prefix` plus a key of `schema`. An empty one counts as unset. */
 export function parseSettings<Schema extends z.ZodObject>(
   schema: Schema,
-  env: Environment,
+  env: Variables,
   prefix = "",
 ): z.infer<Schema> {
   const given = Object.keys(schema.shape).map((key) => [

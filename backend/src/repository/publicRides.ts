@@ -6,7 +6,7 @@ import {
 import { sql, type RawBuilder } from "kysely";
 import type { Db } from "../database/tables";
 
-export type Outline = Pick<PublicRide, "date" | "lines">;
+export type PublicTrack = Pick<PublicRide, "date" | "lines">;
 
 export interface PublishedRide {
   id: string;
@@ -19,7 +19,7 @@ export interface PublishedRide {
   /** Of its record. */
   bytes: number;
   /** `null` until the ride's first view. */
-  outline: Outline | null;
+  outline: PublicTrack | null;
 }
 
 export interface PublishedProfile {
@@ -70,10 +70,10 @@ export function listPublishedRides(
 }
 
 /** Keeps nothing if the ride has been deleted meanwhile. */
-export async function keepOutline(
+export async function keepPublicTrack(
   db: Db,
   { userId, id }: PublishedRide,
-  outline: Outline,
+  outline: PublicTrack,
 ): Promise<void> {
   await sql`
     INSERT INTO ride_outlines (user_id, ride_id, outline)

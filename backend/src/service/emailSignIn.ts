@@ -3,7 +3,7 @@ import {
   type Language,
   type Session,
 } from "@ride-tracker/core/contract";
-import { MINUTE_MS } from "@ride-tracker/core/ride";
+import { MINUTE_MS } from "@ride-tracker/core/time";
 import { randomInt } from "node:crypto";
 import type { Context } from "../context";
 import { translatorFor } from "../i18n";

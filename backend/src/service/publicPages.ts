@@ -18,20 +18,20 @@ import { noteWork } from "../http/fairShare";
 import {
   findPublishedProfile,
   findPublishedRide,
-  keepOutline,
+  keepPublicTrack,
   listPublishedRides,
   riddenMeters,
-  type Outline,
+  type PublicTrack,
   type PublishedRide,
 } from "../repository/publicRides";
 
 export const RIDES_PER_PAGE = 6;
 const POINT_WORK = 20;
 
-async function makeOutline(
+async function makePublicTrack(
   { db, syncRepository }: Context,
   published: PublishedRide,
-): Promise<Outline | undefined> {
+): Promise<PublicTrack | undefined> {
   const file = await syncRepository.file(
     published.userId,
     published.id,
@@ -47,7 +47,7 @@ async function makeOutline(
     ),
     lines: visibleLines(track, published.privacySecret),
   };
-  await keepOutline(db, published, outline);
+  await keepPublicTrack(db, published, outline);
   return outline;
 }
 
@@ -56,7 +56,8 @@ async function toPublicRide(
   published: PublishedRide,
 ): Promise<PublicRide | undefined> {
   const { id, ride, privacySecret } = published;
-  const outline = published.outline ?? (await makeOutline(context, published));
+  const outline =
+    published.outline ?? (await makePublicTrack(context, published));
   noteWork(published.bytes + (outline?.lines.flat().length ?? 0) * POINT_WORK);
   return (
     outline && {

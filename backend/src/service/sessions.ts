@@ -3,7 +3,7 @@ import {
   type Session,
   type Tokens,
 } from "@ride-tracker/core/contract";
-import { DAY_MS, HOUR_MS } from "@ride-tracker/core/ride";
+import { DAY_MS, HOUR_MS } from "@ride-tracker/core/time";
 import type { Context } from "../context";
 import {
   advanceSession,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@ride-tracker/core/ride";
+import { MINUTE_MS } from "@ride-tracker/core/time";
 import type { Context } from "../context";
 import { deleteExpiredRows, vacuumAndCheckpoint } from "../repository/server";
 

@@ -3,7 +3,7 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 
 /** A real SMTP server that wants a password and keeps what it is sent. */
-export async function startMailbox() {
+export async function startMailbox(options = {}) {
   const mails = [];
   const server = new SMTPServer({
     disabledCommands: ["STARTTLS"],
@@ -17,14 +17,18 @@ export async function startMailbox() {
       done(
         address.startsWith("bounce") ? new Error("No such user") : undefined,
       ),
-    async onData(stream, { envelope }, done) {
+    async onData(stream, { envelope, secure }, done) {
       mails.push({
         to: envelope.rcptTo.map(({ address }) => address),
+        secure,
         raw: await text(stream),
       });
       done();
     },
+    ...options,
   });
+  // A client that refuses the certificate hangs up.
+  server.on("error", () => undefined);
   const listener = server.listen(0, "127.0.0.1");
   await once(listener, "listening");
   return {

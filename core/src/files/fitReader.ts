@@ -116,7 +116,7 @@ async function parseSoundPart(
 export async function readFit(
   bytes: Uint8Array,
   onProgress: OnProgress,
-  hasEnough = (_points: TrackPoint[]): boolean => false,
+  hasEnough?: (points: TrackPoint[]) => boolean,
 ): Promise<FileContents> {
   const parser = new FitParser();
   const points: TrackPoint[] = [];
@@ -139,7 +139,7 @@ export async function readFit(
       sports.add(sport);
     if (points.length > MAX_TRACK_POINTS) throw new RideFileError("tooLong");
     await onProgress(slice.done);
-    if ((cutOff = !isWhole) || hasEnough(points)) break;
+    if ((cutOff = !isWhole) || hasEnough?.(points)) break;
   }
   const isOtherSport =
     sports.size > 0 && !MAY_BE_A_RIDE.some((sport) => sports.has(sport));

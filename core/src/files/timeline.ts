@@ -1,5 +1,5 @@
 import { lengthOf, metersBetween } from "../geo";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../ride";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
 import type { TrackPoint } from "../track";
 import { keepPoints, NO_TIME } from "./reading";
 

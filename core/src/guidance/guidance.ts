@@ -1,7 +1,7 @@
 import type { TurnType } from "../contract";
 import { bearingBetween, metersBetween, type Position } from "../geo";
 import type { Course, CourseTurn } from "./course";
-import { rollingSpeed, samplePace, type Odometer } from "./pace";
+import { rollingSpeed, samplePace, type RideTotals } from "./pace";
 import {
   advance,
   isGoingBackwards,
@@ -25,7 +25,7 @@ const MOST_TURNS_AT_ONCE = 3;
 const TURN_LINGERS_M = 10;
 
 /** A recorded point, with the ride's totals up to it. */
-export interface GuidedFix extends Position, Odometer {
+export interface GuidedFix extends Position, RideTotals {
   t: number;
 }
 
@@ -41,7 +41,7 @@ export interface GuidanceState extends RouteProgress {
   arrived: boolean;
   heading: number | null;
   headingFrom: (Position & { distanceM: number }) | null;
-  pace: Odometer[];
+  pace: RideTotals[];
 }
 
 export interface Guidance {

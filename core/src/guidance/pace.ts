@@ -1,5 +1,5 @@
 /** The ride's own totals at some moment. */
-export interface Odometer {
+export interface RideTotals {
   distanceM: number;
   movingSec: number;
 }
@@ -8,7 +8,10 @@ const WINDOW_SEC = 300;
 const SAMPLE_EVERY_SEC = 10;
 
 /** Keeps samples of the last five minutes of moving, so that a rest does not erase the pace. */
-export function samplePace(samples: Odometer[], now: Odometer): Odometer[] {
+export function samplePace(
+  samples: RideTotals[],
+  now: RideTotals,
+): RideTotals[] {
   const { distanceM, movingSec } = now;
   const last = samples.at(-1);
   if (last && movingSec - last.movingSec < SAMPLE_EVERY_SEC) return samples;
@@ -20,7 +23,7 @@ export function samplePace(samples: Odometer[], now: Odometer): Odometer[] {
 }
 
 /** Meters per second; `null` until the rider has moved for a few seconds. */
-export function rollingSpeed(samples: readonly Odometer[]): number | null {
+export function rollingSpeed(samples: readonly RideTotals[]): number | null {
   if (samples.length < 2) return null;
   const [first, last] = [samples[0], samples[samples.length - 1]];
   const meters = last.distanceM - first.distanceM;

@@ -1,6 +1,7 @@
 import { simplifyLine, type Position } from "../geo";
 import { sum } from "../numbers";
-import { breaksIn, MINUTE_MS } from "../ride";
+import { breaksIn } from "../ride";
+import { MINUTE_MS } from "../time";
 import type { TrackPoint } from "../track";
 import { closestApproachM, hiddenCenter, HIDDEN_RADIUS_M } from "./circles";
 

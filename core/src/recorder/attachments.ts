@@ -1,4 +1,5 @@
-import { SECOND_MS, type LiveReadings } from "../ride";
+import { type LiveReadings } from "../ride";
+import { SECOND_MS } from "../time";
 import type { Store } from "../store";
 import type { TrackPoint } from "../track";
 import type { SensorReading } from "./fix";

@@ -1,5 +1,5 @@
 import { metersBetween } from "../geo";
-import { MINUTE_MS, SECOND_MS } from "../ride";
+import { MINUTE_MS, SECOND_MS } from "../time";
 import type { Candidate } from "./fix";
 import {
   dueStepMs,

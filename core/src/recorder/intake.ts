@@ -1,4 +1,5 @@
-import { liveReadings, MINUTE_MS, SECOND_MS } from "../ride";
+import { liveReadings } from "../ride";
+import { MINUTE_MS, SECOND_MS } from "../time";
 import type { TrackPoint } from "../track";
 import type { GuardedAttachments } from "./attachments";
 import { inRidingOrder } from "./clockSteps";

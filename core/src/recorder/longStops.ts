@@ -1,6 +1,7 @@
 import type { RideFigures } from "../contract";
 import { metersBetween } from "../geo";
-import { MINUTE_MS, type SkippedGaps } from "../ride";
+import { type SkippedGaps } from "../ride";
+import { MINUTE_MS } from "../time";
 import type { TimedPosition } from "./pace";
 
 /** Time enough to load a bike into a car. */

@@ -1,4 +1,5 @@
-import { measureTrack, SECOND_MS } from "../ride";
+import { measureTrack } from "../ride";
+import { SECOND_MS } from "../time";
 import { newRide, type Store } from "../store";
 import { encodeTrack, type TrackPoint } from "../track";
 import type { GuardedAttachments } from "./attachments";

@@ -1,5 +1,6 @@
 import { lengthOf, metersBetween, type Position } from "../geo";
-import { kmhOver, SECOND_MS } from "../ride";
+import { kmhOver } from "../ride";
+import { SECOND_MS } from "../time";
 import type { TrackPoint } from "../track";
 
 // What a few positions say about the time between them, for when their clock is in doubt.

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "../ride";
+import { MINUTE_MS, SECOND_MS } from "../time";
 
 // The one place that relates the phone's clock, which dates the rider's commands, to the fixes'.
 // A fix seems as old as the clocks differ, plus the time that it waited. Waiting ends, and a

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../ride";
+import { MINUTE_MS } from "../time";
 import { currentLeg } from "./legs";
 import type { RideState } from "./rideState";
 import { isGrowing } from "./waiting";

@@ -1,4 +1,5 @@
-import { liveReadings, SECOND_MS, type LiveReadings } from "../ride";
+import { liveReadings, type LiveReadings } from "../ride";
+import { SECOND_MS } from "../time";
 import type { TrackPoint } from "../track";
 import { startFilters, type Filters } from "./filters";
 import { currentLeg, isPause } from "./legs";

@@ -4,7 +4,7 @@ import {
   RADIANS_PER_DEGREE,
   type Position,
 } from "../geo";
-import { SECOND_MS } from "../ride";
+import { SECOND_MS } from "../time";
 import type { Fix } from "./fix";
 
 const CENTER: Position = { lat: 47.86, lon: 11.42 };

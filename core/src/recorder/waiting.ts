@@ -3,10 +3,10 @@ import {
   addPoint,
   forEachRiddenStep,
   KMH_PER_MS,
-  SECOND_MS,
   startMetrics,
   type MetricsState,
 } from "../ride";
+import { SECOND_MS } from "../time";
 import type { TrackPoint } from "../track";
 
 /** A rider has set off once they have come this far, faster than anyone walks. */

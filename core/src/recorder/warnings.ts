@@ -1,4 +1,4 @@
-import { SECOND_MS } from "../ride";
+import { SECOND_MS } from "../time";
 import { isUnderWay, type LiveRide } from "./rideState";
 
 const SIGNAL_LOST_AFTER_MS = 20 * SECOND_MS;

@@ -6,7 +6,7 @@ import {
   type Batch,
 } from "../recorder/journal";
 import { stateForPoints } from "../recorder/upgrade";
-import { MINUTE_MS } from "../ride";
+import { MINUTE_MS } from "../time";
 import { readRow, type Environment, type Sql } from "../store";
 import { encodeTrack } from "../track";
 import { rebuildRide } from "./rebuildRide";

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "./units";
+import { SECOND_MS } from "../time";
 
 const HYSTERESIS_M = 3;
 /** Seconds of smoothing for each meter of noise, when the noise is as large as the terrain's trend. */

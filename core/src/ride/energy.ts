@@ -1,5 +1,5 @@
 import { averageOf } from "./totals";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./units";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
 
 /** A meter that ends the ride on this many zeros has died; nobody coasts so long. */
 const DEAD_METER_MS = 20 * MINUTE_MS;

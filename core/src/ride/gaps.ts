@@ -1,4 +1,5 @@
-import { HOUR_MS, kmhOver, metersAt, MINUTE_MS } from "./units";
+import { kmhOver, metersAt } from "./units";
+import { HOUR_MS, MINUTE_MS } from "../time";
 
 export const MAX_BRIDGE_MS = HOUR_MS;
 const MAX_BRIDGE_KMH = 80;

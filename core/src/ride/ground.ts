@@ -3,7 +3,7 @@ import type { TrackPoint } from "../track";
 import { bridgedMs, type Pace } from "./gaps";
 import { extendStride, startStride, type Stride } from "./stride";
 import type { Trail } from "./trail";
-import { SECOND_MS } from "./units";
+import { SECOND_MS } from "../time";
 
 export const GAP_MS = 5 * SECOND_MS;
 /** At a pushing pace, shorter steps mostly zigzag. */

@@ -1,6 +1,7 @@
 import { metersBetween } from "../geo";
 import type { TrackPoint } from "../track";
-import { kmhOver, SECOND_MS } from "./units";
+import { kmhOver } from "./units";
+import { SECOND_MS } from "../time";
 
 export const IMPOSSIBLE_KMH = 120;
 /** Fixes that must agree before the first place, or one out of reach, is believed. */

@@ -11,7 +11,7 @@ import {
   totalsAt,
   type Totals,
 } from "./totals";
-import { SECOND_MS } from "./units";
+import { SECOND_MS } from "../time";
 
 /** One sensor reading speaks for no more of a gap than this. */
 const MAX_READING_MS = 30 * SECOND_MS;

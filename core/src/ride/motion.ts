@@ -21,7 +21,8 @@ import {
   type Standstill,
 } from "./standstill";
 import { dropStuckPosition, extendTrail } from "./trail";
-import { kmhOver, SECOND_MS } from "./units";
+import { kmhOver } from "./units";
+import { SECOND_MS } from "../time";
 
 const AUTO_PAUSE_AFTER_MS = 5 * SECOND_MS;
 const MEMORY_MS = 8 * SECOND_MS;

@@ -1,7 +1,8 @@
 import { metersBetween } from "../geo";
 import type { TrackPoint } from "../track";
 import { IMPOSSIBLE_KMH } from "./jumps";
-import { KMH_PER_MS, kmhOver, SECOND_MS } from "./units";
+import { KMH_PER_MS, kmhOver } from "./units";
+import { SECOND_MS } from "../time";
 
 /** The timer's two thresholds. */
 export const HOLD_BELOW_KMH = 2;

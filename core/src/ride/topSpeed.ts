@@ -1,7 +1,8 @@
 import { metersBetween, type Position } from "../geo";
 import type { TrackPoint } from "../track";
 import { deviceKmh, isSamePlace } from "./speed";
-import { kmhOver, SECOND_MS } from "./units";
+import { kmhOver } from "./units";
+import { SECOND_MS } from "../time";
 
 /** A position that slips or catches up makes a few seconds look fast, but not this many. */
 const HELD_MS = 5 * SECOND_MS;

@@ -1,5 +1,5 @@
 import type { Split } from "../contract";
-import { SECOND_MS } from "./units";
+import { SECOND_MS } from "../time";
 
 export const SPLIT_M = 1000;
 

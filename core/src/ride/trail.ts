@@ -2,7 +2,8 @@ import { metersBetween } from "../geo";
 import type { TrackPoint } from "../track";
 import { isPossibleStep } from "./jumps";
 import { isSamePlace } from "./speed";
-import { metersAt, SECOND_MS } from "./units";
+import { metersAt } from "./units";
+import { SECOND_MS } from "../time";
 
 /**
  * The last point that counted, and those since, which count later if they turn out

@@ -1,7 +1,5 @@
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { SECOND_MS } from "../time";
+
 /** Kilometers per hour in one meter per second. */
 export const KMH_PER_MS = 3.6;
 

@@ -1,8 +1,12 @@
 import type { RoutePoint } from "../contract";
 import { metersBetween, toPosition } from "../geo";
-import type { ProfilePoint } from "../trips";
 
 const CHART_POINTS = 120;
+
+export interface ProfilePoint {
+  distanceM: number;
+  altM: number;
+}
 
 /** Evenly spaced heights for a chart; none if fewer than two points have one. */
 export function heightProfileOf(

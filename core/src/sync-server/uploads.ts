@@ -4,7 +4,7 @@ import {
   MAX_UPLOAD_BYTES,
   Refusal,
 } from "../contract";
-import { DAY_MS, HOUR_MS } from "../ride";
+import { DAY_MS, HOUR_MS } from "../time";
 import { concatBytes } from "../track";
 import type { AccountTransaction, Upload } from "./repository";
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "../ride";
+import { MINUTE_MS, SECOND_MS } from "../time";
 
 const SHORTEST_WAIT_MS = 30 * SECOND_MS;
 export const LONGEST_WAIT_MS = 30 * MINUTE_MS;

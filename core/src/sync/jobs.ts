@@ -1,5 +1,5 @@
 import { ApiFailure } from "../api";
-import { SECOND_MS } from "../ride";
+import { SECOND_MS } from "../time";
 import type { Store } from "../store";
 import type { Link } from "./link";
 

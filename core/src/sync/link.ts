@@ -1,7 +1,7 @@
 import { ApiFailure, type ApiClient, type Call } from "../api";
 import { headsReplySchema, MAX_PART_BYTES } from "../contract";
 import { clamp } from "../numbers";
-import { SECOND_MS } from "../ride";
+import { SECOND_MS } from "../time";
 
 /** Holds an ordinary ride, and leaves a 2.5 kB/s link before it would seem to have stalled. */
 const FIRST_BYTES = 64_000;

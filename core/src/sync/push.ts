@@ -6,12 +6,12 @@ import type { JobList } from "./jobs";
 import { listUnsent, listUnsentOriginals, type UnsentRecord } from "./outbox";
 import { uploadInParts } from "./parts";
 import type { PassContext } from "./passContext";
-import { sendBatch, type Batch } from "./send";
+import { sendBatch, type PushBatch } from "./send";
 
 const jobNameOf = (kind: string, id: string): string => `send ${kind} ${id}`;
 
 /** Takes from the head of `records` what one request can hold. */
-function takeBatch(records: UnsentRecord[], maxBytes: number): Batch {
+function takeBatch(records: UnsentRecord[], maxBytes: number): PushBatch {
   const [{ kind, withTrack }] = records;
   let bytes = 0;
   const misfit = records.findIndex(
@@ -34,13 +34,13 @@ export async function push(
   includeFailed: boolean,
 ): Promise<JobList> {
   const { store, link, jobs } = context;
-  const send = async (batch: Batch): Promise<void> => {
+  const send = async (batch: PushBatch): Promise<void> => {
     if (!(await sendBatch(context, batch))) return;
     for (const { kind, id, withTrack } of await store.query(listUnsent, false))
       if (withTrack && batch.ids.includes(id))
         await narrowDown({ kind, ids: [id], withTrack });
   };
-  const narrowDown = async (batch: Batch): Promise<unknown> => {
+  const narrowDown = async (batch: PushBatch): Promise<unknown> => {
     const { kind, ids } = batch;
     if (ids.length === 1)
       return jobs.run(jobNameOf(kind, ids[0]), () => send(batch));

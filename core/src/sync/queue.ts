@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { ApiFailure, type ApiClient } from "../api";
 import { systemTimer, type SetTimer } from "../async";
-import { DAY_MS, SECOND_MS } from "../ride";
+import { DAY_MS, SECOND_MS } from "../time";
 import type { Store } from "../store";
 import { backoffMs } from "./backoff";
 import { Interrupted } from "./link";

@@ -17,7 +17,7 @@ import { markFailed, noteReceipts } from "./receipts";
 import { packJson, packUpload } from "./upload";
 
 /** Records of one kind that go in one request. */
-export interface Batch {
+export interface PushBatch {
   kind: KindName;
   ids: string[];
   /** Only with one ride. */
@@ -74,7 +74,7 @@ async function transfer(
 /** Sends a batch and notes the reply. Returns whether the server turned out to lack a ride's track. */
 export async function sendBatch(
   context: PassContext,
-  { kind, ids, withTrack }: Batch,
+  { kind, ids, withTrack }: PushBatch,
 ): Promise<boolean> {
   const { store, link, phoneId } = context;
   const rows = await store.query(readRows, kind, ids);

@@ -1,5 +1,6 @@
 import type { Position } from "../geo";
 import { breaksIn, rideSeries } from "../ride";
+import type { ProfilePoint } from "../routes";
 import type { TrackPoint } from "../track";
 
 /** More than a phone's map can show, and few enough to draw at once. */
@@ -16,11 +17,6 @@ const MIN_SCALE_KMH = 5;
 export interface SketchPiece {
   points: Position[];
   kmh: number[];
-}
-
-export interface ProfilePoint {
-  distanceM: number;
-  altM: number;
 }
 
 export interface SpeedScale {

@@ -1,5 +1,6 @@
 import type { Split } from "../contract";
-import { kmhOver, SECOND_MS } from "../ride";
+import { kmhOver } from "../ride";
+import { SECOND_MS } from "../time";
 import { SPLIT_M } from "../ride/totals";
 
 export interface RankedSplit extends Split {

@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { importedRide, importedRoute } from "../../src/files";
-import { HOUR_MS, measureTrack } from "../../src/ride";
+import { measureTrack } from "../../src/ride";
+import { HOUR_MS } from "../../src/time";
 import { gpx, gpxTrack, importOf, trkseg } from "../support/gpxFiles";
 import { RIDE_START, sensorRide } from "../support/rides";
 

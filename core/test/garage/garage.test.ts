@@ -13,7 +13,7 @@ import {
   retireComponent,
   watchReminders,
 } from "../../src/garage";
-import { HOUR_MS } from "../../src/ride";
+import { HOUR_MS } from "../../src/time";
 import { CHAIN, ROAD_BIKE, saveBikeRide } from "../support/garage";
 import { openTestStore } from "../support/stores";
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { HOUR_MS } from "../../src/ride";
+import { HOUR_MS } from "../../src/time";
 import {
   feed,
   recorded,

@@ -2,7 +2,7 @@ import { openSqlite } from "@ride-tracker/tools/sqlite";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test, vi } from "vitest";
 import { EmptyRideError } from "../../src/recorder";
-import { HOUR_MS } from "../../src/ride";
+import { HOUR_MS } from "../../src/time";
 import { Store } from "../../src/store";
 import {
   afterKill,

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { Recorder } from "../../src/recorder";
-import { HOUR_MS } from "../../src/ride";
+import { HOUR_MS } from "../../src/time";
 import { placeAt } from "../support/plane";
 import {
   feed,

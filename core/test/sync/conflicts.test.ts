@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { DAY_MS } from "../../src/ride";
+import { DAY_MS } from "../../src/time";
 import { syncWorld } from "../support/syncing";
 
 const YEAR_MS = 365 * DAY_MS;

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { DAY_MS } from "../../src/ride";
+import { DAY_MS } from "../../src/time";
 import { countTracksToCome, trackStateOf } from "../../src/store";
 import {
   carryOver,

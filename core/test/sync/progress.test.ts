@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { errorResponse } from "../../src/in-memory-api";
-import { MINUTE_MS, SECOND_MS } from "../../src/ride";
+import { MINUTE_MS, SECOND_MS } from "../../src/time";
 import { routeFromPoints } from "../../src/routes";
 import { countUnsent, loadRideTrack } from "../../src/sync";
 import { fitBytes, syncWorld } from "../support/syncing";

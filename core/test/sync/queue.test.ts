@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { errorResponse } from "../../src/in-memory-api";
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "../../src/ride";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "../../src/time";
 import { syncWorld } from "../support/syncing";
 
 async function rideSavedDuringOutage(reply = errorResponse(503, "down")) {

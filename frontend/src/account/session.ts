@@ -12,7 +12,7 @@ import {
   scrubDeviceDatabase,
   writeDeviceSetting,
 } from "./deviceDatabase";
-import { storageFaultOf, type StorageFault } from "./storageFault";
+import { openingFaultOf, type OpeningFault } from "./openingFault";
 import {
   deleteStores,
   namesakesOf,
@@ -27,7 +27,7 @@ export interface Account extends LocalAccount {
 
 export type SessionState =
   | { status: "opening" }
-  | { status: "fault"; fault: StorageFault }
+  | { status: "fault"; fault: OpeningFault }
   | { status: "open"; account: Account | null; expired: boolean };
 
 let state: SessionState = { status: "opening" };
@@ -109,7 +109,7 @@ async function openStoredSession(): Promise<void> {
       : null;
     publish({ status: "open", account, expired });
   } catch (error) {
-    publish({ status: "fault", fault: storageFaultOf(error) });
+    publish({ status: "fault", fault: openingFaultOf(error) });
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import type { Tokens } from "@ride-tracker/core/contract";
 import { publicApi } from "../api/client";
-import { deleteSecret, readSecret, writeSecret } from "../device/secrets";
+import { deleteSecret, readSecret, writeSecret } from "./secrets";
 
 const keyOf = (userId: string): string => `tokens.${userId}`;
 

@@ -1,4 +1,4 @@
-import type { ProfilePoint } from "@ride-tracker/core/trips";
+import type { ProfilePoint } from "@ride-tracker/core/routes";
 import { toShown } from "@ride-tracker/core/units";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

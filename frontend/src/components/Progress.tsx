@@ -40,7 +40,7 @@ export function Ring({
       style={{ width: size, height: size }}
     >
       <Circle
-        animated={false}
+        animated={!useReducedMotion()}
         progress={clamp(progress)}
         size={size}
         thickness={Math.round(size / 14)}

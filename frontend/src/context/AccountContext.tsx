@@ -4,6 +4,7 @@ import {
   useEffect,
   useMemo,
   useSyncExternalStore,
+  type ComponentType,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -16,7 +17,7 @@ import {
   wipeAccount,
   type Account,
 } from "../account";
-import { FaultPage } from "../components/FaultPage";
+import type { OpeningFault } from "../account/openingFault";
 import { QueryProvider } from "./QueryProvider";
 
 export interface SessionControls {
@@ -37,8 +38,11 @@ function openSession(): void {
 
 /** Remounts its children for each account, so that no screen or cache outlives one. */
 export function AccountProvider({
+  FaultPage,
   children,
 }: {
+  /** Shown instead while the stores will not open. */
+  FaultPage: ComponentType<{ fault: OpeningFault; onAction(): void }>;
   children: ReactNode;
 }): ReactElement | null {
   const state = useSyncExternalStore(onSessionChange, sessionState);

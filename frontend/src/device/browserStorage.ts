@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
-import { InsecureAddressError, OtherTabError } from "../account/storageFault";
 import { onceSuccessful } from "../utils/onceSuccessful";
+import { InsecureAddressError, OtherTabError } from "./browserErrors";
 
 /** Long enough for the page before a reload to let go. */
 const LOCK_WAIT_MS = 2000;

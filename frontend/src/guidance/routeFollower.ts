@@ -14,7 +14,7 @@ import { adoptProfilePreferences } from "../i18n/profilePreferences";
 import { alertRider } from "./alerts";
 
 /** Stored with the ride, so that guidance carries on after a kill and repeats no alert. */
-interface Following {
+interface StoredGuidance {
   state: GuidanceState;
   guidance: Guidance;
 }
@@ -35,7 +35,7 @@ function forgetRoute(): void {
 }
 
 /** Runs inside the recorder, and so also from the location task with no UI. */
-export const routeFollower: PointObserver<Following> = {
+export const routeFollower: PointObserver<StoredGuidance> = {
   async prepare(store, routeId) {
     if (loaded?.store === store && loaded.routeId === routeId) return;
     forgetRoute();
@@ -67,5 +67,5 @@ export const routeFollower: PointObserver<Following> = {
 
 /** `undefined` until a point has been recorded along the ride's route. */
 export function guidanceOf(ride: LiveRide): Guidance | undefined {
-  return (ride.observed as Following | undefined)?.guidance;
+  return (ride.observed as StoredGuidance | undefined)?.guidance;
 }

@@ -4,7 +4,7 @@ import type {
   Guidance,
   WayBack,
 } from "@ride-tracker/core/guidance";
-import { SECOND_MS } from "@ride-tracker/core/ride";
+import { SECOND_MS } from "@ride-tracker/core/time";
 import { currentFormat, t } from "../i18n";
 
 function turnText({ type, street, exit }: CourseTurn): string {

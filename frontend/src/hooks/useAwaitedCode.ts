@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@ride-tracker/core/ride";
+import { MINUTE_MS } from "@ride-tracker/core/time";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import {
   AWAITED_CODE,

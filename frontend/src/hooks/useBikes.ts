@@ -1,5 +1,4 @@
 import {
-  defaultBikeId,
   listBikes,
   loadGarage,
   type GarageBike,
@@ -14,16 +13,6 @@ export function useBikes(): UseQueryResult<Stored<"bike">[]> {
     kinds: ["bike"],
     read: (store) => store.query(listBikes),
   });
-}
-
-/** The bike to offer for a new ride; `undefined` while loading. */
-export function useDefaultBikeId(): string | null | undefined {
-  const { data, isError } = useStoreQuery({
-    key: ["defaultBike"],
-    kinds: ["bike", "ride"],
-    read: (store) => store.query(defaultBikeId),
-  });
-  return isError ? null : data;
 }
 
 export function useGarage(): UseQueryResult<GarageBike[]> {

@@ -1,7 +1,12 @@
-import { useCallback, useEffect, useState } from "react";
+import debounce from "lodash/debounce";
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { AppState } from "react-native";
 import { useAccount } from "../context/AccountContext";
 import { draftSeen, type DraftCopy } from "../state/drafts";
 import { reduxStore, useAppSelector, whenRehydrated } from "../state/store";
+
+const TYPING_PAUSE_MS = 400;
+const LONGEST_UNSTORED_MS = 3000;
 
 export interface Draft<T> {
   draft: T | undefined;
@@ -33,14 +38,36 @@ export function useDraft<T>(key: string): Draft<T> {
       .then(() => setLoadedKey(key));
   }, [store, userId, key, setting]);
 
+  // Each write is a synced transaction, so it waits for a pause in typing, or for the rider to leave.
+  const storeCopy = useMemo(
+    () =>
+      debounce(
+        (copy: DraftCopy) =>
+          void store.setSetting(setting, copy).catch(console.warn),
+        TYPING_PAUSE_MS,
+        { maxWait: LONGEST_UNSTORED_MS },
+      ),
+    [store, setting],
+  );
+  useEffect(() => {
+    const appState = AppState.addEventListener("change", () =>
+      storeCopy.flush(),
+    );
+    return () => {
+      appState.remove();
+      storeCopy.flush();
+    };
+  }, [storeCopy]);
+
   const setDraft = useCallback(
     (value: T | undefined) => {
       const last = reduxStore.getState().drafts[userId]?.[key]?.revision ?? 0;
       const copy = { revision: Math.max(Date.now(), last + 1), value };
       reduxStore.dispatch(draftSeen({ userId, key, copy }));
-      store.setSetting(setting, copy).catch(console.warn);
+      storeCopy(copy);
+      if (value === undefined) storeCopy.flush();
     },
-    [store, userId, key, setting],
+    [storeCopy, userId, key],
   );
   const clearDraft = useCallback(() => setDraft(undefined), [setDraft]);
 

@@ -5,7 +5,7 @@ import {
   type Badge,
   type Progress,
 } from "@ride-tracker/core/progress";
-import { MINUTE_MS } from "@ride-tracker/core/ride";
+import { MINUTE_MS } from "@ride-tracker/core/time";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useOptionalAccount } from "../context/AccountContext";

@@ -45,13 +45,3 @@ export function useRecord<K extends KindName>(
     read: (store) => store.get(kind, id),
   });
 }
-
-export function useRecords<K extends KindName>(
-  kind: K,
-): UseQueryResult<Stored<K>[]> {
-  return useStoreQuery({
-    key: ["records", kind],
-    kinds: [kind],
-    read: (store) => store.list(kind),
-  });
-}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { storageFaultOf } from "../account/storageFault";
+import { openingFaultOf } from "../account/openingFault";
 import { FaultPage } from "../components/FaultPage";
 import { useSession } from "../context/AccountContext";
 import { usePhoneSetting } from "../hooks/usePhoneSetting";
@@ -10,7 +10,7 @@ function SignedIn(): ReactNode {
   if (onboarded.isLoadingError)
     return (
       <FaultPage
-        fault={storageFaultOf(onboarded.error)}
+        fault={openingFaultOf(onboarded.error)}
         onAction={() => void onboarded.refetch()}
       />
     );

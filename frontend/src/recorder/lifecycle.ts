@@ -1,6 +1,6 @@
 import { oneAtATime } from "@ride-tracker/core/async";
 import { isSilent, isUnderWay } from "@ride-tracker/core/recorder";
-import { SECOND_MS } from "@ride-tracker/core/ride";
+import { SECOND_MS } from "@ride-tracker/core/time";
 import { AppState, type AppStateStatus } from "react-native";
 import { currentAccount, onAccountChange, sessionState } from "../account";
 import { mirror } from "./mirror";

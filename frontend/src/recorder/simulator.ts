@@ -3,7 +3,7 @@ import {
   type LiveRide,
   type Recorder,
 } from "@ride-tracker/core/recorder";
-import { HOUR_MS, SECOND_MS } from "@ride-tracker/core/ride";
+import { HOUR_MS, SECOND_MS } from "@ride-tracker/core/time";
 
 const TICK_MS = 250;
 /** Twenty times as fast as life. */

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureStore } from "@reduxjs/toolkit";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { persistReducer, persistStore } from "redux-persist";
 import { PERSISTED_SLICES, rootReducer, type RootState } from "./rootReducer";
 
@@ -29,5 +29,3 @@ export function whenRehydrated(): Promise<void> {
 }
 
 export const useAppSelector = useSelector.withTypes<RootState>();
-export const useAppDispatch =
-  useDispatch.withTypes<typeof reduxStore.dispatch>();

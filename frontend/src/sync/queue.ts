@@ -1,7 +1,7 @@
 import { RetryQueue, type Trigger } from "@ride-tracker/core/sync";
 import { currentAccount, type Account } from "../account";
 import { isMetered } from "../device/connectivity";
-import { deviceId } from "../device/deviceId";
+import { deviceId } from "./deviceId";
 import { reduxStore, whenRehydrated } from "../state/store";
 import { queueReported } from "../state/syncSlices";
 

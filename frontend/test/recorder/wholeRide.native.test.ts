@@ -3,7 +3,8 @@ import {
   InMemoryApi,
   InMemoryRepository,
 } from "@ride-tracker/core/in-memory-api";
-import { MINUTE_MS, measureTrack } from "@ride-tracker/core/ride";
+import { measureTrack } from "@ride-tracker/core/ride";
+import { MINUTE_MS } from "@ride-tracker/core/time";
 import { SyncService } from "@ride-tracker/core/sync-server";
 import { rollingTrack } from "@ride-tracker/core/testing/trips";
 import { decodeTrack } from "@ride-tracker/core/track";

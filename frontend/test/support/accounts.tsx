@@ -3,6 +3,7 @@ import { writeSetting } from "@ride-tracker/core/store";
 import { render } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 import { currentAccount, signIn } from "../../src/account";
+import { FaultPage } from "../../src/components/FaultPage";
 import { AccountProvider } from "../../src/context/AccountContext";
 import { reduxStore } from "../../src/state/store";
 import { testSession } from "./sessions";
@@ -38,7 +39,7 @@ export async function signInOnboarded() {
 export function Providers({ children }) {
   return (
     <Provider store={reduxStore}>
-      <AccountProvider>{children}</AccountProvider>
+      <AccountProvider FaultPage={FaultPage}>{children}</AccountProvider>
     </Provider>
   );
 }

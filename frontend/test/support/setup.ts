@@ -2,6 +2,11 @@ import "react-native-gesture-handler/jestSetup";
 import { disposeOfPhone } from "./phone";
 import { stopTimers } from "./timers";
 
+// The phone is offline, unless a test brings a server of its own.
+jest.mock("@ride-tracker/core/api", () => ({
+  ...jest.requireActual("@ride-tracker/core/api"),
+  httpTransport: () => () => Promise.reject(new Error("Offline")),
+}));
 jest.mock("expo-sqlite", () => require("./expoSqlite"));
 jest.mock("expo-file-system", () => require("./expoFileSystem"));
 jest.mock("@maplibre/maplibre-react-native", () => require("./maplibre"));

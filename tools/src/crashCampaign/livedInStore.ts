@@ -4,7 +4,7 @@ import {
   InMemoryRepository,
 } from "@ride-tracker/core/in-memory-api";
 import { Recorder, sampleFix } from "@ride-tracker/core/recorder";
-import { DAY_MS } from "@ride-tracker/core/ride";
+import { DAY_MS } from "@ride-tracker/core/time";
 import type { Store } from "@ride-tracker/core/store";
 import { syncOnce } from "@ride-tracker/core/sync";
 import { SyncService } from "@ride-tracker/core/sync-server";

@@ -3,7 +3,7 @@ import {
   type Fix,
   type Recorder,
 } from "@ride-tracker/core/recorder";
-import { HOUR_MS, SECOND_MS } from "@ride-tracker/core/ride";
+import { HOUR_MS, SECOND_MS } from "@ride-tracker/core/time";
 import fc from "fast-check";
 
 const START = Date.UTC(2026, 5, 6, 8);

@@ -1,5 +1,5 @@
 import { KIND_NAMES } from "@ride-tracker/core/contract";
-import { MINUTE_MS } from "@ride-tracker/core/ride";
+import { MINUTE_MS } from "@ride-tracker/core/time";
 import fc from "fast-check";
 
 const PHONE_COUNT = 3;

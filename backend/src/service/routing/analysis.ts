@@ -11,7 +11,7 @@ import { repeatedMeters } from "./circuit";
 import type { HeightProfile } from "./heights";
 import { totalLength, type Leg } from "./leg";
 import { LOOP_TOLERANCE } from "./loop";
-import { isUnpaved, metersWhere, type Stretch } from "./roads";
+import { isUnpaved, metersWhere, type RoadPiece } from "./roads";
 
 /** Less of something than this is not worth a warning. */
 const NOTABLE_M = 200;
@@ -21,7 +21,7 @@ const NOTABLE_REPEATS = 0.2;
 export interface Survey {
   profile: RouteProfile;
   legs: Leg[];
-  roads: Stretch[];
+  roads: RoadPiece[];
   heights: HeightProfile | null;
   /** Of a round trip. */
   targetM: number | null;
@@ -30,15 +30,15 @@ export interface Survey {
 /** Whole percentages that add up to 100, for the `kinds` that have any. */
 function breakdown<Kind extends string>(
   kinds: readonly Kind[],
-  roads: Stretch[],
-  kindOf: (stretch: Stretch) => Kind,
+  roads: RoadPiece[],
+  kindOf: (road: RoadPiece) => Kind,
 ): [Kind, number][] {
   const totalM = metersWhere(roads, () => true);
   let sumM = 0;
   const pctSoFar = (): number => Math.round((100 * sumM) / totalM);
   return kinds.flatMap((kind): [Kind, number][] => {
     const before = pctSoFar();
-    sumM += metersWhere(roads, (stretch) => kindOf(stretch) === kind);
+    sumM += metersWhere(roads, (road) => kindOf(road) === kind);
     const pct = pctSoFar() - before;
     return pct > 0 ? [[kind, pct]] : [];
   });
@@ -46,7 +46,7 @@ function breakdown<Kind extends string>(
 
 function warningsOf(survey: Survey): RouteWarning[] {
   const { profile, legs, roads, heights, targetM } = survey;
-  const hasMuch = (test: (stretch: Stretch) => boolean): boolean =>
+  const hasMuch = (test: (road: RoadPiece) => boolean): boolean =>
     metersWhere(roads, test) >= NOTABLE_M;
   const grades = heights?.grades() ?? [];
   const lengthM = totalLength(legs);

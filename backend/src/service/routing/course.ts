@@ -12,12 +12,12 @@ import {
 import { turnTypeOf } from "@ride-tracker/core/guidance";
 import type { HeightProfile } from "./heights";
 import type { Leg, LegPoint } from "./leg";
-import type { Stretch } from "./roads";
+import type { RoadPiece } from "./roads";
 
 const TOLERANCE_M = 1;
 
 /** The legs as one line. Valhalla knows no turn where two of them meet, so the shape decides. */
-function joinLegs(legs: Leg[], roads: Stretch[][]): LegPoint[] {
+function joinLegs(legs: Leg[], roads: RoadPiece[][]): LegPoint[] {
   const line: LegPoint[] = [{ ...legs[0].points[0], turn: undefined }];
   legs.forEach(({ points: [first, ...rest] }, index) => {
     const joint = line[line.length - 1];
@@ -42,7 +42,7 @@ function joinLegs(legs: Leg[], roads: Stretch[][]): LegPoint[] {
 /** Geometry and turns, within the contract's limits. Every turn keeps its point. */
 export function drawCourse(
   legs: Leg[],
-  roads: Stretch[][],
+  roads: RoadPiece[][],
   heights: HeightProfile | null,
 ): Pick<PlannedRoute, "geometry" | "turns"> {
   const line = joinLegs(legs, roads);

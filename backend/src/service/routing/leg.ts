@@ -47,7 +47,7 @@ export interface Leg {
 }
 
 /** A position, with Valhalla's options for finding the road at it. */
-export interface Stop extends Position {
+export interface Waypoint extends Position {
   search_cutoff: number;
   search_filter?: object;
 }
@@ -91,7 +91,7 @@ export function totalLength(legs: Leg[]): number {
 /** The best way between two stops that keeps off the `ridden` legs where it can; `null` if they are one spot. */
 export async function findLeg(
   { engine, profile, barred }: Router,
-  stops: [Stop, Stop],
+  stops: [Waypoint, Waypoint],
   ridden: Leg[] = [],
 ): Promise<Leg | null> {
   const { trip } = await engine.call<RouteReply>("route", {

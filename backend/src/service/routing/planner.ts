@@ -8,7 +8,13 @@ import { analyse } from "./analysis";
 import { drawCourse } from "./course";
 import { EngineError, type Engine } from "./engine";
 import { HeightProfile } from "./heights";
-import { findLeg, totalLength, type Leg, type Router, type Stop } from "./leg";
+import {
+  findLeg,
+  totalLength,
+  type Leg,
+  type Router,
+  type Waypoint,
+} from "./leg";
 import { findLoop } from "./loop";
 import { cannotPlan, checkRequest } from "./request";
 import { traceLegs } from "./roads";
@@ -26,7 +32,7 @@ const hasCode = (error: unknown, codes: number[]): boolean =>
   error instanceof EngineError && codes.includes(error.code ?? 0);
 
 /** One by one, since the engine would not say which stop has no road. */
-async function checkStops(router: Router, stops: Stop[]): Promise<void> {
+async function checkStops(router: Router, stops: Waypoint[]): Promise<void> {
   for (const [index, stop] of stops.entries())
     await findLeg(router, [stop, stop]).catch((error) => {
       if (!hasCode(error, NO_ROAD_CODES)) throw error;
@@ -44,7 +50,7 @@ function explain(error: unknown): never {
   throw error;
 }
 
-async function legsThrough(router: Router, stops: Stop[]): Promise<Leg[]> {
+async function legsThrough(router: Router, stops: Waypoint[]): Promise<Leg[]> {
   const legs: Leg[] = [];
   for (let index = 1; index < stops.length; index++) {
     const leg = await findSafeLeg(router, [stops[index - 1], stops[index]]);
@@ -56,7 +62,7 @@ async function legsThrough(router: Router, stops: Stop[]): Promise<Leg[]> {
 
 async function legsRound(
   router: Router,
-  start: Stop,
+  start: Waypoint,
   targetM: number,
 ): Promise<Leg[]> {
   const legs = await findLoop({ ...router, start }, targetM);

@@ -9,7 +9,7 @@ import { costingFor, encodeShape, type Leg } from "./leg";
 import { streetName } from "./turns";
 
 /** A piece of road between two junctions. */
-export interface Stretch {
+export interface RoadPiece {
   meters: number;
   street: string | null;
   surface: Surface;
@@ -60,7 +60,7 @@ const TRAFFIC_OF_CLASS: Partial<Record<string, TrafficLevel>> = {
 const CAR_FREE_USE =
   /^(cycleway|footway|path|track|steps|sidewalk|bridleway|mountain_bike|pedestrian.*|.*ferry)$/;
 
-function toStretch(edge: Edge): Stretch {
+function toRoadPiece(edge: Edge): RoadPiece {
   return {
     meters: edge.length * 1000,
     street: streetName(edge.names),
@@ -81,7 +81,7 @@ export function traceLegs(
   engine: Engine,
   profile: RouteProfile,
   legs: Leg[],
-): Promise<Stretch[][]> {
+): Promise<RoadPiece[][]> {
   return Promise.all(
     legs.map(async ({ points }) => {
       const { edges } = await engine.call<{ edges: Edge[] }>(
@@ -96,18 +96,18 @@ export function traceLegs(
           },
         },
       );
-      return edges.map(toStretch);
+      return edges.map(toRoadPiece);
     }),
   );
 }
 
 export function metersWhere(
-  stretches: Stretch[],
-  test: (stretch: Stretch) => boolean,
+  roads: RoadPiece[],
+  test: (road: RoadPiece) => boolean,
 ): number {
-  return sum(stretches.filter(test).map(({ meters }) => meters));
+  return sum(roads.filter(test).map(({ meters }) => meters));
 }
 
-export function isUnpaved({ surface }: Stretch): boolean {
+export function isUnpaved({ surface }: RoadPiece): boolean {
   return surface !== "paved" && surface !== "rough";
 }

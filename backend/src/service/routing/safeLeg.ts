@@ -1,6 +1,6 @@
 import { partWay } from "@ride-tracker/core/geo";
 import { EngineError } from "./engine";
-import { findLeg, type Leg, type Router, type Stop } from "./leg";
+import { findLeg, type Leg, type Router, type Waypoint } from "./leg";
 import { metersWhere, traceLegs } from "./roads";
 
 // Valhalla lets bikes into any trunk tunnel that the map does not close to them, and has no option against it.
@@ -14,7 +14,7 @@ const NO_PATH = 442;
 /** Like `findLeg`, but on no motorway and through no trunk tunnel. */
 export async function findSafeLeg(
   router: Router,
-  stops: [Stop, Stop],
+  stops: [Waypoint, Waypoint],
   ridden?: Leg[],
 ): Promise<Leg | null> {
   const { engine, profile, barred } = router;

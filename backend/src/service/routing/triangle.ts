@@ -6,7 +6,7 @@ import {
 } from "@ride-tracker/core/geo";
 import { repeatedMeters, withoutSpurs } from "./circuit";
 import { EngineError } from "./engine";
-import { totalLength, type Leg, type Router, type Stop } from "./leg";
+import { totalLength, type Leg, type Router, type Waypoint } from "./leg";
 import { isUnpaved, metersWhere, traceLegs } from "./roads";
 import { findSafeLeg } from "./safeLeg";
 
@@ -19,7 +19,7 @@ const DISLIKE_OF_UNPAVED: Record<RouteProfile, number> = {
 };
 
 export interface Rider extends Router {
-  start: Stop;
+  start: Waypoint;
   /** Earlier legs of the same round trip. */
   ridden: Leg[];
 }
@@ -42,7 +42,7 @@ function corner(
   bearing: number,
   meters: number,
   profile: RouteProfile,
-): Stop {
+): Waypoint {
   const degrees = meters / METERS_PER_DEGREE;
   const angle = bearing * RADIANS_PER_DEGREE;
   const eastScale = Math.cos(start.lat * RADIANS_PER_DEGREE);

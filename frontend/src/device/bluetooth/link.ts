@@ -8,7 +8,7 @@ import { androidAllows } from "./access";
 export const RETRY_MS = 5000;
 
 /** One device's connection, renewed whenever it ends. */
-export class Link {
+export class SensorLink {
   private subscriptions: Subscription[] = [];
   private retry?: ReturnType<typeof setTimeout>;
   /** Events of an earlier attempt keep arriving, and are told apart by this. */

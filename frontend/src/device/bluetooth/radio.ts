@@ -1,6 +1,6 @@
 import { SENSOR_KINDS } from "@ride-tracker/core/contract";
 import { GATT, type Radio } from "@ride-tracker/core/sensors";
-import { Link } from "./link";
+import { SensorLink } from "./link";
 import { bleManager } from "./manager";
 
 export const radio: Radio = {
@@ -24,7 +24,7 @@ export const radio: Radio = {
   },
 
   link(deviceId, kinds, listener) {
-    const link = new Link(bleManager(), deviceId, kinds, listener);
+    const link = new SensorLink(bleManager(), deviceId, kinds, listener);
     return () => link.stop();
   },
 };

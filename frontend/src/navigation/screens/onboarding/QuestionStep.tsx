@@ -5,11 +5,11 @@ import { Button, ErrorNotice, type SchemaForm } from "../../../components";
 import { useSession } from "../../../context/AccountContext";
 import { SettingField } from "../profile/SettingField";
 import { StepPage, type StepPosition } from "./StepPage";
-import type { Question } from "./steps";
+import type { OnboardingQuestion } from "./steps";
 
 interface QuestionStepProps extends StepPosition {
   form: SchemaForm<Profile>;
-  question: Question;
+  question: OnboardingQuestion;
   busy: boolean;
   error: unknown;
   onNext: () => void;

@@ -13,7 +13,7 @@ export const QUESTIONS = [
   "weightKg",
   "language",
 ] as const;
-export type Question = (typeof QUESTIONS)[number];
+export type OnboardingQuestion = (typeof QUESTIONS)[number];
 
 export interface Permission {
   name: "location" | "background" | "bluetooth";

@@ -1,5 +1,5 @@
 import type { LiveRide, Stop } from "@ride-tracker/core/recorder";
-import { SECOND_MS } from "@ride-tracker/core/ride";
+import { SECOND_MS } from "@ride-tracker/core/time";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet, Notice, OptionCards } from "../../../components";

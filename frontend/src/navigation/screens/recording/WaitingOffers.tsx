@@ -6,14 +6,14 @@ import { useFormat } from "../../../i18n";
 import { rideControls } from "../../../recorder";
 import { reportFailure } from "./reportFailure";
 
-type Stretches = LiveRide["waiting"];
+type WaitingStretches = LiveRide["waiting"];
 
 function WaitingOffer({
   from,
   cause,
   distanceM,
   resumes,
-}: Stretches[number]): ReactNode {
+}: WaitingStretches[number]): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -55,7 +55,7 @@ function WaitingOffer({
 export function WaitingOffers({
   stretches,
 }: {
-  stretches: Stretches;
+  stretches: WaitingStretches;
 }): ReactNode {
   return stretches
     .filter(wentSomewhere)

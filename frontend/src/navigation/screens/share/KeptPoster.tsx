@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice, Notice } from "../../../components";
-import type { PosterSharing } from "../../../hooks/usePosterSharing";
+import type { PosterSharing } from "./usePosterSharing";
 import { errorText } from "../../../i18n/errorText";
 
 /** Offers the share again for a poster whose upload failed. */

@@ -32,7 +32,7 @@ import {
 } from "../../../components";
 import { radius, useTheme } from "../../../constants/theme";
 import { captureView, saveImage } from "../../../device/images";
-import { posterFile, usePosterSharing } from "../../../hooks/usePosterSharing";
+import { posterFile, usePosterSharing } from "./usePosterSharing";
 import { usePosterTrack } from "../../../hooks/usePosterTrack";
 import { useRecord } from "../../../hooks/useStoreQuery";
 import { useRideFigure } from "../../../i18n/rideFigures";

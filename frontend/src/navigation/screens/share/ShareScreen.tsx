@@ -10,7 +10,7 @@ import {
   Skeleton,
   type TileAction,
 } from "../../../components";
-import { usePosterSharing } from "../../../hooks/usePosterSharing";
+import { usePosterSharing } from "./usePosterSharing";
 import { useRideExport, type RideExport } from "../../../hooks/useRideExport";
 import { useRideLink } from "../../../hooks/useRideLink";
 import { useRecord } from "../../../hooks/useStoreQuery";

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@ride-tracker/core/ride";
+import { SECOND_MS } from "@ride-tracker/core/time";
 import type { Stored } from "@ride-tracker/core/store";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -3,21 +3,10 @@ import {
   MigrationError,
   NewerStoreError,
 } from "@ride-tracker/core/store";
-
-export class OtherTabError extends Error {
-  constructor() {
-    super("Another tab has the stores open.");
-  }
-}
-
-export class InsecureAddressError extends Error {
-  constructor() {
-    super("A browser gives storage and positions only to a page on HTTPS.");
-  }
-}
+import { InsecureAddressError, OtherTabError } from "../device/browserErrors";
 
 /** Why a store will not open. Damage is not among them, as the store repairs that itself. */
-export type StorageFault =
+export type OpeningFault =
   | "otherTab"
   | "needsHttps"
   | "newerApp"
@@ -25,7 +14,7 @@ export type StorageFault =
   | "diskFull"
   | "unavailable";
 
-export function storageFaultOf(error: unknown): StorageFault {
+export function openingFaultOf(error: unknown): OpeningFault {
   if (error instanceof OtherTabError) return "otherTab";
   if (error instanceof InsecureAddressError) return "needsHttps";
   if (error instanceof NewerStoreError) return "newerApp";

@@ -12,11 +12,11 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { uploadImage } from "../api/media";
-import { showToast } from "../components";
-import { useAccount } from "../context/AccountContext";
-import { shareFile } from "../device/files";
-import type { FileToShare } from "../device/fileTypes";
+import { uploadImage } from "../../../api/media";
+import { showToast } from "../../../components";
+import { useAccount } from "../../../context/AccountContext";
+import { shareFile } from "../../../device/files";
+import type { FileToShare } from "../../../device/fileTypes";
 
 type PosterRide = Pick<Ride, "name" | "startedAt"> & { id: string };
 

@@ -1,7 +1,4 @@
-import {
-  readDeviceSetting,
-  writeDeviceSetting,
-} from "../account/deviceDatabase";
+import { readDeviceSetting, writeDeviceSetting } from "./deviceDatabase";
 
 // Browsers have no keychain, and localStorage would lose a just-rotated token in a crash.
 

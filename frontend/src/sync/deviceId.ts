@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { readSecret, writeSecret } from "./secrets";
+import { readSecret, writeSecret } from "../account/secrets";
 
 const KEY = "deviceId";
 
