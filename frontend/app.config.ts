@@ -33,7 +33,7 @@ const config: ExpoConfig = {
   name: "Bike Ride Tracker",
   slug: "bike-ride-tracker",
   scheme: "bikeridetracker",
-  version: "0.1.0",
+  version: "0.2.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",

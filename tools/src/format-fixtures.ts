@@ -6,9 +6,10 @@ import {
   signInAs,
 } from "@ride-tracker/backend";
 import { ApiClient, fixedToken } from "@ride-tracker/core/api";
+import { exportAll } from "@ride-tracker/core/archive";
 import { syncOnce } from "@ride-tracker/core/sync";
 import { Command } from "commander";
-import { mkdirSync, writeFileSync } from "node:fs";
+import { appendFileSync, mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { packFolder } from "./formatFixtures/archive";
 import { contentsOf } from "./formatFixtures/contents";
@@ -22,7 +23,7 @@ import { openStoreIn } from "./nodeStore";
 import { runProgram } from "./program";
 import { makeTemporaryFolder } from "./temporaryFolder";
 
-/** Leaves a phone store and an embedded server database in `folder`, and says what they hold. */
+/** Leaves a phone store, its export and an embedded server database in `folder`, and says what they hold. */
 async function writeStoredData(folder: string): Promise<object> {
   const config = readConfig({
     DATA_DIR: join(folder, "server"),
@@ -53,6 +54,9 @@ async function writeStoredData(folder: string): Promise<object> {
   await recordRide(store, 2, "Not sent yet");
   await startRide(store, 1, RIDE_SECONDS / 2);
   const phone = await contentsOf(store);
+  await exportAll(store, {
+    write: (bytes) => appendFileSync(join(folder, "export.zip"), bytes),
+  });
 
   await store.close();
   await app.close();

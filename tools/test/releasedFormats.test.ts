@@ -2,6 +2,7 @@ import { injectTransport, openDatabase } from "@ride-tracker/backend";
 import { startBackend } from "@ride-tracker/backend/testing/backend";
 import { temporaryDir } from "@ride-tracker/core/testing/folders";
 import { ApiClient, fixedToken } from "@ride-tracker/core/api";
+import { importAll } from "@ride-tracker/core/archive";
 import { Recorder } from "@ride-tracker/core/recorder";
 import { countUnsent, loadRideTrack, syncOnce } from "@ride-tracker/core/sync";
 import { openTestStore } from "@ride-tracker/core/testing/stores";
@@ -9,6 +10,7 @@ import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliDecompressSync } from "node:zlib";
 import { expect, onTestFinished, test } from "vitest";
+import { fileSourceAt } from "../src/commands/import";
 import { unpackFolder } from "../src/formatFixtures/archive";
 import { contentsOf } from "../src/formatFixtures/contents";
 import { RIDE_SECONDS, recordRide, rideOn } from "../src/formatFixtures/rider";
@@ -49,6 +51,21 @@ eachRelease(
     );
     expect(resumed.pointCount).toBe(RIDE_SECONDS);
     expect(resumed.distanceM / undisturbed.distanceM).toBeCloseTo(1, 2);
+  },
+);
+
+test.each(readdirSync(RELEASES).filter((version) => version !== "0.1.0"))(
+  "the export of %s imports whole",
+  async (version) => {
+    const { folder, store } = await openRelease(version);
+    const empty = await openTestStore();
+    await importAll(empty, [fileSourceAt(join(folder, "export.zip"))], {
+      onOutcome() {},
+    });
+    for (const kind of ["ride", "route", "bike", "component", "maintenance"])
+      expect(await empty.list(kind)).toHaveLength(
+        (await store.list(kind)).length,
+      );
   },
 );
 

@@ -5,7 +5,7 @@ import sharp from "sharp";
 const MAX_MEGAPIXELS = 50;
 const STORED_SIDE_PX = 2560;
 /** An interlaced image, and a WebP, can only be unpacked whole. */
-const MAX_INTERLACED_MEGAPIXELS = 16;
+const MAX_INTERLACED_MEGAPIXELS = 13;
 
 // One image at a time, on one thread, with nothing kept: a large one takes a few hundred megabytes.
 const inTurn = oneAtATime();
@@ -30,9 +30,12 @@ export function cleanImage(upload: Buffer): Promise<Buffer> {
 async function convert(upload: Buffer): Promise<Buffer> {
   try {
     const image = sharp(upload, { limitInputPixels: false, failOn: "error" });
-    const { width, height, isProgressive, format } = await image.metadata();
+    const { width, height, isProgressive, format, depth } =
+      await image.metadata();
     const isHeldWhole = isProgressive || format === "webp";
-    const megapixels = isHeldWhole ? MAX_INTERLACED_MEGAPIXELS : MAX_MEGAPIXELS;
+    const megapixels =
+      (isHeldWhole ? MAX_INTERLACED_MEGAPIXELS : MAX_MEGAPIXELS) /
+      (depth === "uchar" ? 1 : 2);
     if (width * height > megapixels * 1e6)
       throw new Refusal(
         413,
@@ -46,7 +49,8 @@ async function convert(upload: Buffer): Promise<Buffer> {
         withoutEnlargement: true,
       })
       .flatten({ background: "white" })
-      .jpeg({ quality: 88, chromaSubsampling: "4:4:4" })
+      // Optimised coding would hold the whole picture once more.
+      .jpeg({ quality: 88, chromaSubsampling: "4:4:4", optimiseCoding: false })
       .toBuffer();
   } catch (error) {
     if (error instanceof Refusal) throw error;
