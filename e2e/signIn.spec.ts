@@ -91,7 +91,7 @@ test("onboarding questions bad answers, and keeps typed ones through a kill", as
   await press(page, "Allow in the background");
   await press(page, "Allow Bluetooth");
 
-  await expect(page.getByText("of 19 mi")).toBeVisible();
+  await expect(page.getByText("of 18.6 mi")).toBeVisible();
   await openTab(page, "Profile");
   await expect(
     page.getByRole("button", { name: /Weight.*160\.5\slb/ }),
@@ -118,5 +118,23 @@ test("a second phone is asked only for permissions", async ({
   );
   await signIn(phone, backend);
   await skipPermissions(phone.page);
-  await expect(phone.page.getByText("of 62 mi")).toBeVisible();
+  await expect(phone.page.getByText("of 62.1 mi")).toBeVisible();
+});
+
+test("a kill on the code step keeps the address, and onboarding has a way out of a wrong one", async ({
+  phone,
+  backend,
+}) => {
+  await press(phone.page, "Get started");
+  await phone.page
+    .getByLabel("Email", { exact: true })
+    .fill("ridr@example.com");
+  const code = await backend.codeAfter(() => press(phone.page, "Send code"));
+  await phone.page.getByLabel("Sign-in code").waitFor();
+
+  const page = await phone.killAndRelaunch();
+  await expect(page.getByText(/ridr@example\.com/)).toBeVisible();
+  await page.getByLabel("Sign-in code").fill(code);
+  await press(page, "Not ridr@example.com? Use another address");
+  await expect(page.getByRole("button", { name: "Get started" })).toBeVisible();
 });

@@ -12,6 +12,12 @@ const DEVICE_DATABASES = {
         "generation": 1, "setAsideUntold": false } },
       "signedInId": "${ID}", "expired": false, "recordingId": "${ID}" }');
     PRAGMA user_version = 1;`,
+  "0.2.0": `
+    CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL, checksum INTEGER) WITHOUT ROWID;
+    INSERT INTO settings VALUES ('state',
+      '{"accounts":{"${ID}":{"user":{"id":"${ID}","email":"rider@example.org","createdAt":"2027-01-06T07:00:00.000Z","hasProfile":true}}},"signedInId":"${ID}","expired":false,"recordingId":"${ID}"}',
+      -113471342);
+    PRAGMA user_version = 2;`,
 };
 
 test.each(Object.entries(DEVICE_DATABASES))(

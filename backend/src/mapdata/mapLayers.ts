@@ -38,8 +38,8 @@ function wayDrawing({ highway = "", bicycle, name }: Tags): Drawing | null {
   const isPath = PATHS.includes(highway);
   if (highway === "cycleway" || (isPath && bicycle === "designated"))
     return minor("cycleway", 10);
-  if (highway === "track") return minor("track", 11);
-  if (isPath) return minor("path", 12);
+  if (highway === "track") return minor("track", 12);
+  if (isPath) return minor("path", MAX_ZOOM);
   const road_class = ROAD_CLASSES.indexOf(
     highway
       .replace(/_link$/, "")

@@ -56,8 +56,12 @@ interface PointsRow {
   checksum?: number | null;
 }
 
-function encode(value: object): [json: string, checksum: number] {
-  const json = JSON.stringify(value);
+/** SQLite overwrites a row of unchanged length in place, where it would otherwise free and take pages. */
+const STATE_LENGTH_STEP = 2000;
+
+function encode(value: object, step = 1): [json: string, checksum: number] {
+  const text = JSON.stringify(value);
+  const json = text.padEnd(step * Math.ceil(text.length / step));
   return [json, checksumOf(json)];
 }
 
@@ -148,7 +152,11 @@ export async function writeProgress(
       from,
       to,
     ]);
-  await replaceRows(sql, "unfinished_ride", [[1, ...encode(state)]]);
+  await sql.run(
+    `INSERT INTO unfinished_ride VALUES (1, ?, ?)
+     ON CONFLICT DO UPDATE SET state = excluded.state, checksum = excluded.checksum`,
+    encode(state, STATE_LENGTH_STEP),
+  );
 }
 
 /** The batches numbered from `from` up to, but not including, `to`. */

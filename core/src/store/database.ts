@@ -56,8 +56,8 @@ export async function prepareDatabase(
     -- After a kill SQLite rereads the whole log, so a short one recovers sooner.
     PRAGMA wal_autocheckpoint = 256;
     PRAGMA foreign_keys = ON;
-    -- What is deleted is overwritten, not just unlinked.
-    PRAGMA secure_delete = ON;
+    -- What is deleted is overwritten, where that costs no further write.
+    PRAGMA secure_delete = FAST;
   `);
   const applied = await versionOf(sql);
   if (applied > migrations.length) throw new NewerStoreError();

@@ -37,13 +37,14 @@ export async function listUnsent(
   sql: Sql,
   includeFailed: boolean,
 ): Promise<UnsentRecord[]> {
+  // The plus keeps SQLite from walking every record for the sake of their order.
   const rows = await sql.all<Listed>(
     `SELECT kind, id, length(CAST(body AS BLOB)) + length(edits) AS bytes,
        kind = 'ride' AND EXISTS (SELECT 1 FROM unsent_files WHERE ride_id = id AND type = 'track') AS withTrack,
        deleted OR edits <> '{}' AS isEdited,
        deleted OR NOT instr(body, '"stamps":{}') AS isKnown
      FROM records WHERE sync_state <> 'synced' AND (sync_state = 'pending' OR ? OR ${BLOCKED})
-     ORDER BY kind, (SELECT started_at FROM ride_index WHERE ride_index.id = records.id) DESC`,
+     ORDER BY +kind, (SELECT started_at FROM ride_index WHERE ride_index.id = records.id) DESC`,
     [Number(includeFailed)],
   );
   return rows
