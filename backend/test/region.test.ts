@@ -66,7 +66,7 @@ describe.skipIf(!hasValhalla)("npm run region", () => {
     const [extract] = writeGridSources(temporaryDir(), {});
     const { status, stdout } = runRegionCommand(dataDir, extract);
     expect(status).toBe(0);
-    expect(stdout).toMatch(/2 house numbers[^]*3\/3[^]*reading roads/);
+    expect(stdout).toMatch(/2 house numbers[^]*reading roads[^]*4\/4/);
     const route = await uphill();
     expect(route.ascentM).toBeNull();
     expect(route.geometry.every(([, , altM]) => altM === null)).toBe(true);
@@ -146,7 +146,7 @@ describe.skipIf(!hasValhalla)("npm run region", () => {
     expect((await draw()).length).toBeGreaterThan(0);
   });
 
-  it("serves everything but routes and tiles without Valhalla", async () => {
+  it("serves everything but routes without Valhalla", async () => {
     vi.spyOn(valhalla, "findGraphBuilder").mockReturnValueOnce(null);
     const bare = await startBackend(backend.db, { dataDir });
     onTestFinished(() => bare.app.close());
@@ -154,6 +154,6 @@ describe.skipIf(!hasValhalla)("npm run region", () => {
     expect(await uphill(visitor)).toBe("503 routing_unavailable");
     expect(await geocode(visitor, "Südring")).toHaveLength(1);
     const tile = await bare.request("GET", "/tiles/13/4351/2840");
-    expect(tile.statusCode).toBe(204);
+    expect(tile.statusCode).toBe(200);
   });
 });

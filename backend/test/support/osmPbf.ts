@@ -52,7 +52,7 @@ function dataBlock(field, elements, writeRest) {
 }
 
 /** `nodes`: `{id, lat, lon, tags?}`; `ways`: `{id, refs, tags}`; `relations` of ways: `{id, members, tags}`; each in order of id. */
-export function encodeOsmPbf({ nodes, ways, relations }) {
+export function encodeOsmPbf({ nodes, ways, relations = [] }) {
   return Buffer.concat([
     fileBlock(
       "OSMHeader",
