@@ -2,6 +2,7 @@ import { GRID_CENTER } from "@ride-tracker/backend/testing/gridRegion";
 import { toPosition } from "@ride-tracker/core/geo";
 import { measureTrack } from "@ride-tracker/core/ride";
 import { encodeTrack, toTrackPoint } from "@ride-tracker/core/track";
+import { fitFile } from "@ride-tracker/core/testing/fitFiles";
 import { saveTrips } from "@ride-tracker/core/testing/trips";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import sharp from "sharp";
@@ -11,16 +12,13 @@ import { fixesThrough, startRide, stopRide } from "./support/recording";
 import { tryRegion } from "./support/region";
 import { openTab, press, RIDER, signUp } from "./support/rider";
 
-const FIT_BYTES = Buffer.from(
-  "\x0e\x10\0\0\0\0\0\0.FIT the original bytes",
-  "latin1",
-);
 const LOOP = fixesThrough(
   "-900,-900 900,-900 900,300 300,300 300,900 -900,900 -900,-800",
   toPosition(GRID_CENTER),
 ).map((fix) =>
   toTrackPoint({ ...fix, t: Date.UTC(2025, 5, 14, 7) + fix.t, hr: 140 }),
 );
+const FIT_BYTES = Buffer.from(fitFile(LOOP));
 
 const tile = (page, name) =>
   page
@@ -141,7 +139,7 @@ test("a poster whose upload failed is offered again, also after a restart", asyn
   await phone.kill();
   const page = await phone.launch(sheet);
   await phone.setOffline(false);
-  const upload = page.waitForResponse("**/media");
+  const upload = page.waitForResponse(/\/media\?rideId=/);
   expect(
     (await download(page, () => press(page, "Share again"))).equals(first),
   ).toBe(true);

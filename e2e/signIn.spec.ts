@@ -79,7 +79,7 @@ test("onboarding questions bad answers, and keeps typed ones through a kill", as
   await phone.screenshot("onboarding-weight");
   await field(page, "Weight").fill("160,5");
   await expect(page.getByRole("alert")).toHaveCount(0);
-  await page.waitForTimeout(500);
+  await phone.pauseTyping();
 
   page = await phone.killAndRelaunch();
   await expect(field(page, "Weight")).toHaveValue("160.5");

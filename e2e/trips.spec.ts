@@ -135,6 +135,7 @@ test("a ride's edits work offline, survive a kill and reach the server", async (
   await phone.page.getByRole("textbox", { name: "Notes" }).fill("Headwind");
   await phone.page.getByRole("radio", { name: "Tourer" }).click();
   await expect(phone.page.getByRole("radio", { name: "Tourer" })).toBeChecked();
+  await phone.pauseTyping();
 
   const page = await phone.killAndRelaunch();
   await openTab(page, "Trips");

@@ -97,6 +97,11 @@ export class Phone {
     await closed;
   }
 
+  /** Long enough for the app to store a draft. */
+  pauseTyping() {
+    return this.page.waitForTimeout(1500);
+  }
+
   async killAndRelaunch() {
     await this.kill();
     return this.launch();

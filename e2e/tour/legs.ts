@@ -59,7 +59,9 @@ export async function emptyTabs(tour) {
 export async function progress(tour) {
   await tour.stop(
     "home",
-    tour.text("garage.reminder.overdue", { part: "Chain" }),
+    tour.text("garage.reminder.overdue", {
+      part: tour.t("garage.kinds.chain"),
+    }),
   );
   await tour.press("progress.achievements");
   await tour.stop("achievements", tour.text("progress.badges"));
@@ -166,7 +168,7 @@ export async function garage(tour) {
   await tour.press("common.close");
   await bike.click();
   await tour.stop("bike", tour.text("garage.components"));
-  await named(tour, /^Chain/).click();
+  await named(tour, new RegExp(`^${tour.t("garage.kinds.chain")}`)).click();
   await tour.stop("component", sheet(tour));
   await peek(tour, "service", tour.text("garage.work.service.action"));
   await tour.press("garage.addComponent");

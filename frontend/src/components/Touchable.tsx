@@ -22,8 +22,9 @@ function onSingleTap(
   { onPress, commits }: TouchableProps,
   event: GestureResponderEvent,
 ): void {
-  // A key press has no place.
-  const { pageX: x = NaN, pageY: y = NaN } = event?.nativeEvent ?? {};
+  // A key press has no place. A browser puts it at 0, 0.
+  const x = event?.nativeEvent?.pageX || NaN;
+  const y = event?.nativeEvent?.pageY || NaN;
   const at = performance.now();
   if (
     at - lastCommit.at < DOUBLE_TAP_MS &&
