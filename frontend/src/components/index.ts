@@ -15,6 +15,7 @@ export * from "./KeyFigures";
 export * from "./Loaded";
 export * from "./Mark";
 export * from "./Metric";
+export * from "./MoreMenu";
 export * from "./Notice";
 export * from "./PermissionPrompt";
 export * from "./Pill";
