@@ -30,7 +30,12 @@ test("1,000 rides go in, out and in again under a 256 MB heap", async () => {
 }, 120_000);
 
 test("a FIT file of 20 MB imports under that heap", async () => {
-  const bytes = fitFile(rollingTrack(985_000));
+  const track = rollingTrack(985_000);
+  // Each kind of point that is dropped costs another list of the rest.
+  track[10].lat = NaN;
+  track[20].t = track[18].t;
+  track[30].t -= 24 * 3600_000;
+  const bytes = fitFile(track);
   expect(bytes.length / 2 ** 20).toBeCloseTo(19.8, 0);
   const file = temporaryFile("long.fit", bytes);
   expect(await ride("import", file, "--data", temporaryDir())).toMatchObject([

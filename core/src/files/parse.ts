@@ -1,4 +1,4 @@
-import { toTrackPoint, type TrackPoint } from "../track";
+import { roundPoint, type TrackPoint } from "../track";
 import { checkFileSize, MAX_FILE_BYTES, RideFileError } from "./errors";
 import { readFit } from "./fitReader";
 import { startsFit } from "./fitSlices";
@@ -16,7 +16,21 @@ export interface RideFile extends Omit<FileContents, "points"> {
 
 /** A receiver without a fix writes 0, 0. */
 const withPosition = (point: TrackPoint): TrackPoint | null =>
-  point.lat === 0 && point.lon === 0 ? null : toTrackPoint(point);
+  point.lat === 0 && point.lon === 0 ? null : roundPoint(point);
+
+/** The engine boxes each fraction. One box for equal heights or speeds saves a fifth of a long track's memory. */
+function internReadings(points: TrackPoint[]): void {
+  const known = new Map<number, number>();
+  const intern = (value: number): number => {
+    const same = known.get(value);
+    if (same === undefined) known.set(value, value);
+    return same ?? value;
+  };
+  for (const point of points) {
+    point.altM &&= intern(point.altM);
+    point.speedMs &&= intern(point.speedMs);
+  }
+}
 
 /** Whether `parseRideFile` would take this as FIT. It reads only as far as the second position. */
 export async function isFitRide(
@@ -41,12 +55,9 @@ export async function parseRideFile(
   const format = startsFit(bytes) ? "fit" : "gpx";
   const read = format === "fit" ? readFit : readGpx;
   const { points, ...facts } = await read(bytes, onProgress);
-  const path = keepPoints(points, (point) => {
-    // In place, since two copies of a million points would not fit a phone's memory.
-    const rounded = withPosition(point);
-    return rounded && Object.assign(point, rounded);
-  });
+  const path = keepPoints(points, withPosition);
   if (path.length < 2)
     throw new RideFileError(facts.cutOff ? "damaged" : "noTrack");
+  internReadings(path);
   return { ...facts, format, points: withTimes(path), path };
 }

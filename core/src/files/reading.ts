@@ -17,22 +17,27 @@ export interface FileContents {
   cutOff: boolean;
 }
 
-/** Keeps what `convert` returns; the pause before a dropped point passes to the next. */
+/**
+ * Keeps what `convert` returns; the pause before a dropped point passes to the next.
+ * If nothing changes it returns `points` itself, as each list of a million costs 10 MB.
+ */
 export function keepPoints(
-  points: readonly TrackPoint[],
-  convert: (point: TrackPoint, index: number) => TrackPoint | null,
+  points: TrackPoint[],
+  convert: (point: TrackPoint) => TrackPoint | null,
 ): TrackPoint[] {
-  const kept: TrackPoint[] = [];
+  let kept: TrackPoint[] | undefined;
   let pauseOwed = false;
   for (let index = 0; index < points.length; index++) {
-    pauseOwed ||= points[index].afterPause;
-    const point = convert(points[index], index);
+    const given = points[index];
+    pauseOwed ||= given.afterPause;
+    const afterPause = pauseOwed && (kept?.length ?? index) > 0;
+    let point = convert(given);
+    if (point && point.afterPause !== afterPause)
+      point = { ...point, afterPause };
+    if (point !== given) kept ??= points.slice(0, index);
     if (!point) continue;
-    const afterPause = pauseOwed && kept.length > 0;
-    kept.push(
-      point.afterPause === afterPause ? point : { ...point, afterPause },
-    );
+    kept?.push(point);
     pauseOwed = false;
   }
-  return kept;
+  return kept ?? points;
 }

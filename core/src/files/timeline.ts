@@ -23,7 +23,8 @@ function interpolateTimes(stretch: TrackPoint[]): TrackPoint[] {
 }
 
 /** The points that have a time, or lie between two that do in one segment. */
-export function withTimes(path: readonly TrackPoint[]): TrackPoint[] {
+export function withTimes(path: TrackPoint[]): TrackPoint[] {
+  if (path.every(({ t }) => t !== NO_TIME)) return path;
   const points = [...path];
   let lastTimed = -1;
   path.forEach(({ t, afterPause }, index) => {
@@ -44,10 +45,12 @@ export function splitBefore(
   startsRun: (point: TrackPoint, previous: TrackPoint) => boolean,
 ): TrackPoint[][] {
   const runs: TrackPoint[][] = [];
-  points.forEach((point, index) => {
-    if (index === 0 || startsRun(point, points[index - 1])) runs.push([]);
-    runs[runs.length - 1].push(point);
-  });
+  for (let start = 0, end = 1; end <= points.length; end++) {
+    if (end < points.length && !startsRun(points[end], points[end - 1]))
+      continue;
+    runs.push(points.slice(start, end));
+    start = end;
+  }
   return runs;
 }
 

@@ -1,3 +1,3 @@
 export * from "./codec";
 export { DamagedTrackError } from "./columns";
-export { blankPoint, toTrackPoint, type TrackPoint } from "./point";
+export { blankPoint, roundPoint, toTrackPoint, type TrackPoint } from "./point";

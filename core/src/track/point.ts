@@ -58,26 +58,39 @@ export function blankPoint(t: number, lat: number, lon: number): TrackPoint {
   };
 }
 
-type RawPoint = Pick<TrackPoint, "t" | "lat" | "lon"> & Partial<TrackPoint>;
-
 /**
- * Rounds a point to what is stored. An impossible reading becomes `null`;
+ * Rounds a point, in place, to what is stored. An impossible reading becomes `null`;
  * an impossible time or coordinate gives no point at all.
  */
-export function toTrackPoint(raw: RawPoint): TrackPoint | null {
-  const t = round(raw.t, PRECISION.t);
-  const lat = round(raw.lat, PRECISION.lat);
-  const lon = round(raw.lon, PRECISION.lon);
+export function roundPoint(point: TrackPoint): TrackPoint | null {
+  const t = round(point.t, PRECISION.t);
+  const lat = round(point.lat, PRECISION.lat);
+  const lon = round(point.lon, PRECISION.lon);
   if (t === null || lat === null || lon === null) return null;
-  return {
-    t,
-    lat,
-    lon,
-    altM: round(raw.altM, PRECISION.altM),
-    speedMs: round(raw.speedMs, PRECISION.speedMs),
-    hr: round(raw.hr, PRECISION.hr),
-    cadence: round(raw.cadence, PRECISION.cadence),
-    powerW: round(raw.powerW, PRECISION.powerW),
+  point.t = t;
+  point.lat = lat;
+  point.lon = lon;
+  point.altM = round(point.altM, PRECISION.altM);
+  point.speedMs = round(point.speedMs, PRECISION.speedMs);
+  point.hr = round(point.hr, PRECISION.hr);
+  point.cadence = round(point.cadence, PRECISION.cadence);
+  point.powerW = round(point.powerW, PRECISION.powerW);
+  return point;
+}
+
+type RawPoint = Pick<TrackPoint, "t" | "lat" | "lon"> & Partial<TrackPoint>;
+
+/** A rounded copy, with a point's fields and no others. */
+export function toTrackPoint(raw: RawPoint): TrackPoint | null {
+  return roundPoint({
+    t: raw.t,
+    lat: raw.lat,
+    lon: raw.lon,
+    altM: raw.altM ?? null,
+    speedMs: raw.speedMs ?? null,
+    hr: raw.hr ?? null,
+    cadence: raw.cadence ?? null,
+    powerW: raw.powerW ?? null,
     afterPause: raw.afterPause ?? false,
-  };
+  });
 }
