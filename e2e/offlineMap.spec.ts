@@ -34,16 +34,21 @@ function fixesAlong(line) {
   });
 }
 
-const COLORS = { street: "787878", route: "1f6feb", arrows: "0b2a5c" };
+/** A thin street blends into lighter greys, of which the credit's text has a few hundred pixels too. */
+const THINGS = {
+  street: { color: /^([789].)\1\1$/, leastPixels: 600 },
+  route: { color: /1f6feb/, leastPixels: 30 },
+  arrows: { color: /0b2a5c/, leastPixels: 30 },
+};
 
-/** The things of which the map shows more than a few pixels. */
 async function drawnOn(page) {
   const picture = await page.locator("canvas").last().screenshot();
   const bytes = await sharp(picture).removeAlpha().raw().toBuffer();
   const pixels = bytes.toString("hex").match(/.{6}/g);
-  return Object.keys(COLORS).filter(
-    (thing) => pixels.filter((pixel) => pixel === COLORS[thing]).length > 30,
-  );
+  return Object.keys(THINGS).filter((thing) => {
+    const { color, leastPixels } = THINGS[thing];
+    return pixels.filter((pixel) => color.test(pixel)).length >= leastPixels;
+  });
 }
 
 const keptMaps = (page) =>
@@ -95,13 +100,13 @@ test("a planned loop is ridden on its map after a restart with no server, and th
   const page = await phone.launch();
   await openTab(page, "Routes");
   await page.getByText("Short loop").click();
-  await expect.poll(() => drawnOn(page)).toEqual(Object.keys(COLORS));
+  await expect.poll(() => drawnOn(page)).toEqual(Object.keys(THINGS));
   await phone.screenshot("map-town");
   await press(page, "Navigate");
   const overlay = page.getByTestId("navigation");
   const fixes = fixesAlong(loop.geometry.map(toPosition));
   await phone.ride(fixes.slice(0, 20));
-  await expect.poll(() => drawnOn(page)).toEqual(Object.keys(COLORS));
+  await expect.poll(() => drawnOn(page)).toEqual(Object.keys(THINGS));
   await phone.screenshot("map-street");
 
   await page.mouse.move(200, 330);
