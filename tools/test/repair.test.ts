@@ -68,25 +68,26 @@ const zeroAllOf = (folder, table) => async (sql) => {
 describe("damage that is met while recording", () => {
   const fixes = sample(600);
 
-  test.each(["unfinished_ride", "ride_index_by_time", "settings"])(
-    "in %s costs no point",
-    async (table) => {
-      const folder = temporaryDir();
-      const recorder = await Recorder.open(await open(folder));
-      await recorder.start({ at: START });
-      await feed(recorder, fixes.slice(0, 300));
-      await whileOpen(recorder.store, zeroAllOf(folder, table));
-      // None of these waits for the repair.
-      await Promise.all(
-        fixes.slice(300).map((fix) => recorder.receive([fix], fix.t)),
-      );
-      expect(recorder.storageFault).toBeNull();
-      expect(await saved(recorder)).toEqual(await recorded(fixes));
-      expect(await recorder.store.setting(REPAIR_REPORT)).toMatchObject({
-        unfinishedRide: "whole",
-      });
-    },
-  );
+  test.each([
+    ["unfinished_ride", "mayEndEarly"],
+    ["ride_index_by_time", "whole"],
+    ["settings", "whole"],
+  ])("in %s costs no point", async (table, unfinishedRide) => {
+    const folder = temporaryDir();
+    const recorder = await Recorder.open(await open(folder));
+    await recorder.start({ at: START });
+    await feed(recorder, fixes.slice(0, 300));
+    await whileOpen(recorder.store, zeroAllOf(folder, table));
+    // None of these waits for the repair.
+    await Promise.all(
+      fixes.slice(300).map((fix) => recorder.receive([fix], fix.t)),
+    );
+    expect(recorder.storageFault).toBeNull();
+    expect(await saved(recorder)).toEqual(await recorded(fixes));
+    expect(await recorder.store.setting(REPAIR_REPORT)).toMatchObject({
+      unfinishedRide,
+    });
+  });
 
   test("in the points gives the figures of those that are left, also after a kill", async () => {
     const folder = temporaryDir();

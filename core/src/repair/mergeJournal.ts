@@ -17,7 +17,7 @@ import type { SpareNotes } from "./spare";
 const START_SLACK_MS = 5 * MINUTE_MS;
 
 /** How much of an unfinished ride came through. */
-export type JournalOutcome = "whole" | "partial" | "lost";
+export type JournalOutcome = "whole" | "mayEndEarly" | "partial" | "lost";
 
 const inOrder = (batches: Batch[]): Batch[] =>
   [...batches].sort((a, b) => a.points[0].t - b.points[0].t);
@@ -71,5 +71,8 @@ export async function mergeJournal(
   const seqs = new Set(
     batches.map(({ seq }) => seq).filter((seq) => seq < state.batchCount),
   );
-  return seqs.size < state.batchCount ? "partial" : "whole";
+  if (seqs.size < state.batchCount) return "partial";
+  // Only the latest state tells where the ride ended, and a store that lost its log has an older one.
+  const knowsEnd = found.state && salvage?.reachesRowid(notes?.rowid ?? 0);
+  return knowsEnd ? "whole" : "mayEndEarly";
 }

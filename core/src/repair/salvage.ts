@@ -146,6 +146,13 @@ export class Salvage {
     }
   }
 
+  /** Whether the file is at least as new as the write that gave a record this rowid. */
+  reachesRowid(rowid: number): boolean {
+    return (
+      rowid === 0 || this.rows.records.some((raw) => Number(raw.rowid) >= rowid)
+    );
+  }
+
   /** Each file is read only when asked for, and is `null` if it is damaged. */
   files(): {
     rideId: string;

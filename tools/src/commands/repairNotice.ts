@@ -3,6 +3,7 @@ import type { Store } from "@ride-tracker/core/store";
 
 const UNFINISHED_RIDE = {
   whole: "The unfinished ride is whole.",
+  mayEndEarly: "The end of the unfinished ride may be missing.",
   partial: "A part of the unfinished ride is missing.",
   lost: "The unfinished ride could not be recovered.",
 };

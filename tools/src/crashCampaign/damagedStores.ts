@@ -78,9 +78,9 @@ async function judge(
     const lostPoints = await saveUnfinished(recorder, unfinishedTimes, mayLack);
     const told = await store.setting<RepairReport>(REPAIR_REPORT);
     // A log that lost only points leaves no sign.
-    if (lostPoints > 0 && !lostLog)
+    if (lostPoints > 0 && (told || !lostLog))
       assert(
-        told?.unfinishedRide?.match(/partial|lost/),
+        told?.unfinishedRide && told.unfinishedRide !== "whole",
         "The rider is not told that a part is missing.",
       );
 
