@@ -13,7 +13,7 @@ export interface Disk {
   list(): Promise<Map<string, number>>;
   /** Creates it if need be. */
   openDatabase(name: string): Promise<SqlDriver>;
-  /** `null` if there is none. Only for a file that no connection has open. */
+  /** `null` if there is none. Never for a database that is open, which would lose its locks. */
   openFile(name: string): Promise<RawFile | null>;
   /** Does nothing if there is none. */
   remove(name: string): Promise<void>;

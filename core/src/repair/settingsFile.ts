@@ -8,6 +8,7 @@ import {
   writeSetting,
   type SqlDriver,
 } from "../store";
+import { openConnection } from "./connection";
 import { generationsOf, removeDatabase, successorOf, type Disk } from "./disk";
 import { Salvage } from "./salvage";
 
@@ -32,7 +33,7 @@ export async function openSettingsFile(
   }
 
   async function connect(): Promise<SqlDriver> {
-    const opened = await disk.openDatabase(file);
+    const opened = await openConnection(disk, file);
     try {
       await prepareDatabase(opened, SETTINGS_MIGRATIONS);
       for (const other of generationsOf(await disk.list(), firstFile))

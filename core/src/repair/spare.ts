@@ -16,6 +16,7 @@ import {
   type Sql,
   type SqlDriver,
 } from "../store";
+import { openConnection } from "./connection";
 import { removeDatabase, type Disk } from "./disk";
 
 const MIGRATIONS = [
@@ -165,7 +166,7 @@ export class Spare {
 
   private async connect(): Promise<SqlDriver> {
     if (this.driver) return this.driver;
-    const driver = (this.driver = await this.disk.openDatabase(this.file));
+    const driver = (this.driver = await openConnection(this.disk, this.file));
     try {
       await driver.exec("PRAGMA busy_timeout = 5000");
       const [{ page_count }] = await driver.all<{ page_count: number }>(

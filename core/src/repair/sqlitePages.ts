@@ -19,13 +19,24 @@ function pageSizeOr(stated: number): number {
     : DEFAULT_PAGE_SIZE;
 }
 
-/** Where the log holds the last committed version of each page, up to its first bad frame. */
-async function framesIn(log: RawFile): Promise<Map<number, number>> {
-  const committed = new Map<number, number>();
-  if (log.size < LOG_HEADER_BYTES) return committed;
+interface Commits {
+  /** Where the log holds the last version of each page. */
+  frames: Map<number, number>;
+  pageSize: number;
+  /** Of the whole database, or 0 if nothing is committed. */
+  pageCount: number;
+}
+
+/** What a log has committed, up to its first bad frame. */
+async function commitsIn(log: RawFile | null): Promise<Commits> {
+  const frames = new Map<number, number>();
+  let pageCount = 0;
+  if (!log || log.size < LOG_HEADER_BYTES)
+    return { frames, pageSize: DEFAULT_PAGE_SIZE, pageCount };
   const header = viewOf(await log.read(0, LOG_HEADER_BYTES));
   const littleEndian = header.getUint32(0) === LOG_MAGIC;
-  const frameBytes = FRAME_HEADER_BYTES + pageSizeOr(header.getUint32(8));
+  const pageSize = pageSizeOr(header.getUint32(8));
+  const frameBytes = FRAME_HEADER_BYTES + pageSize;
   let [first, second] = [header.getUint32(24), header.getUint32(28)];
   const addToSums = (view: DataView, from: number, to: number): void => {
     for (let at = from; at < to; at += 8) {
@@ -44,12 +55,25 @@ async function framesIn(log: RawFile): Promise<Map<number, number>> {
     addToSums(frame, FRAME_HEADER_BYTES, frameBytes);
     if (frame.getUint32(16) !== first || frame.getUint32(20) !== second) break;
     pending.push([frame.getUint32(0), at + FRAME_HEADER_BYTES]);
-    const commits = frame.getUint32(4) > 0;
-    if (commits)
-      for (const [page, offset] of pending.splice(0))
-        committed.set(page, offset);
+    // Only a frame that commits tells the database's size.
+    if (frame.getUint32(4) === 0) continue;
+    pageCount = frame.getUint32(4);
+    for (const [page, offset] of pending.splice(0)) frames.set(page, offset);
   }
-  return committed;
+  return { frames, pageSize, pageCount };
+}
+
+/** Whether a database has a page that neither its file nor its log holds whole. It may be open. */
+export async function isCutShort(disk: Disk, name: string): Promise<boolean> {
+  // The log comes first, since its pages may move to the file meanwhile.
+  const log = await disk.openFile(logOf(name));
+  const { frames, pageSize, pageCount } = await commitsIn(log).finally(() =>
+    log?.close(),
+  );
+  const inFile = ((await disk.list()).get(name) ?? 0) / pageSize;
+  for (let page = pageCount || Math.ceil(inFile); page > inFile; page--)
+    if (!frames.has(page)) return true;
+  return false;
 }
 
 /** The pages of a SQLite file, read without SQLite, which gives up at the first bad one. */
@@ -70,7 +94,7 @@ export class Pages {
     const file = await disk.openFile(name);
     if (!file) return null;
     const log = await disk.openFile(logOf(name));
-    const frames = log ? await framesIn(log) : new Map<number, number>();
+    const { frames } = await commitsIn(log);
     const [high = 0, low = 0] = await file.read(PAGE_SIZE_AT, 2);
     const size = pageSizeOr(256 * high + low);
     const count = [...frames.keys()].reduce(

@@ -14,6 +14,7 @@ import {
   type Sql,
   type SqlDriver,
 } from "../store";
+import { openConnection } from "./connection";
 import {
   generationsOf,
   logOf,
@@ -140,7 +141,7 @@ class StoreFiles implements Safeguard {
     damaged: string[],
     notes: SpareNotes | undefined,
   ): Promise<SqlDriver> {
-    const driver = await this.disk.openDatabase(file);
+    const driver = await openConnection(this.disk, file);
     try {
       const noted = notes?.file === file ? notes : undefined;
       await driver.exec("PRAGMA busy_timeout = 5000");

@@ -27,20 +27,20 @@ const CORRUPT =
 /** What a flipped bit in a value or in the file's header leads to. */
 const GARBLED = /malformed JSON|too big|out of memory|readonly database/i;
 const FULL = /disk is full|no space left|quota/i;
-const PASSING = /locked|busy|I\/O error|unable to open|readonly database/i;
+const PASSING = /locked|busy|unable to open|readonly database/i;
 
-/** Only SQLite's own verdict on the file, which no statement of ours can cause. */
-export function isCorruption(error: unknown): boolean {
-  return CORRUPT.test(String(error));
+/** A verdict on the file, which no statement of ours can cause. */
+function isCorruption(error: unknown): boolean {
+  return error instanceof DamageError || CORRUPT.test(String(error));
 }
 
 export function isDamage(error: unknown): boolean {
   if (error instanceof MigrationError) return false;
-  return (
-    error instanceof DamageError ||
-    isCorruption(error) ||
-    GARBLED.test(String(error))
-  );
+  return isCorruption(error) || GARBLED.test(String(error));
+}
+
+export function isIoError(error: unknown): boolean {
+  return String(error).includes("I/O error");
 }
 
 export function isDiskFull(error: unknown): boolean {
@@ -50,6 +50,9 @@ export function isDiskFull(error: unknown): boolean {
 /** Whether a statement failed for its surroundings, and not for what it says. */
 export function isEnvironmental(error: unknown): boolean {
   return (
-    isCorruption(error) || isDiskFull(error) || PASSING.test(String(error))
+    isCorruption(error) ||
+    isIoError(error) ||
+    isDiskFull(error) ||
+    PASSING.test(String(error))
   );
 }

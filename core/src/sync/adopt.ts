@@ -1,5 +1,11 @@
-import { RECORD_SCHEMAS, type KindName, type SyncRecord } from "../contract";
 import {
+  KIND_NAMES,
+  RECORD_SCHEMAS,
+  type KindName,
+  type SyncRecord,
+} from "../contract";
+import {
+  DamageError,
   keepReplacedNote,
   parseStored,
   placeholdersFor,
@@ -27,6 +33,19 @@ export function keepUnreadable(
     "unreadable_records",
     records.map((record) => [kind, record.id, JSON.stringify(record)]),
   );
+}
+
+async function listUnreadable(
+  sql: Sql,
+): Promise<{ kind: KindName; record: SyncRecord }[]> {
+  const rows = await sql.all<{ kind: KindName; body: string }>(
+    "SELECT kind, body FROM unreadable_records",
+  );
+  return rows.map(({ kind, body }) => {
+    if (!KIND_NAMES.includes(kind))
+      throw new DamageError("a record is of no known kind");
+    return { kind, record: parseStored(body) };
+  });
 }
 
 function forgetUnreadable(
@@ -67,13 +86,7 @@ const checkedStores = new WeakSet<Store>();
 /** Once after each launch, takes in the records that an update has made readable. */
 export async function adoptNewlyReadable(store: Store): Promise<void> {
   if (checkedStores.has(store)) return;
-  const kept = await store.query((sql) =>
-    sql.all<{ kind: KindName; body: string }>(
-      "SELECT kind, body FROM unreadable_records",
-    ),
-  );
-  for (const { kind, body } of kept) {
-    const record = parseStored<SyncRecord>(body);
+  for (const { kind, record } of await store.query(listUnreadable)) {
     if (!isReadable(kind, record)) continue;
     await store.writeFromServer([kind], async (sql) => {
       const row = afterPull(kind, await readRow(sql, kind, record.id), record);

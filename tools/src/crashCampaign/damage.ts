@@ -27,16 +27,17 @@ function sizesIn(folder: string): [file: string, size: number][] {
   ]);
 }
 
-/** Each page of each file zeroed in turn, and each file lost, the log among them. */
+/** Each page of each file zeroed in turn, each file cut short before each page, and each lost, the log among them. */
 export function everyPlainDamage(folder: string): Damage[] {
   return sizesIn(folder).flatMap(([file, size]): Damage[] => [
     { kind: "lostFile", file },
-    { kind: "cutShort", file, length: 0 },
-    ...Array.from({ length: Math.ceil(size / PAGE_BYTES) }, (_, page) => ({
-      kind: "zeroedPage" as const,
-      file,
-      page,
-    })),
+    ...Array.from(
+      { length: Math.ceil(size / PAGE_BYTES) },
+      (_, page): Damage[] => [
+        { kind: "zeroedPage", file, page },
+        { kind: "cutShort", file, length: page * PAGE_BYTES },
+      ],
+    ).flat(),
   ]);
 }
 

@@ -174,7 +174,7 @@ export interface DamageTally {
   repairs: number;
 }
 
-/** Zeroes every page in turn and loses each file, then tries `runs` seeded flips and cuts. */
+/** Zeroes and cuts off every page in turn and loses each file, then tries `runs` seeded flips and cuts. */
 export async function sweepDamage(
   runs: number,
   seed: number,

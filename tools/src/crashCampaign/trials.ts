@@ -11,6 +11,8 @@ export function draw<T>(
 /** Names the trial in any failure, since a kill's exact moment cannot be replayed. */
 export function trial<T>(details: object, judged: Promise<T>): Promise<T> {
   return judged.catch((error: Error) => {
-    throw new Error(`${error.message} Trial: ${JSON.stringify(details)}`);
+    throw new Error(`${error.message} Trial: ${JSON.stringify(details)}`, {
+      cause: error,
+    });
   });
 }
