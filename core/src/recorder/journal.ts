@@ -169,7 +169,10 @@ export async function readBatches(
     "SELECT seq, line, points, checksum FROM point_batches WHERE seq >= ? AND seq < ? ORDER BY seq",
     [from, to],
   );
-  if (rows.length !== to - from && !(await isJournalRepaired(sql)))
+  const isWhole =
+    rows.length === to - from &&
+    rows.every(({ seq }, index) => seq === from + index);
+  if (!isWhole && !(await isJournalRepaired(sql)))
     throw new DamageError("a batch is missing");
   return rows.map(({ seq, line, ...row }) => ({
     seq,

@@ -11,8 +11,6 @@ import {
   type Sql,
 } from "../store";
 import {
-  listCopies,
-  readCopy,
   readNotes,
   removeCopies,
   writeCopy,
@@ -67,35 +65,6 @@ export async function checkNothingUndone(
       ? notes.ended.includes(ride.id)
       : noted && !(await readRow(store, "ride", noted)));
   if (undone) throw new DamageError("its last changes are missing");
-}
-
-/**
- * A bad index can hide a record from the queue without any error. Call when the spare
- * is in step. Returns false if it is the spare that turns out to be wrong.
- */
-export async function checkNothingHidden(
-  store: Sql,
-  spare: Spare,
-): Promise<boolean> {
-  const nameOf = ({ kind, id }: RecordKey): string => `${kind} ${id}`;
-  const copies = await spare
-    .read((sql) => listCopies(sql, "owed"))
-    .catch(() => []);
-  const owed = await store.all<RecordKey>(
-    // By both indexes, as a push needs both.
-    `SELECT kind, id FROM records AS listed
-     WHERE sync_state <> 'synced' AND sync_state IN ('pending', 'failed')
-       AND rowid = (SELECT rowid FROM records WHERE kind = listed.kind AND id = listed.id)`,
-  );
-  const listed = new Set(owed.map(nameOf));
-  for (const key of copies.filter((copy) => !listed.has(nameOf(copy)))) {
-    const copy = await spare.read((sql) => readCopy(sql, key));
-    if (!copy || copy.row.syncState === "synced") return false;
-    // Another process may just have sent it.
-    if ((await readRow(store, key.kind, key.id))?.syncState !== "synced")
-      throw new DamageError("an unsent record is missing");
-  }
-  return true;
 }
 
 async function copyOf(store: Sql, { kind, id }: RecordKey): Promise<Copy> {

@@ -24,11 +24,11 @@ import {
   type Disk,
 } from "./disk";
 import { Merge, mergeFile } from "./merge";
+import { checkNothingHidden, checkQueueEntries } from "./queueChecks";
 import { Salvage } from "./salvage";
 import { readNotes, Spare, type SpareNotes } from "./spare";
 import {
   checkLayout,
-  checkNothingHidden,
   checkNothingUndone,
   layoutOf,
   updateSpare,
@@ -84,6 +84,7 @@ class StoreFiles implements Safeguard {
   }
 
   async check(sql: Sql): Promise<void> {
+    await checkQueueEntries(sql);
     if (
       !(await this.update(sql)) ||
       (await checkNothingHidden(sql, this.spare))

@@ -12,7 +12,7 @@ import {
 import { summarizeTrack } from "../track";
 import type { Sql } from "./database";
 import { nextEditTime } from "./editClock";
-import { setUnsentFiles, writeRideFile } from "./rideFiles";
+import { readRideFile, setUnsentFiles, writeRideFile } from "./rideFiles";
 import { readRow, visibilityOf, writeRow } from "./rows";
 
 export type NewRide = Omit<Ride, keyof TrackSummary>;
@@ -71,6 +71,9 @@ export class Writer {
     if (!(await this.create("ride", id, { ...ride, ...summarizeTrack(track) })))
       return false;
     await this.writeFiles(id, track, original);
+    // A bad link between pages swallows a write without any error. Reading back finds that before the commit.
+    await readRow(this.sql, "ride", id);
+    await readRideFile(this.sql, id, "track");
     return true;
   }
 

@@ -41,14 +41,21 @@ export function everyPlainDamage(folder: string): Damage[] {
   ]);
 }
 
-/** Flips aim at bytes in use, half of them at the headers and pointers that begin a page. */
+function usedBytesByPage(path: string): number[][] {
+  const pages: number[][] = [];
+  readFileSync(path).forEach((value, at) => {
+    if (value > 0) (pages[Math.floor(at / PAGE_BYTES)] ??= []).push(at);
+  });
+  return pages.filter(Boolean);
+}
+
+/** Flips aim at each page alike, however little it holds, and half of them at its header and pointers. */
 export function anyDamage(folder: string): fc.Arbitrary<Damage> {
   const inFiles = sizesIn(folder).map(([file, size]) => {
-    const used = [...readFileSync(join(folder, file)).entries()]
-      .filter(([, value]) => value > 0)
-      .map(([at]) => at);
     const byte = fc.oneof(
-      fc.nat(used.length - 1).map((index) => used[index]),
+      fc
+        .constantFrom(...usedBytesByPage(join(folder, file)))
+        .chain((used) => fc.constantFrom(...used)),
       fc
         .tuple(fc.nat(Math.floor(size / PAGE_BYTES) - 1), fc.nat(23))
         .map(([page, at]) => page * PAGE_BYTES + (page === 0 ? 5 * at : at)),
