@@ -124,8 +124,7 @@ test.each([
     const closed = temporaryDir();
     const first = await openStoreOn(diskAt(closed));
     const ids = [];
-    while (ids.length < 6)
-      ids.push(await saveRide(first, { original: fitBytes() }));
+    while (ids.length < 6) ids.push(await saveRide(first, { original }));
     await first.close();
     for (const cell of ids.keys()) {
       const folder = copyOf(closed);
@@ -136,16 +135,24 @@ test.each([
       const world = syncWorld();
       const store = await open(folder);
       await syncOnce(store, (await world.newPhone()).api);
-      for (const id of ids)
-        expect(
-          (await world.repository.file("rider", id, "original")).bytes,
-        ).toEqual(fitBytes());
+      for (const id of ids) {
+        const { bytes } = await world.repository.file("rider", id, "original");
+        expect(Buffer.from(bytes).equals(original)).toBe(true);
+      }
       expect(Object.values(await store.query(countUnsent))).toEqual([
         0, 0, 0, 0,
       ]);
     }
   },
 );
+
+async function expectSavedWhole(folder, unfinishedTimes) {
+  const store = await open(folder);
+  const id = await (await Recorder.open(store)).save({ name: "Saved" });
+  const track = decodeTrack(await store.query(readRideFile, id, "track"));
+  expect(track.map(({ t }) => t)).toEqual(unfinishedTimes);
+  expect(await store.get("ride", id)).toMatchObject({ name: "Saved" });
+}
 
 /** Where an inner page holds the numbers of its children. The last one's is in its header. */
 const linksIn = (page) => [...cellsIn(page, 12), 8];
@@ -169,11 +176,22 @@ test.each([
       changeRootPages(folder, (rootOf) =>
         rootOf(table).writeUInt32BE(target, linksIn(rootOf(table)).at(link)),
       );
-      const store = await open(folder);
-      const id = await (await Recorder.open(store)).save({ name: "Saved" });
-      const track = decodeTrack(await store.query(readRideFile, id, "track"));
-      expect(track.map(({ t }) => t)).toEqual(unfinishedTimes);
-      expect(await store.get("ride", id)).toMatchObject({ name: "Saved" });
+      await expectSavedWhole(folder, unfinishedTimes);
     }
+  },
+);
+
+test.each([0, 1, 2, 6])(
+  "a ride saves whole though bit %i of a batch's number is flipped",
+  async (bit) => {
+    const folder = temporaryDir();
+    const { unfinishedTimes } = await liveIn(folder, temporaryDir(), 1);
+    const bytes = readFileSync(join(folder, STORE_FILE));
+    const at = bytes.indexOf(`"t":${unfinishedTimes[75]},`);
+    const start = at - (at % PAGE_BYTES);
+    // The number follows the two bytes of the row's length.
+    const byte = start + cellsIn(bytes.subarray(start), 8)[0] + 2;
+    inflict(folder, { kind: "flippedBit", file: STORE_FILE, byte, bit });
+    await expectSavedWhole(folder, unfinishedTimes);
   },
 );

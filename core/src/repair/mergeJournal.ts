@@ -19,8 +19,13 @@ const START_SLACK_MS = 5 * MINUTE_MS;
 /** How much of an unfinished ride came through. */
 export type JournalOutcome = "whole" | "mayEndEarly" | "partial" | "lost";
 
-const inOrder = (batches: Batch[]): Batch[] =>
-  [...batches].sort((a, b) => a.points[0].t - b.points[0].t);
+const timeOf = ({ points }: Batch): number => points[0].t;
+
+/** Each once, since a freed page may hold another copy. */
+function inOrder(batches: Batch[]): Batch[] {
+  const byTime = new Map(batches.map((batch) => [timeOf(batch), batch]));
+  return [...byTime.values()].sort((a, b) => timeOf(a) - timeOf(b));
+}
 
 /** Moves the unfinished ride, if there is one. `notes` are those of this damaged file's spare. */
 export async function mergeJournal(
@@ -49,7 +54,7 @@ export async function mergeJournal(
     ? 0
     : (known?.startedAt ?? 0) - START_SLACK_MS;
   const batches = inOrder(
-    found.batches.filter(({ points }) => points[0].t >= firstT),
+    found.batches.filter((batch) => timeOf(batch) >= firstT),
   );
   if (!found.state && batches.length === 0) return noted && "lost";
   const points = batches.flatMap((batch) => batch.points);
@@ -61,17 +66,20 @@ export async function mergeJournal(
     if (points.length > 0)
       await rebuildRide(sql, id, encodeTrack(points), environment.now());
   } else {
-    await writeProgress(sql, state, {
-      ...nothingUnwritten(),
-      batches,
-      waiting: found.waiting,
-    });
+    const batchCount = Math.max(state.batchCount, batches.length);
+    await writeProgress(
+      sql,
+      { ...state, batchCount },
+      {
+        ...nothingUnwritten(),
+        // No checksum covers a batch's number, and a wrong one would take another batch's place.
+        batches: batches.map((batch, seq) => ({ ...batch, seq })),
+        waiting: found.waiting,
+      },
+    );
     await markJournalRepaired(sql);
   }
-  const seqs = new Set(
-    batches.map(({ seq }) => seq).filter((seq) => seq < state.batchCount),
-  );
-  if (seqs.size < state.batchCount) return "partial";
+  if (batches.length < state.batchCount) return "partial";
   // Only the latest state tells where the ride ended, and a store that lost its log has an older one.
   const knowsEnd = found.state && salvage?.reachesRowid(notes?.rowid ?? 0);
   return knowsEnd ? "whole" : "mayEndEarly";
