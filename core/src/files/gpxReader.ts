@@ -1,14 +1,13 @@
-import { parseISO } from "date-fns/parseISO";
 import type { TNode } from "txml/txml";
 import { blankPoint, type TrackPoint } from "../track";
 import { RideFileError } from "./errors";
+import { readGpxTime } from "./gpxTime";
 import { NO_TIME, type FileContents, type OnProgress } from "./reading";
 import { splitBefore } from "./timeline";
 import { decodeXml, localName, textOf, walkXml } from "./xml";
 
 const CONTAINERS = new Set(["metadata", "trk", "trkseg", "rte"]);
 const ELEMENTS_PER_TURN = 500;
-const MAX_TIME_LENGTH = 64;
 const STRETCH_POINTS = 3;
 /** The type is free text, so only what is plainly no ride counts. The numbers are Strava's. */
 const OTHER_SPORT =
@@ -34,21 +33,13 @@ function toNumber(text: string | null | undefined): number {
   return text?.trim() ? Number(text.replace(",", ".")) : NaN;
 }
 
-function toTime(text: string): number {
-  const time = text.trim().slice(0, MAX_TIME_LENGTH).toUpperCase();
-  // GPX times are UTC, where ISO 8601 would read one without a zone as local.
-  const hasZone = /:.*[Z+-]/.test(time);
-  const ms = parseISO(hasZone ? time : `${time}Z`).getTime();
-  return ms > 0 ? ms : NO_TIME;
-}
-
 function readChildren(node: TNode, point: TrackPoint): void {
   for (const child of node.children) {
     if (typeof child === "string") continue;
     const name = localName(child.tagName);
     const field = READINGS.get(name);
     if (field) point[field] ??= toNumber(textOf(child));
-    else if (name === "time") point.t ||= toTime(textOf(child));
+    else if (name === "time") point.t ||= readGpxTime(textOf(child));
     else readChildren(child, point);
   }
 }
