@@ -51,6 +51,14 @@ jest.mock("@exodus/bytes/encoding.js", () => {
     globalThis.Buffer = Buffer;
   }
 });
+// Tests stop the clock, so an animation would never end, and on a slow machine neither would `act`.
+jest.mock("react-native/Libraries/Utilities/Platform", () => {
+  const actual = jest.requireActual(
+    "react-native/Libraries/Utilities/Platform",
+  );
+  Object.defineProperty(actual.default, "isDisableAnimations", { value: true });
+  return actual;
+});
 
 // Timers and store commits update screens at any moment, and tests wait for what they expect.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
