@@ -64,6 +64,7 @@ test("a planned loop is ridden on its map after a restart with no server, and th
   phone,
   backend,
 }) => {
+  test.setTimeout(360_000);
   needRegion(backend);
   if (hasSharedData)
     installRegion(backend.dataDir, sharedPath("osm/north-bayreuth.osm.pbf"));

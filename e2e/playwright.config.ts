@@ -8,7 +8,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(4, Math.max(2, availableParallelism() >> 1)),
   forbidOnly: Boolean(process.env.CI),
-  timeout: 360_000,
+  timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",
 });

@@ -33,6 +33,8 @@ import { beforeEachWrite, withoutWaiting } from "./wrappedDrivers";
 
 /** In how many of the seeded trials the first launch also runs out of room, or is killed. */
 const ONE_IN = 4;
+/** One batch, which may be too short to save if it is all that is left. */
+const TOO_FEW_POINTS = 10;
 
 async function saveUnfinished(
   recorder: Recorder,
@@ -49,8 +51,7 @@ async function saveUnfinished(
     "The unfinished ride has points of another.",
   );
   const lost = times.filter((t) => !kept.has(t));
-  // What is left may be too short to save.
-  const unsaved = id ? 0 : (ride?.pointCount ?? 0);
+  const unsaved = id ? 0 : Math.min(ride?.pointCount ?? 0, TOO_FEW_POINTS);
   assert(
     lost.filter((t) => !mayLack.has(t)).length <= unsaved,
     "The unfinished ride lacks more than lay in the damage.",
